@@ -1,0 +1,50 @@
+import { fileURLToPath } from 'node:url'
+import { accountEndpoints } from './features/accounts/routes.ts'
+import { contactEndpoints } from './features/contacts/routes.ts'
+import { documentEndpoints } from './features/documents/routes.ts'
+import { inboxEndpoints } from './features/inbox/routes.ts'
+import { optionEndpoints } from './features/options/routes.ts'
+import { registrationEndpoints } from './features/registrations/routes.ts'
+import { saleEndpoints } from './features/sales/routes.ts'
+import { stockEndpoints } from './features/stock/routes.ts'
+import type { Endpoint } from './http/endpoint.ts'
+import { healthEndpoint } from './http/health.ts'
+import { createHttpServer } from './http/server.ts'
+import type { Job } from './platform/jobs.ts'
+import { type Clock, openRuntime } from './platform/runtime.ts'
+import type { Settings } from './platform/settings.ts'
+import { expiryJob } from './workflows/expiry.ts'
+import { setUpEndpoint } from './workflows/set-up.ts'
+
+export const endpoints: Endpoint[] = [
+  healthEndpoint,
+  setUpEndpoint,
+  ...accountEndpoints,
+  ...stockEndpoints,
+  ...contactEndpoints,
+  ...registrationEndpoints,
+  ...optionEndpoints,
+  ...saleEndpoints,
+  ...documentEndpoints,
+  ...inboxEndpoints,
+]
+
+const jobs: Job[] = [expiryJob]
+
+const WEB_ROOT = fileURLToPath(new URL('../../app/dist', import.meta.url))
+
+export type App = Awaited<ReturnType<typeof openApp>>
+
+/** The whole server, not yet listening and with its jobs not yet running. */
+export async function openApp(settings: Settings, clock: Clock, moreEndpoints: Endpoint[] = []) {
+  const runtime = await openRuntime(settings, clock, jobs)
+  const http = await createHttpServer(runtime, [...endpoints, ...moreEndpoints], settings.webRoot ?? WEB_ROOT)
+  return {
+    runtime,
+    http,
+    async close() {
+      await http.close()
+      await runtime.close()
+    },
+  }
+}

@@ -1,0 +1,14 @@
+import type { Insertable } from 'kysely'
+import { newId, refuseOn } from '../../platform/database/sql.ts'
+import type { Tables } from '../../platform/database/tables.ts'
+import type { WorkTx } from '../../platform/work.ts'
+
+export async function createUser(tx: WorkTx, user: Omit<Insertable<Tables['users']>, 'id' | 'createdAt'>) {
+  const id = newId()
+  await tx.db
+    .insertInto('users')
+    .values({ ...user, id, createdAt: tx.now })
+    .execute()
+    .catch(refuseOn('users_email_key', { code: 'email_in_use' }))
+  return id
+}

@@ -1,0 +1,45 @@
+import type * as routes from '@crm/domain/accounts/user-contract'
+import { notFound, refuse } from '@crm/domain/errors'
+import type { Language } from '@crm/domain/fields'
+import type { Body } from '@crm/domain/route'
+import type { Tx } from '../../access/actor.ts'
+import { visibleUsers } from '../../access/scopes.ts'
+import { checkVersion, nextVersion } from '../../platform/database/sql.ts'
+import { audit, changesOf } from '../audit/record.ts'
+import { voidInvitation } from './invitations.ts'
+import { endSessions } from './sessions.ts'
+import { shareProjects } from './share-projects.ts'
+
+export async function editUser(tx: Tx, id: string, body: Body<typeof routes.editUser>): Promise<string> {
+  const { version, projectIds, ...edit } = body
+  // Every admin is locked too, or two of them could deactivate each other at once.
+  const locked = await visibleUsers(tx)
+    .selectAll()
+    .where((user) => user('id', '=', id).or('role', '=', 'admin'))
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute()
+  const user = locked.find((candidate) => candidate.id === id) ?? notFound()
+  checkVersion(user, version)
+  if (user.role !== 'partner') delete edit.optionQuota
+
+  if (edit.active === false) {
+    const anotherAdmin = locked.some((other) => other !== user && other.active && other.passwordHash !== null)
+    if (!anotherAdmin) refuse({ code: 'last_admin' })
+    await endSessions(tx, { userId: id })
+    await voidInvitation(tx, { userId: id })
+  }
+  await tx.db
+    .updateTable('users')
+    .set({ ...edit, version: nextVersion })
+    .where('id', '=', id)
+    .execute()
+  if (projectIds !== undefined) await shareProjects(tx, user, projectIds)
+  await audit(tx, 'userEdited', id, { ...changesOf(user, edit), projectIds })
+  return id
+}
+
+export async function chooseLanguage({ db, actor }: Tx, language: Language): Promise<string> {
+  await db.updateTable('users').set({ language }).where('id', '=', actor.id).execute()
+  return actor.id
+}

@@ -1,0 +1,44 @@
+import { DEFAULT_TIME_ZONE } from '@crm/domain/calendar'
+import type * as routes from '@crm/domain/organization/contract'
+import type { Body } from '@crm/domain/route'
+import type { Reader, Tx } from '../../access/actor.ts'
+import { checkVersion, newId, nextVersion } from '../../platform/database/sql.ts'
+import type { WorkTx } from '../../platform/work.ts'
+import { audit, changesOf } from '../audit/record.ts'
+
+export async function createOrganization(
+  tx: WorkTx,
+  settings: Pick<routes.Organization, 'name' | 'language' | 'legalRules'>,
+): Promise<string> {
+  const id = newId()
+  await tx.db
+    .insertInto('organizations')
+    .values({ ...settings, id, timeZone: DEFAULT_TIME_ZONE, createdAt: tx.now })
+    .execute()
+  return id
+}
+
+export async function getOrganization(reader: Reader): Promise<routes.Organization> {
+  const { createdAt, ...settings } = await ownOrganization(reader).executeTakeFirstOrThrow()
+  return { ...settings, createdAt: createdAt.toISOString() }
+}
+
+export async function editOrganization(tx: Tx, { version, ...edit }: Body<typeof routes.editOrganization>) {
+  const organization = await ownOrganization(tx).forNoKeyUpdate().executeTakeFirstOrThrow()
+  checkVersion(organization, version)
+  await tx.db
+    .updateTable('organizations')
+    .set({ ...edit, version: nextVersion })
+    .where('id', '=', organization.id)
+    .execute()
+  await audit(tx, 'organizationEdited', organization.id, changesOf(organization, edit))
+  return organization.id
+}
+
+function ownOrganization({ db, actor }: Reader) {
+  return db
+    .selectFrom('organizations')
+    .select(['id', 'name', 'optionDays', 'registrationDays', 'timeZone', 'language', 'legalRules'])
+    .select(['version', 'createdAt'])
+    .where('id', '=', actor.orgId)
+}

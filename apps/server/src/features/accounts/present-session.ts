@@ -1,0 +1,52 @@
+import type { Me, Session } from '@crm/domain/accounts/session-contract'
+import { refuse } from '@crm/domain/errors'
+import { type Actor, loadActor } from '../../access/actor.ts'
+import type { Exchange } from '../../http/endpoint.ts'
+import { type OpenedSession, SESSION_SECONDS } from './sessions.ts'
+
+const COOKIE = 'crm_session'
+const COOKIE_PATH = '/api/auth'
+
+export async function presentSession(exchange: Exchange, opened: OpenedSession): Promise<Session> {
+  const { runtime, reply } = exchange
+  const work = runtime.newWork()
+  const actor = (await loadActor(work, opened.id)) ?? refuse({ code: 'signed_out' })
+  const token = await runtime.tokens.sign(
+    { sid: opened.id, uid: actor.id, orgId: actor.orgId, role: actor.role },
+    work.now,
+  )
+  if (opened.refreshToken && usesCookies(exchange)) {
+    reply.setCookie(COOKIE, opened.refreshToken, {
+      path: COOKIE_PATH,
+      httpOnly: true,
+      sameSite: 'strict',
+      secure: runtime.settings.publicUrl?.startsWith('https:') ?? false,
+      maxAge: SESSION_SECONDS,
+    })
+  }
+  const inCookieOnly = opened.browser && usesCookies(exchange)
+  return { token, refreshToken: inCookieOnly ? undefined : opened.refreshToken, user: presentMe(actor) }
+}
+
+export function presentMe({ id, orgId, role, name, email, language, org }: Actor): Me {
+  const organization = {
+    name: org.name,
+    timeZone: org.timeZone,
+    legalRules: org.legalRules,
+    optionDays: org.optionDays,
+  }
+  return { id, orgId, role, name, email, language, organization }
+}
+
+export function sessionCookie(exchange: Exchange): string | undefined {
+  return usesCookies(exchange) ? exchange.request.cookies[COOKIE] : undefined
+}
+
+export function clearSessionCookie(exchange: Exchange): void {
+  if (usesCookies(exchange)) exchange.reply.clearCookie(COOKIE, { path: COOKIE_PATH })
+}
+
+// A cookie is shared by every tab, and in the demo each tab has its own user.
+function usesCookies({ runtime }: Exchange): boolean {
+  return !runtime.settings.demo
+}

@@ -1,0 +1,68 @@
+import * as sessionRoutes from '@crm/domain/accounts/session-contract'
+import * as userRoutes from '@crm/domain/accounts/user-contract'
+import { refuse } from '@crm/domain/errors'
+import * as organizationRoutes from '@crm/domain/organization/contract'
+import { loadActor } from '../../access/actor.ts'
+import { actorOfToken, bearerToken, contextOf } from '../../http/authenticate.ts'
+import { direct, read, write } from '../../http/endpoint.ts'
+import { acceptInvitation, describeInvitation, linkInvitation } from './accept-invitation.ts'
+import { chooseLanguage, editUser } from './edit-user.ts'
+import { inviteUser, renewInvitation } from './invite-user.ts'
+import { editOrganization, getOrganization } from './organization.ts'
+import { clearSessionCookie, presentMe, presentSession, sessionCookie } from './present-session.ts'
+import { findProjectTeam, findUsers, getUser } from './queries.ts'
+import { endSessions, renewSession } from './sessions.ts'
+import { signIn } from './sign-in.ts'
+
+export const accountEndpoints = [
+  direct(sessionRoutes.signIn, async (exchange, { body }) =>
+    presentSession(exchange, await signIn(exchange.runtime.newWork(), body)),
+  ),
+  direct(sessionRoutes.refreshSession, async (exchange, { body }) => {
+    const { runtime, request } = exchange
+    const refreshToken = body.refreshToken ?? sessionCookie(exchange)
+    const proof = refreshToken ? { refreshToken } : await actorOfToken(runtime, bearerToken(request))
+    return presentSession(
+      exchange,
+      await renewSession(runtime.newWork(), proof ?? refuse({ code: 'signed_out' })),
+    )
+  }),
+  direct(sessionRoutes.signOut, async (exchange) => {
+    const context = contextOf(exchange)
+    await endSessions(context, { id: context.actor.sessionId })
+    clearSessionCookie(exchange)
+  }),
+  direct(sessionRoutes.readInvitation, ({ runtime }, { body }) =>
+    describeInvitation(runtime.newWork(), body.code),
+  ),
+  direct(sessionRoutes.acceptInvitation, async (exchange, { body }) =>
+    presentSession(exchange, await acceptInvitation(exchange.runtime.newWork(), body)),
+  ),
+  write(sessionRoutes.linkInvitation, { change: (tx, { body }) => linkInvitation(tx, body.code) }),
+  read(sessionRoutes.getMe, async ({ actor }) => presentMe(actor)),
+  write(sessionRoutes.editMe, {
+    change: (tx, { body }) => chooseLanguage(tx, body.language),
+    present: async (context) =>
+      presentMe((await loadActor(context, context.actor.sessionId)) ?? refuse({ code: 'signed_out' })),
+  }),
+
+  read(userRoutes.listUsers, (context, { query }) => findUsers(context, query)),
+  write(userRoutes.inviteUser, { change: (tx, { body }) => inviteUser(tx, body), present: getUser }),
+  write(userRoutes.editUser, {
+    change: (tx, { params, body }) => editUser(tx, params.id, body),
+    present: getUser,
+  }),
+  write(userRoutes.renewInvitation, {
+    change: (tx, { params }) => renewInvitation(tx, params.id),
+    present: getUser,
+  }),
+  read(userRoutes.listProjectTeam, (context, { params, query }) =>
+    findProjectTeam(context, params.id, query),
+  ),
+
+  read(organizationRoutes.getOrganization, getOrganization),
+  write(organizationRoutes.editOrganization, {
+    change: (tx, { body }) => editOrganization(tx, body),
+    present: getOrganization,
+  }),
+]

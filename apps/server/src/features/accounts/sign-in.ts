@@ -1,0 +1,31 @@
+import type * as routes from '@crm/domain/accounts/session-contract'
+import { refuse } from '@crm/domain/errors'
+import type { Body } from '@crm/domain/route'
+import type { Work } from '../../platform/work.ts'
+import { hashPassword, passwordFits } from './passwords.ts'
+import { type OpenedSession, openSession } from './sessions.ts'
+
+export async function signIn(work: Work, body: Body<typeof routes.signIn>): Promise<OpenedSession> {
+  const accounts = await work.db
+    .selectFrom('users')
+    .innerJoin('organizations', 'organizations.id', 'users.orgId')
+    .select(['users.id', 'users.orgId', 'users.passwordHash', 'organizations.name as orgName'])
+    .where(({ and }) => and({ 'users.email': body.email, 'users.active': true, 'users.orgId': body.orgId }))
+    .where('users.passwordHash', 'is not', null)
+    .$narrowType<{ passwordHash: string }>()
+    .orderBy('organizations.name')
+    .execute()
+
+  // An unknown address takes as long as a known one, so timing does not tell which exist.
+  if (accounts.length === 0) await hashPassword(body.password)
+  const fits = await Promise.all(
+    accounts.map(({ passwordHash }) => passwordFits(passwordHash, body.password)),
+  )
+  const matching = accounts.filter((_, index) => fits[index])
+
+  if (matching.length > 1) {
+    const organizations = matching.map(({ orgId, orgName }) => ({ id: orgId, name: orgName }))
+    refuse({ code: 'choose_organization', organizations })
+  }
+  return openSession(work, matching[0] ?? refuse({ code: 'wrong_credentials' }), body.browser)
+}

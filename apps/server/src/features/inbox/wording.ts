@@ -1,0 +1,91 @@
+import type { Language } from '@crm/domain/fields'
+import { formats } from '@crm/domain/format'
+import type { NotificationEvent } from '@crm/domain/inbox/events'
+import type { SaleStep } from '@crm/domain/sales/steps'
+
+interface Facts {
+  lot: string
+  by: string
+  amount: string
+  step: string
+}
+
+const sentences: Record<Language, Record<NotificationEvent, (facts: Facts) => string>> = {
+  en: {
+    optionPlaced: ({ by, lot }) => `${by} placed an option on lot ${lot}`,
+    optionExtended: ({ by, lot }) => `${by} extended the option on lot ${lot}`,
+    optionHandedOver: ({ by, lot }) => `${by} handed over the option on lot ${lot}`,
+    optionReleased: ({ by, lot }) => `${by} released the option on lot ${lot}`,
+    optionExpired: ({ lot }) => `The option on lot ${lot} expired`,
+    discountRequested: ({ by, amount, lot }) => `${by} asks for a discount of ${amount} on lot ${lot}`,
+    discountApproved: ({ by, amount, lot }) => `${by} approved the discount of ${amount} on lot ${lot}`,
+    discountRefused: ({ by, amount, lot }) => `${by} refused the discount of ${amount} on lot ${lot}`,
+    saleSubmitted: ({ by, lot }) => `${by} submitted a reservation of lot ${lot}`,
+    saleSentBack: ({ by, lot }) => `${by} sent the reservation of lot ${lot} back for correction`,
+    saleCorrected: ({ by, lot }) => `${by} corrected the reservation of lot ${lot}`,
+    stepReached: ({ step, lot }) => `Lot ${lot}: ${step}`,
+    stepUndone: ({ step, lot }) => `Lot ${lot} is back at “${step}”`,
+    documentAdded: ({ lot }) => `New document for lot ${lot}`,
+    registrationAccepted: ({ by }) => `${by} registered a client`,
+    registrationRefused: ({ by }) => `A registration by ${by} was refused as a duplicate`,
+  },
+  fr: {
+    optionPlaced: ({ by, lot }) => `${by} a posé une option sur le lot ${lot}`,
+    optionExtended: ({ by, lot }) => `${by} a prolongé l’option sur le lot ${lot}`,
+    optionHandedOver: ({ by, lot }) => `${by} a transféré l’option sur le lot ${lot}`,
+    optionReleased: ({ by, lot }) => `${by} a libéré l’option sur le lot ${lot}`,
+    optionExpired: ({ lot }) => `L’option sur le lot ${lot} a expiré`,
+    discountRequested: ({ by, amount, lot }) => `${by} demande une remise de ${amount} sur le lot ${lot}`,
+    discountApproved: ({ by, amount, lot }) => `${by} a accordé la remise de ${amount} sur le lot ${lot}`,
+    discountRefused: ({ by, amount, lot }) => `${by} a refusé la remise de ${amount} sur le lot ${lot}`,
+    saleSubmitted: ({ by, lot }) => `${by} a soumis une réservation du lot ${lot}`,
+    saleSentBack: ({ by, lot }) => `${by} a renvoyé la réservation du lot ${lot} pour correction`,
+    saleCorrected: ({ by, lot }) => `${by} a corrigé la réservation du lot ${lot}`,
+    stepReached: ({ step, lot }) => `Lot ${lot}\u00A0: ${step}`,
+    stepUndone: ({ step, lot }) => `Le lot ${lot} revient à «\u00A0${step}\u00A0»`,
+    documentAdded: ({ lot }) => `Nouveau document pour le lot ${lot}`,
+    registrationAccepted: ({ by }) => `${by} a dénoncé un client`,
+    registrationRefused: ({ by }) => `Une dénonciation de ${by} a été refusée pour doublon`,
+  },
+}
+
+const steps: Record<Language, Record<SaleStep, string>> = {
+  en: {
+    submitted: 'reservation submitted',
+    approved: 'reservation approved',
+    signed: 'contract signed',
+    loanOffer: 'loan offer received',
+    notaryDeed: 'deed signed',
+    delivered: 'keys handed over',
+    cancelled: 'sale cancelled',
+  },
+  fr: {
+    submitted: 'réservation soumise',
+    approved: 'réservation validée',
+    signed: 'contrat signé',
+    loanOffer: 'offre de prêt reçue',
+    notaryDeed: 'acte signé',
+    delivered: 'clés remises',
+    cancelled: 'vente annulée',
+  },
+}
+
+interface Wordable {
+  event: NotificationEvent
+  params: { lot?: string; amount?: number; step?: SaleStep }
+  byName: string | null
+  projectName: string
+}
+
+export function wordNotification(
+  { event, params, byName, projectName }: Wordable,
+  language: Language,
+): string {
+  const sentence = sentences[language][event]({
+    lot: params.lot ?? '',
+    by: byName ?? '',
+    amount: formats[language].money(params.amount ?? 0),
+    step: params.step ? steps[language][params.step] : '',
+  })
+  return `${sentence} · ${projectName}`
+}

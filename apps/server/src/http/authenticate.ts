@@ -1,0 +1,35 @@
+import type { Role } from '@crm/domain/accounts/roles'
+import { authorize, refuse } from '@crm/domain/errors'
+import type { FastifyRequest } from 'fastify'
+import { type Actor, type Context, loadActor } from '../access/actor.ts'
+import type { Runtime } from '../platform/runtime.ts'
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    actor: Actor | null
+  }
+}
+
+export function bearerToken(request: FastifyRequest): string | undefined {
+  return /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1]
+}
+
+export async function actorOfToken(runtime: Runtime, token: string | undefined): Promise<Actor | undefined> {
+  const work = runtime.newWork()
+  const sessionId = token && (await runtime.tokens.sessionIdOf(token, work.now))
+  return sessionId ? loadActor(work, sessionId) : undefined
+}
+
+/** Runs before the body is read, so that an outsider learns nothing from validation and uploads nothing. */
+export async function authenticate(
+  runtime: Runtime,
+  request: FastifyRequest,
+  roles: readonly Role[],
+): Promise<void> {
+  request.actor = (await actorOfToken(runtime, bearerToken(request))) ?? refuse({ code: 'signed_out' })
+  authorize(roles.includes(request.actor.role))
+}
+
+export function contextOf({ runtime, request }: { runtime: Runtime; request: FastifyRequest }): Context {
+  return { ...runtime.newWork(), actor: request.actor ?? refuse({ code: 'signed_out' }) }
+}

@@ -1,0 +1,38 @@
+import { PostgresDialect } from 'kysely'
+import pg from 'pg'
+import type { Log } from '../log.ts'
+import { StartupError } from '../startup-error.ts'
+import { type Engine, parsers } from './engine.ts'
+
+const OLDEST_VERSION = 15
+
+export async function connectPostgres(connectionString: string, log: Log): Promise<Engine> {
+  const types = new pg.TypeOverrides()
+  for (const [oid, parser] of Object.entries(parsers)) types.setTypeParser(Number(oid), parser)
+  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 10_000 })
+  // Without a listener, a connection that the server drops would end the process.
+  pool.on('error', (error) => log.warn({ err: error }, 'lost an idle database connection'))
+  pool.on('connect', (client) => client.on('error', () => {}))
+
+  try {
+    await checkVersion(pool)
+  } catch (error) {
+    await pool.end()
+    throw new StartupError(`DATABASE_URL cannot be used: ${describe(error)}`, { cause: error })
+  }
+  return { dialect: new PostgresDialect({ pool }), bossOptions: { connectionString, max: 2 }, upkeep: [] }
+}
+
+async function checkVersion(pool: pg.Pool): Promise<void> {
+  const { rows } = await pool.query<{ major: number }>(
+    `select current_setting('server_version_num')::int / 10000 as major`,
+  )
+  const major = rows[0]?.major ?? 0
+  if (major < OLDEST_VERSION)
+    throw new Error(`it is PostgreSQL ${major}, and ${OLDEST_VERSION} or later is needed`)
+}
+
+function describe(error: unknown): string {
+  if (error instanceof AggregateError) return describe(error.errors[0])
+  return error instanceof Error ? error.message : String(error)
+}

@@ -1,0 +1,43 @@
+import { type Problem, refuse } from '@crm/domain/errors'
+import { fold } from '@crm/domain/search-text'
+import { type Expression, sql, type SqlBool } from 'kysely'
+
+export { v7 as newId } from 'uuid'
+
+/** `column` is one of `values`. Unlike `in`, it takes an empty list and keeps one statement for any length. */
+export function isAnyOf(column: string, values: readonly (string | number)[]) {
+  return sql<SqlBool>`${sql.ref(column)} = any(${values})`
+}
+
+export function contains(text: Expression<unknown>, part: string) {
+  return sql<SqlBool>`${text} like ${`%${part.replace(/[\\%_]/g, '\\$&')}%`}`
+}
+
+/** A folded column holds every word that was typed, in any order. */
+export function hasEveryWord(foldedText: Expression<unknown>, typed: string) {
+  const words = fold(typed).split(/\s+/).slice(0, 10)
+  return sql<SqlBool>`(${sql.join(
+    words.map((word) => contains(foldedText, word)),
+    sql` and `,
+  )})`
+}
+
+/** The rank of a column's value in a list, to sort by a business order rather than by spelling. */
+export function rankIn(column: string, values: readonly string[]) {
+  return sql<number>`array_position(array[${sql.join(values.map((value) => sql.lit(value)))}], ${sql.ref(column)})`
+}
+
+export const nextVersion = sql<number>`version + 1`
+
+/** An edit made from a stale screen is refused rather than written over a colleague's. */
+export function checkVersion(record: { version: number }, seen: number | undefined): void {
+  if (seen !== undefined && seen !== record.version) refuse({ code: 'stale_version' })
+}
+
+/** A `catch` handler that turns the violation of one constraint into a refusal. */
+export function refuseOn(constraint: string, problem: Problem) {
+  return (error: unknown): never => {
+    if (error instanceof Error && 'constraint' in error && error.constraint === constraint) refuse(problem)
+    throw error
+  }
+}

@@ -1,0 +1,278 @@
+import type { Role } from '@crm/domain/accounts/roles'
+import type { Day } from '@crm/domain/calendar'
+import type { MaritalStatus } from '@crm/domain/contacts/contract'
+import type { Audience, DocumentKind, DocumentStatus, TemplateKind } from '@crm/domain/documents/contract'
+import type { Language } from '@crm/domain/fields'
+import type { NotificationEvent, NotificationParams } from '@crm/domain/inbox/events'
+import type { OptionStatus } from '@crm/domain/options/policy'
+import type { LegalRules } from '@crm/domain/organization/contract'
+import type { RegistrationStatus } from '@crm/domain/registrations/contract'
+import type { DiscountStatus } from '@crm/domain/sales/discount-contract'
+import type { CancelReason, Financing, SaleStep } from '@crm/domain/sales/steps'
+import type { ProjectStatus } from '@crm/domain/stock/project-contract'
+import type { UnitEventDetails, UnitEventKind } from '@crm/domain/stock/unit-contract'
+import type { Hold, UnitType } from '@crm/domain/stock/units'
+import type { Generated, Selectable } from 'kysely'
+
+export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>
+
+interface InOrg {
+  orgId: string
+}
+
+interface Entity extends InOrg {
+  id: string
+}
+
+interface Versioned {
+  version: Generated<number>
+}
+
+interface PricedLot extends InOrg {
+  unitId: string
+  price: number
+  vatRate: number
+}
+
+interface SaleTerms {
+  price: number
+  discount: number
+  financing: Financing
+  loanAmount: number | null
+  deposit: number
+  plannedDeedOn: Day
+}
+
+/** The schema as the migrations leave it, in camel case. */
+export interface Tables {
+  secrets: { name: string; value: string }
+  setupCodes: { codeHash: string; expiresAt: Date }
+  organizations: Versioned & {
+    id: string
+    name: string
+    optionDays: Generated<number>
+    registrationDays: Generated<number>
+    timeZone: string
+    language: Language
+    legalRules: LegalRules
+    createdAt: Date
+  }
+  users: Entity &
+    Versioned & {
+      role: Role
+      name: string
+      email: string
+      /** Null until the invitation is accepted. */
+      passwordHash: string | null
+      active: Generated<boolean>
+      optionQuota: number | null
+      allProjects: boolean
+      pushEnabled: Generated<boolean>
+      language: Language | null
+      createdAt: Date
+    }
+  userProjects: InOrg & { userId: string; projectId: string }
+  sessions: Entity & {
+    userId: string
+    refreshTokenHash: string
+    browser: boolean
+    expiresAt: Date
+    createdAt: Date
+  }
+  invitations: InOrg & { code: string; userId: string | null; contactId: string | null; expiresAt: Date }
+  clientContacts: InOrg & { contactId: string; userId: string }
+  idempotencyKeys: InOrg & {
+    userId: string
+    route: string
+    key: string
+    requestHash: string
+    recordId: string
+    expiresAt: Date
+  }
+  files: Entity & {
+    contactId: string | null
+    name: string
+    contentType: string
+    bytes: number
+    sha256: string
+    createdAt: Date
+  }
+  contacts: Entity &
+    Versioned & {
+      ownerId: string
+      firstName: Generated<string>
+      lastName: Generated<string>
+      companyName: string | null
+      siren: string | null
+      signatory: string | null
+      email: string | null
+      phone: string | null
+      address: string | null
+      postcode: string | null
+      city: string | null
+      budget: number | null
+      birthDate: Day | null
+      birthPlace: string | null
+      maritalStatus: MaritalStatus | null
+      language: Language | null
+      source: string | null
+      sortName: string
+      searchText: string
+      createdAt: Date
+    }
+  contactNotes: Entity & { contactId: string; authorId: string; text: string; at: Date }
+  projects: Entity &
+    Versioned & {
+      name: string
+      city: string
+      deliveryQuarter: string
+      status: ProjectStatus
+      address: string | null
+      postcode: string | null
+      sellingCompany: string | null
+      notary: string | null
+      escrowHolder: string | null
+      completionGuarantor: string | null
+      mediator: string | null
+      plannedDeedOn: Day | null
+      searchText: string
+      createdAt: Date
+    }
+  projectAnnexes: Entity & { projectId: string; fileId: string }
+  units: Entity &
+    Versioned & {
+      projectId: string
+      lot: string
+      lotKey: string
+      lotSort: string
+      building: string | null
+      type: UnitType
+      floor: number | null
+      surfaceM2: number
+      outdoorM2: number | null
+      orientation: string | null
+      price: number
+      vatRate: number
+      homeId: string | null
+      withheld: Generated<boolean>
+      planFileId: string | null
+      hold: Hold | null
+      optionId: string | null
+      heldUntil: Date | null
+      saleId: string | null
+      updatedAt: Date
+    }
+  unitEvents: Entity & {
+    unitId: string
+    kind: UnitEventKind
+    details: UnitEventDetails
+    byUserId: string | null
+    optionId: string | null
+    saleId: string | null
+    at: Date
+  }
+  registrations: Entity & {
+    contactId: string
+    projectId: string
+    partnerId: string
+    emailKey: string | null
+    phoneKey: string | null
+    status: RegistrationStatus
+    expiresAt: Date
+    createdAt: Date
+  }
+  options: Entity & {
+    projectId: string
+    unitId: string
+    contactId: string | null
+    userId: string
+    partnerId: string | null
+    status: OptionStatus
+    comment: string
+    expiresAt: Date
+    createdAt: Date
+  }
+  optionLines: PricedLot & { optionId: string }
+  discountRequests: Entity & {
+    projectId: string
+    unitId: string
+    contactId: string
+    userId: string
+    price: number
+    amount: number
+    comment: string
+    status: DiscountStatus
+    decidedById: string | null
+    saleId: string | null
+    createdAt: Date
+  }
+  sales: Entity &
+    Versioned &
+    SaleTerms & {
+      projectId: string
+      unitId: string
+      optionId: string | null
+      userId: string
+      partnerId: string | null
+      step: SaleStep
+      stepOn: Day
+      /** Null until approval, and for a reservation that was rejected. */
+      approvedOn: Day | null
+      correctionNote: string | null
+      createdAt: Date
+    }
+  saleLines: PricedLot & { saleId: string; position: number; live: Generated<boolean> }
+  saleBuyers: InOrg & { saleId: string; contactId: string; position: number }
+  saleEvents: Entity & {
+    saleId: string
+    fromStep: SaleStep | null
+    toStep: SaleStep
+    byUserId: string
+    happenedOn: Day
+    reason: CancelReason | null
+    note: string | null
+    position: number
+    at: Date
+  }
+  saleRevisions: Entity & SaleTerms & { saleId: string; byUserId: string; effectiveOn: Day; at: Date }
+  saleRevisionLines: PricedLot & { revisionId: string }
+  saleRevisionBuyers: InOrg & { revisionId: string; contactId: string }
+  templates: Entity &
+    Versioned & {
+      projectId: string | null
+      name: string
+      kind: TemplateKind
+      language: Language
+      isDefault: boolean
+      body: string
+      updatedAt: Date
+    }
+  documents: Entity &
+    Versioned & {
+      saleId: string
+      kind: DocumentKind
+      name: string
+      templateId: string | null
+      fileId: string | null
+      status: DocumentStatus
+      audience: Audience
+      superseded: Generated<boolean>
+      draft: Generated<boolean>
+      /** The values that a generated PDF was made from. */
+      mergeValues: object | null
+      byUserId: string
+      createdAt: Date
+    }
+  messages: Entity & { saleId: string; authorId: string; text: string; audience: Audience; at: Date }
+  notifications: Entity & {
+    userId: string
+    projectId: string
+    event: NotificationEvent
+    params: NotificationParams
+    targetId: string
+    byUserId: string | null
+    read: Generated<boolean>
+    at: Date
+  }
+  auditEntries: Entity & { byUserId: string; action: string; targetId: string; changes: object; at: Date }
+}

@@ -1,0 +1,63 @@
+import type { Readable } from 'node:stream'
+import { refuse } from '@crm/domain/errors'
+import { fileTypeFromBuffer } from 'file-type'
+import { newId } from './database/sql.ts'
+import type { Row } from './database/tables.ts'
+import { sha256 } from './secrets.ts'
+import type { Work, WorkTx } from './work.ts'
+
+export interface Upload {
+  name: string
+  content: Buffer
+}
+
+export interface Download {
+  name: string
+  contentType: string
+  content: Buffer | Readable
+}
+
+/** A file whose bytes are safely stored. It has no row until `recordFile`. */
+export type StoredFile = Omit<Row<'files'>, 'contactId' | 'createdAt'>
+
+export const PDF = 'application/pdf'
+export const PDF_OR_PICTURE = [PDF, 'image/png', 'image/jpeg', 'image/webp']
+
+export async function storeFile(
+  { files }: Work,
+  orgId: string,
+  { name, content, contentType }: Upload & { contentType: string },
+): Promise<StoredFile> {
+  const key = { orgId, id: newId() }
+  await files.put(key, content)
+  return { ...key, name, contentType, bytes: content.length, sha256: sha256(content) }
+}
+
+/** Types an upload by its content, whatever its name says, and gives it the matching extension. */
+export async function identifyUpload(upload: Upload, accepted: string[]) {
+  const type = await fileTypeFromBuffer(upload.content)
+  if (!type || !accepted.includes(type.mime)) refuse({ code: 'file_type_not_accepted', accepted })
+  const stem = upload.name
+    .toWellFormed()
+    .normalize()
+    .replace(/\.[a-z][a-z\d]{1,4}$/i, '')
+    .replace(/[\p{Control}\p{Format}/\\]/gu, '')
+  const name = `${Array.from(stem).slice(0, 150).join('').trim() || 'file'}.${type.ext}`
+  return { name, content: upload.content, contentType: type.mime }
+}
+
+/** `contactId` names the person whose data the file holds, which erasure depends on. */
+export async function recordFile(tx: WorkTx, file: StoredFile, contactId: string | null): Promise<string> {
+  await tx.db
+    .insertInto('files')
+    .values({ ...file, contactId, createdAt: tx.now })
+    .execute()
+  return file.id
+}
+
+export async function download(
+  { files }: Work,
+  file: Pick<Row<'files'>, 'orgId' | 'id' | 'name' | 'contentType'>,
+): Promise<Download> {
+  return { name: file.name, contentType: file.contentType, content: await files.stream(file) }
+}

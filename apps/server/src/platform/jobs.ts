@@ -1,0 +1,54 @@
+import { fromKysely, PgBoss } from 'pg-boss'
+import type { Engine } from './database/engine.ts'
+import type { Log } from './log.ts'
+import type { Work, WorkTx } from './work.ts'
+
+export interface Job<Data extends object = object> {
+  name: string
+  /** A scheduled job also runs at each start, to catch up on the time the server was down. */
+  cron?: string
+  run(work: Work, data: Data): Promise<void>
+}
+
+export interface JobQueue {
+  /** Commits with the transaction. `data` holds ids, never personal values. */
+  enqueue: <Data extends object>(tx: WorkTx, job: Job<Data>, data: Data, runAt?: Date) => Promise<void>
+}
+
+export type JobRunner = Awaited<ReturnType<typeof openJobs>>
+
+export async function openJobs(engine: Engine, jobs: Job[], log: Log) {
+  const boss = new PgBoss(engine.bossOptions)
+  boss.on('error', (error) => log.error({ err: error }, 'the job queue failed'))
+  await boss.start()
+  // Sending to a queue that pg-boss has not met makes it query outside the caller's transaction.
+  for (const { name } of jobs) await boss.createQueue(name)
+
+  const queue: JobQueue = {
+    async enqueue(tx, job, data, runAt = tx.now) {
+      // pg-boss keeps the database's time, so it is given a delay rather than one of our dates.
+      const startAfter = Math.max(0, Math.ceil((runAt.getTime() - tx.now.getTime()) / 1000))
+      await boss.send(job.name, data, { db: fromKysely(tx.db), startAfter })
+    },
+  }
+
+  async function startWorking(newWork: () => Work): Promise<void> {
+    for (const job of jobs) {
+      await boss.work<object>(job.name, { burstWhenBatchFull: true }, async (batch) => {
+        try {
+          for (const { data } of batch) await job.run(newWork(), data)
+        } catch (error) {
+          log.error({ err: error, job: job.name }, 'a job failed')
+          // pg-boss stores what is thrown, and a database error can quote a row.
+          throw new Error('The job failed: see the server’s log')
+        }
+      })
+      if (job.cron) {
+        await boss.schedule(job.name, job.cron)
+        await boss.send(job.name)
+      }
+    }
+  }
+
+  return { queue, startWorking, close: () => boss.stop() }
+}

@@ -1,0 +1,56 @@
+import { mkdirSync } from 'node:fs'
+import { join } from 'node:path'
+import { sql } from 'kysely'
+import { openDatabase } from './database/database.ts'
+import { diskFileStore } from './file-store.ts'
+import { type Job, openJobs } from './jobs.ts'
+import { createLog } from './log.ts'
+import { loadSecret } from './secrets.ts'
+import type { Settings } from './settings.ts'
+import { StartupError } from './startup-error.ts'
+import { createTokens } from './tokens.ts'
+import type { Work } from './work.ts'
+
+export type Clock = () => Date
+export const systemClock: Clock = () => new Date()
+
+export type Runtime = Awaited<ReturnType<typeof openRuntime>>
+
+/** Opens everything that lives as long as the process. */
+export async function openRuntime(settings: Settings, clock: Clock, jobs: Job[]) {
+  createDataFolder(settings.dataDir)
+  const log = createLog(settings.logLevel)
+  const { db, engine, close: closeDatabase } = await openDatabase(settings, log)
+  const files = diskFileStore(join(settings.dataDir, 'files'))
+  const tokens = await createTokens(await loadSecret(db, 'token-key'))
+  const runner = await openJobs(engine, [...jobs, ...upkeepJobs(engine.upkeep)], log)
+  const newWork = (): Work => ({ db, now: clock(), files, jobs: runner.queue })
+
+  return {
+    settings,
+    log,
+    clock,
+    tokens,
+    newWork,
+    startJobs: () => runner.startWorking(newWork),
+    async close() {
+      await runner.close()
+      await closeDatabase()
+    },
+  }
+}
+
+function createDataFolder(dataDir: string): void {
+  try {
+    mkdirSync(dataDir, { recursive: true, mode: 0o700 })
+  } catch (cause) {
+    throw new StartupError(`DATA_DIR: ${dataDir} is not a folder and cannot be created`, { cause })
+  }
+}
+
+function upkeepJobs(statements: string[]): Job[] {
+  async function run({ db }: Work) {
+    for (const statement of statements) await sql.raw(statement).execute(db)
+  }
+  return statements.length === 0 ? [] : [{ name: 'database-upkeep', cron: '7 * * * *', run }]
+}

@@ -1,0 +1,38 @@
+import { createHash, randomBytes, randomInt } from 'node:crypto'
+import type { Db } from './database/database.ts'
+
+export function randomToken(): string {
+  return randomBytes(32).toString('base64url')
+}
+
+// No 0, 1, I, L or O: a code may be read aloud or retyped.
+const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ'
+
+/** Twenty characters, about 99 bits. */
+export function randomCode(): string {
+  return Array.from({ length: 20 }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('')
+}
+
+/** A code as it was issued, from how it was typed. */
+export function normalizeCode(typed: string): string {
+  return typed.toUpperCase().replace(/[\s-]/g, '')
+}
+
+export function sha256(content: string | Uint8Array): string {
+  return createHash('sha256').update(content).digest('hex')
+}
+
+/** A key made at first use and kept in the database, so that every server process has the same. */
+export async function loadSecret(db: Db, name: string): Promise<string> {
+  await db
+    .insertInto('secrets')
+    .values({ name, value: randomToken() })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute()
+  const secret = await db
+    .selectFrom('secrets')
+    .select('value')
+    .where('name', '=', name)
+    .executeTakeFirstOrThrow()
+  return secret.value
+}

@@ -1,0 +1,44 @@
+import { webcrypto } from 'node:crypto'
+import type { Role } from '@crm/domain/accounts/roles'
+import { errors, jwtVerify, SignJWT } from 'jose'
+
+const TOKEN_SECONDS = 60 * 60
+
+interface Claims {
+  /** The session, which is looked up on every request. */
+  sid: string
+  uid: string
+  orgId: string
+  role: Role
+}
+
+export type Tokens = Awaited<ReturnType<typeof createTokens>>
+
+export async function createTokens(secret: string) {
+  const algorithm = { name: 'HMAC', hash: 'SHA-256' }
+  const key = await webcrypto.subtle.importKey('raw', Buffer.from(secret), algorithm, false, [
+    'sign',
+    'verify',
+  ])
+
+  return {
+    sign(claims: Claims, now: Date): Promise<string> {
+      return new SignJWT({ ...claims })
+        .setProtectedHeader({ alg: 'HS256' })
+        .setIssuedAt(now)
+        .setExpirationTime(Math.floor(now.getTime() / 1000) + TOKEN_SECONDS)
+        .sign(key)
+    },
+
+    /** The session that a token belongs to, or null for a forged or expired one. */
+    async sessionIdOf(token: string, now: Date): Promise<string | null> {
+      try {
+        const { payload } = await jwtVerify<Claims>(token, key, { algorithms: ['HS256'], currentDate: now })
+        return payload.sid
+      } catch (error) {
+        if (error instanceof errors.JOSEError) return null
+        throw error
+      }
+    },
+  }
+}

@@ -1,0 +1,13 @@
+import { forgetEndedSessions } from '../features/accounts/sessions.ts'
+import { forgetOldIdempotencyKeys } from '../http/idempotency.ts'
+import type { Job } from '../platform/jobs.ts'
+
+/** Reads and writes already treat what has lapsed as over. This records it, and tells those concerned. */
+export const expiryJob: Job = {
+  name: 'expiry',
+  cron: '*/15 * * * *',
+  async run(work) {
+    await forgetEndedSessions(work)
+    await forgetOldIdempotencyKeys(work)
+  },
+}

@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto'
+import { cpSync, mkdtempSync } from 'node:fs'
+import { join } from 'node:path'
+import pg from 'pg'
+import { inject } from 'vitest'
+import { openApp } from '../src/app.ts'
+import { readSettings } from '../src/platform/settings.ts'
+import { expiryJob } from '../src/workflows/expiry.ts'
+
+/** Every test starts at this moment: a Wednesday, 10:00 in Paris. */
+export const START = new Date('2027-01-06T09:00:00Z')
+
+let now = START
+
+export const clock = {
+  now: () => now,
+  set: (moment: Date | string) => void (now = new Date(moment)),
+  advance: ({ days = 0, minutes = 0 }) =>
+    clock.set(new Date(now.getTime() + (days * 24 * 60 + minutes) * 60_000)),
+}
+
+/** Set by CI, to run the same tests on a PostgreSQL server. */
+export const postgresUrl = process.env.TEST_DATABASE_URL
+
+let started
+
+/** One real server for each worker, on loopback. Tests keep apart by each making its own organization. */
+export function testServer() {
+  return (started ??= start())
+}
+
+export async function runExpiryJob() {
+  const { runtime } = await testServer()
+  await expiryJob.run(runtime.newWork(), {})
+}
+
+/** Settings for a database and a data folder that nothing else uses. */
+export async function freshEnvironment() {
+  const DATA_DIR = mkdtempSync(join(inject('scratch'), 'data-'))
+  if (!postgresUrl) {
+    cpSync(inject('preparedData'), DATA_DIR, { recursive: true })
+    return { DATA_DIR }
+  }
+  const url = new URL(postgresUrl)
+  url.pathname = `crm_test_${randomUUID().replaceAll('-', '')}`
+  const client = new pg.Client(postgresUrl)
+  await client.connect()
+  await client.query(`create database ${url.pathname.slice(1)}`)
+  await client.end()
+  return { DATA_DIR, DATABASE_URL: url.href }
+}
+
+async function start() {
+  const app = await openApp(readSettings(await freshEnvironment()), clock.now)
+  const url = await app.http.listen({ host: '127.0.0.1', port: 0 })
+  return { ...app, url, db: app.runtime.newWork().db }
+}

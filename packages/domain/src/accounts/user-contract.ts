@@ -1,0 +1,76 @@
+import { z } from 'zod'
+import { email, id, ids, named, requiredText, version } from '../fields.ts'
+import { defineRoute, pageOf, pageQuery } from '../route.ts'
+import { ADMINS, roles, SELLERS } from './roles.ts'
+
+export const user = z.object({
+  id,
+  orgId: id,
+  role: z.enum(roles),
+  name: z.string(),
+  email: z.string(),
+  active: z.boolean(),
+  /** How many active options a partner may hold. Null is unlimited and 0 is none. */
+  optionQuota: z.int().nullable(),
+  /** Null means every project. A partner always has a list. */
+  projectIds: z.array(id).nullable(),
+  pushEnabled: z.boolean(),
+  /** False until the user has accepted their invitation. */
+  joined: z.boolean(),
+  invitationCode: z.string().nullable(),
+  version: z.int(),
+})
+export type User = z.output<typeof user>
+
+const reach = {
+  optionQuota: z.int().min(0).max(10_000).nullable().optional(),
+  projectIds: ids(1000).nullable().optional(),
+}
+
+export const listUsers = defineRoute({
+  method: 'GET',
+  path: '/users',
+  summary: 'List admins, staff and partners, or the users of one role',
+  access: ADMINS,
+  query: pageQuery.extend({ role: z.enum(roles).optional() }),
+  output: pageOf(user),
+})
+
+export const inviteUser = defineRoute({
+  method: 'POST',
+  path: '/users',
+  summary: 'Invite a user',
+  access: ADMINS,
+  body: z.object({ name: requiredText(120), email, role: z.enum(roles), ...reach }),
+  output: user,
+  creates: true,
+  errors: ['email_in_use'],
+})
+
+export const editUser = defineRoute({
+  method: 'PATCH',
+  path: '/users/:id',
+  summary: 'Change a user’s name, quota or projects, or deactivate them',
+  access: ADMINS,
+  body: z.object({ name: requiredText(120).optional(), active: z.boolean().optional(), ...reach, version }),
+  output: user,
+  errors: ['last_admin', 'stale_version'],
+})
+
+export const renewInvitation = defineRoute({
+  method: 'POST',
+  path: '/users/:id/invitation',
+  summary: 'Replace a user’s invitation code with a new one',
+  access: ADMINS,
+  output: user,
+  errors: ['account_already_in_use'],
+})
+
+export const listProjectTeam = defineRoute({
+  method: 'GET',
+  path: '/projects/:id/team',
+  summary: 'List the admins and staff of a project, to whom an option can be handed',
+  access: SELLERS,
+  query: pageQuery,
+  output: pageOf(named),
+})

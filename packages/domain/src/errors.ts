@@ -1,0 +1,107 @@
+import type { FieldError } from './fields.ts'
+import type { Outstanding } from './sales/steps.ts'
+
+/** Every refusal that the product can give, with its HTTP status. */
+export const errorStatus = {
+  malformed_request: 400,
+  signed_out: 401,
+  wrong_credentials: 401,
+  not_allowed: 403,
+  not_found: 404,
+  too_large: 413,
+  internal_error: 500,
+
+  choose_organization: 409,
+  contact_linked_to_option: 409,
+  contact_linked_to_sale: 409,
+  client_held_by_another_partner: 409,
+  discount_already_decided: 409,
+  email_in_use: 409,
+  invitation_needs_sign_in: 409,
+  account_already_in_use: 409,
+  lot_number_in_use: 409,
+  option_ended: 409,
+  sale_changed: 409,
+  stale_version: 409,
+  unit_has_history: 409,
+  unit_held: 409,
+  unit_just_taken: 409,
+
+  invalid_fields: 422,
+  code_invalid: 422,
+  idempotency_key_reused: 422,
+  last_admin: 422,
+  file_missing: 422,
+  file_type_not_accepted: 422,
+  file_unreadable: 422,
+  unit_withheld: 422,
+  unit_attached_to_home: 422,
+  quota_reached: 422,
+  option_contact_not_buyer: 422,
+  discount_over_price: 422,
+  discount_needs_approval: 422,
+  deposit_over_net_price: 422,
+  deposit_over_legal_cap: 422,
+  loan_over_net_price: 422,
+  step_not_allowed: 422,
+  step_date_out_of_range: 422,
+  step_needs_confirmation: 422,
+  sale_not_approved: 422,
+  merge_fields_missing: 422,
+  template_invalid: 422,
+  text_not_printable: 422,
+} as const
+
+export type ErrorCode = keyof typeof errorStatus
+
+/** What a problem carries beside its code. Amounts are cents. */
+interface ErrorDetails {
+  malformed_request: { errors: FieldError[] }
+  invalid_fields: { errors: FieldError[] }
+  too_large: { maxBytes: number }
+  choose_organization: { organizations: { id: string; name: string }[] }
+  file_type_not_accepted: { accepted: string[] }
+  quota_reached: { quota: number }
+  discount_over_price: { max: number }
+  discount_needs_approval: { max: number }
+  deposit_over_net_price: { max: number }
+  deposit_over_legal_cap: { max: number; percent: number; article: string }
+  loan_over_net_price: { max: number }
+  step_date_out_of_range: { earliest: string; latest: string }
+  step_needs_confirmation: { outstanding: Outstanding[] }
+  merge_fields_missing: { fields: string[] }
+  template_invalid: { reason: 'syntax' | 'unknownFields' | 'tooHeavy'; fields: string[]; line: number | null }
+  text_not_printable: { characters: string[] }
+}
+
+export type Problem<Code extends ErrorCode = ErrorCode> = {
+  [C in Code]: { code: C } & (C extends keyof ErrorDetails ? ErrorDetails[C] : unknown)
+}[Code]
+
+/** A request that the product turns down. Any other exception is a fault. */
+export class Refusal extends Error {
+  readonly problem: Problem
+
+  constructor(problem: Problem) {
+    super(problem.code)
+    this.name = 'Refusal'
+    this.problem = problem
+  }
+}
+
+export function refuse(problem: Problem): never {
+  throw new Refusal(problem)
+}
+
+export function refuseField(field: string, code: FieldError['code']): never {
+  refuse({ code: 'invalid_fields', errors: [{ field, code }] })
+}
+
+/** Another's record and a missing one answer alike. */
+export function notFound(): never {
+  refuse({ code: 'not_found' })
+}
+
+export function authorize(allowed: boolean): asserts allowed {
+  if (!allowed) refuse({ code: 'not_allowed' })
+}

@@ -1,0 +1,43 @@
+import { z } from 'zod'
+import { EVERYONE } from '../accounts/roles.ts'
+import { id, instant, language } from '../fields.ts'
+import { defineRoute, pageOf, pageQuery } from '../route.ts'
+import { notificationEvents, notificationParams, notificationTypes, targetTypes } from './events.ts'
+
+export const notification = z.object({
+  id,
+  userId: id,
+  type: z.enum(notificationTypes),
+  event: z.enum(notificationEvents),
+  params: notificationParams,
+  targetType: z.enum(targetTypes),
+  targetId: id,
+  text: z.string(),
+  read: z.boolean(),
+  at: instant,
+})
+export type Notification = z.output<typeof notification>
+
+export const listNotifications = defineRoute({
+  method: 'GET',
+  path: '/notifications',
+  summary: 'List the user’s notifications, newest first, worded in `language` or else their own',
+  access: EVERYONE,
+  query: pageQuery.extend({ unread: z.stringbool().optional(), language: language.optional() }),
+  output: pageOf(notification),
+})
+
+export const readNotification = defineRoute({
+  method: 'POST',
+  path: '/notifications/:id/read',
+  summary: 'Mark a notification as read',
+  access: EVERYONE,
+  output: notification,
+})
+
+export const readAllNotifications = defineRoute({
+  method: 'POST',
+  path: '/notifications/read',
+  summary: 'Mark all of the user’s notifications as read',
+  access: EVERYONE,
+})

@@ -1,0 +1,40 @@
+import { z } from 'zod'
+import { cents } from '../fields.ts'
+import { saleSteps } from '../sales/steps.ts'
+
+export const notificationTypes = ['option', 'sale', 'step', 'message', 'registration'] as const
+export type NotificationType = (typeof notificationTypes)[number]
+
+export const targetTypes = ['unit', 'sale', 'contact'] as const
+export type TargetType = (typeof targetTypes)[number]
+
+/** What can be notified, with the type that it is filed under and the record that it opens. */
+export const eventKinds = {
+  optionPlaced: { type: 'option', targetType: 'unit' },
+  optionExtended: { type: 'option', targetType: 'unit' },
+  optionHandedOver: { type: 'option', targetType: 'unit' },
+  optionReleased: { type: 'option', targetType: 'unit' },
+  optionExpired: { type: 'option', targetType: 'unit' },
+  discountRequested: { type: 'sale', targetType: 'unit' },
+  discountApproved: { type: 'sale', targetType: 'unit' },
+  discountRefused: { type: 'sale', targetType: 'unit' },
+  saleSubmitted: { type: 'sale', targetType: 'sale' },
+  saleSentBack: { type: 'sale', targetType: 'sale' },
+  saleCorrected: { type: 'sale', targetType: 'sale' },
+  stepReached: { type: 'step', targetType: 'sale' },
+  stepUndone: { type: 'step', targetType: 'sale' },
+  documentAdded: { type: 'sale', targetType: 'sale' },
+  registrationAccepted: { type: 'registration', targetType: 'contact' },
+  registrationRefused: { type: 'registration', targetType: 'contact' },
+} as const satisfies Record<string, { type: NotificationType; targetType: TargetType }>
+
+export type NotificationEvent = keyof typeof eventKinds
+export const notificationEvents = Object.keys(eventKinds) as [NotificationEvent, ...NotificationEvent[]]
+
+/** Nothing personal is stored here, so that erasing a contact leaves no trace in anyone's inbox. */
+export const notificationParams = z.object({
+  lot: z.string().optional(),
+  step: z.enum(saleSteps).optional(),
+  amount: cents.optional(),
+})
+export type NotificationParams = z.output<typeof notificationParams>
