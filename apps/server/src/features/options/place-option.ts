@@ -1,0 +1,88 @@
+import { addCalendarDays } from '@crm/domain/calendar'
+import { notFound, refuse } from '@crm/domain/errors'
+import type * as routes from '@crm/domain/options/contract'
+import type { Body } from '@crm/domain/route'
+import type { Tx } from '../../access/actor.ts'
+import { visibleContacts, visibleUnits } from '../../access/scopes.ts'
+import { newId } from '../../platform/database/sql.ts'
+import { refuseIfHeldByAnotherPartner } from '../registrations/refuse-if-held.ts'
+import { announceOption } from './announce-option.ts'
+import { refuseIfAttached, refuseUnlessAvailable } from './availability.ts'
+import { holdForOption } from './hold-for-option.ts'
+import { lockUnits } from './lock-units.ts'
+
+export async function placeOption(tx: Tx, body: Body<typeof routes.placeOption>): Promise<string> {
+  const { actor, db, now } = tx
+  const { orgId } = actor
+  const { unitId, contactId, comment = '' } = body
+  const visible = await visibleUnits(tx).select('id').where('id', '=', unitId).executeTakeFirst()
+  const units = await lockUnits(tx, [(visible ?? notFound()).id])
+  const unit = units.find(({ id }) => id === unitId) ?? notFound()
+  const quota = await lockQuota(tx)
+  const contact = await lockContact(tx, contactId)
+
+  refuseIfAttached(unit)
+  for (const each of units) refuseUnlessAvailable(each, now)
+  if (quota !== null && (await countActiveOptions(tx)) >= quota) refuse({ code: 'quota_reached', quota })
+  await refuseIfHeldByAnotherPartner(tx, unit.projectId, [contact])
+
+  const option = await db
+    .insertInto('options')
+    .values({
+      id: newId(),
+      orgId,
+      projectId: unit.projectId,
+      unitId,
+      contactId,
+      userId: actor.id,
+      partnerId: actor.role === 'partner' ? actor.id : null,
+      status: 'active',
+      comment,
+      expiresAt: addCalendarDays(now, actor.org.optionDays, actor.org.timeZone),
+      createdAt: now,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow()
+  await db
+    .insertInto('optionLines')
+    .values(
+      units.map(({ id, price, vatRate }) => ({ orgId, optionId: option.id, unitId: id, price, vatRate })),
+    )
+    .execute()
+  await holdForOption(tx, option, units)
+  await announceOption(tx, option, 'optionPlaced', actor.id)
+  return option.id
+}
+
+/** The lock on the partner's row makes their simultaneous options count one another. */
+async function lockQuota({ db, actor }: Tx): Promise<number | null> {
+  if (actor.role !== 'partner') return null
+  const { optionQuota } = await db
+    .selectFrom('users')
+    .select('optionQuota')
+    .where('id', '=', actor.id)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow()
+  return optionQuota
+}
+
+/** Keeps the contact from being deleted before the option refers to it. */
+async function lockContact(tx: Tx, id: string) {
+  const contact = await visibleContacts(tx)
+    .select(['email', 'phone'])
+    .where('id', '=', id)
+    .forKeyShare()
+    .executeTakeFirst()
+  return contact ?? notFound()
+}
+
+async function countActiveOptions({ db, actor, now }: Tx): Promise<number> {
+  const { count } = await db
+    .selectFrom('options')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where('userId', '=', actor.id)
+    .where('status', '=', 'active')
+    .where('expiresAt', '>', now)
+    .executeTakeFirstOrThrow()
+  return count
+}
