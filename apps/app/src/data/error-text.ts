@@ -1,0 +1,122 @@
+import { type Problem, Refusal } from '@crm/domain/errors'
+import { t } from '@lingui/core/macro'
+import { currentFormats } from '../platform/language'
+import { fieldErrorText } from './field-error-text'
+import { Unreachable } from './transport'
+
+export function errorText(error: unknown): string {
+  if (error instanceof Unreachable)
+    return t`The server cannot be reached. Check your connection and try again.`
+  return problemText(error instanceof Refusal ? error.problem : { code: 'internal_error' })
+}
+
+/** Every refusal, in the reader's language. The compiler asks for a line when a code is added. */
+export function problemText(problem: Problem): string {
+  const format = currentFormats()
+  const max = 'max' in problem ? format.money(problem.max) : ''
+  switch (problem.code) {
+    case 'malformed_request':
+    case 'invalid_fields':
+      return problem.errors[0] ? fieldErrorText(problem.errors[0]) : t`This is not a valid value.`
+    case 'signed_out':
+      return t`Your session has ended. Sign in again.`
+    case 'wrong_credentials':
+      return t`Wrong e-mail or password.`
+    case 'not_allowed':
+    case 'not_found':
+      return t`Not allowed`
+    case 'too_large': {
+      const megabytes = Math.round(problem.maxBytes / 1024 / 1024)
+      return t`This is larger than the limit of ${megabytes} MB.`
+    }
+    case 'internal_error':
+    case 'idempotency_key_reused':
+      return t`Something went wrong. Try again.`
+    case 'choose_organization':
+      return t`Choose the organization to sign in to.`
+    case 'contact_linked_to_option':
+      return t`This contact holds an option, so it cannot be deleted. Release the option first.`
+    case 'contact_linked_to_sale':
+      return t`This contact is linked to a sale, so it cannot be deleted.`
+    case 'client_held_by_another_partner':
+      return t`Another partner has registered this client on the project.`
+    case 'discount_already_decided':
+      return t`This request has already been decided.`
+    case 'email_in_use':
+      return t`An account already uses this e-mail.`
+    case 'invitation_needs_sign_in':
+      return t`An account already uses this e-mail. Sign in to add this purchase to it.`
+    case 'account_already_in_use':
+      return t`This person already has an account.`
+    case 'lot_number_in_use':
+      return t`The project already has a unit with this lot number.`
+    case 'option_ended':
+      return t`This option has already ended.`
+    case 'sale_changed':
+      return t`The price or other details have just changed. Check them and try again.`
+    case 'stale_version':
+      return t`A colleague has just changed this. Check their changes, then try again.`
+    case 'unit_has_history':
+      return t`This unit has had an option or a sale: it cannot be deleted, and its lot number and type are fixed.`
+    case 'unit_held':
+      return t`This cannot change while an option or a sale holds the unit.`
+    case 'unit_just_taken':
+      return t`Unit just taken`
+    case 'code_invalid':
+      return t`This code is wrong, already used or expired. Ask for a new one.`
+    case 'last_admin':
+      return t`The last admin cannot be deactivated.`
+    case 'file_missing':
+      return t`This file is empty.`
+    case 'file_type_not_accepted':
+      return problem.accepted.length === 1
+        ? t`Choose a PDF.`
+        : t`Choose a PDF, or a PNG, JPEG or WebP picture.`
+    case 'file_unreadable':
+      return t`This PDF is damaged or needs a password.`
+    case 'unit_withheld':
+      return t`This unit is withheld from sale.`
+    case 'unit_attached_to_home':
+      return t`This unit is sold only with its home.`
+    case 'quota_reached': {
+      const { quota } = problem
+      return t`Option quota reached: you may hold ${quota} at a time.`
+    }
+    case 'option_contact_not_buyer':
+      return t`The option’s contact must be among the buyers.`
+    case 'discount_over_price':
+      return t`The discount cannot be more than the price (${max}).`
+    case 'discount_needs_approval':
+      return t`A discount above 10% (${max}) needs admin approval.`
+    case 'deposit_over_net_price':
+      return t`The deposit cannot be more than the net price (${max}).`
+    case 'deposit_over_legal_cap': {
+      const { article } = problem
+      const percent = format.percent(problem.percent)
+      return t`With this deed date the law allows at most ${percent}, or ${max} (article ${article}).`
+    }
+    case 'loan_over_net_price':
+      return t`The loan cannot be more than the net price (${max}).`
+    case 'step_not_allowed':
+      return t`This is not possible at the sale’s current step.`
+    case 'step_date_out_of_range': {
+      const earliest = format.longDay(problem.earliest)
+      const latest = format.longDay(problem.latest)
+      return t`Choose a day between ${earliest} and ${latest}.`
+    }
+    case 'step_needs_confirmation':
+      return t`This step needs your confirmation.`
+    case 'sale_not_approved':
+      return t`The reservation must be approved first.`
+    case 'merge_fields_missing': {
+      const fields = problem.fields.join(', ')
+      return t`The document cannot be generated. Missing: ${fields}`
+    }
+    case 'template_invalid':
+      return t`This template has an error. Ask an admin to correct it.`
+    case 'text_not_printable': {
+      const characters = problem.characters.join(' ')
+      return t`These characters cannot be printed: ${characters}. Write the text in Latin letters.`
+    }
+  }
+}

@@ -1,0 +1,89 @@
+import { errorStatus, type Problem, Refusal } from '@crm/domain/errors'
+import { MAX_UPLOAD_BYTES } from '@crm/domain/fields'
+import { type Output, type Params, pathOf, type Route } from '@crm/domain/route'
+import { parse as parseDisposition } from 'content-disposition'
+import { FetchError, ofetch } from 'ofetch'
+import type { z } from 'zod'
+import type { FetchedFile, PickedFile } from '../platform/files'
+import { serverAddress } from '../platform/server-address'
+import { followServerClock } from './clock'
+
+export type RouteInput<R extends Route> = (keyof Params<R> extends never
+  ? { params?: undefined }
+  : { params: Params<R> }) &
+  (R['body'] extends z.ZodType ? { body: z.input<R['body']> } : { body?: undefined }) &
+  (R['upload'] extends true ? { file: PickedFile } : { file?: undefined }) & {
+    query?: z.input<R['query']>
+    idempotencyKey?: string
+  }
+
+export type RouteResult<R extends Route> = R['output'] extends 'file' ? FetchedFile : Output<R>
+
+/** No answer came from the product's server. */
+export class Unreachable extends Error {}
+
+const ANSWER_TIMEOUT_MS = 30_000
+
+/** Sends one request. It throws a `Refusal` with the server's problem, or `Unreachable`. */
+export async function send<R extends Route>(
+  route: R,
+  input: RouteInput<R>,
+  token?: string,
+): Promise<RouteResult<R>> {
+  const isFile = route.output === 'file'
+  const { _data: data, headers } = await ofetch
+    .raw<unknown, 'json' | 'arrayBuffer'>(pathOf(route, input.params as Params<R>), {
+      baseURL: serverAddress,
+      method: route.method,
+      query: Object.fromEntries(Object.entries(input.query ?? {}).filter(([, value]) => isSet(value))),
+      body: input.file ? formOf(input.file) : (input.body as object | undefined),
+      headers: {
+        ...(token && { authorization: `Bearer ${token}` }),
+        ...(input.idempotencyKey && { 'idempotency-key': input.idempotencyKey }),
+      },
+      responseType: isFile ? 'arrayBuffer' : 'json',
+      timeout: isFile || input.file ? undefined : ANSWER_TIMEOUT_MS,
+      retry: false,
+    })
+    .catch((error: unknown) => {
+      const problem = error instanceof FetchError && problemOf(error)
+      throw problem ? new Refusal(problem) : new Unreachable('The server did not answer', { cause: error })
+    })
+  followServerClock(headers.get('date'))
+  if (!isFile) return data as RouteResult<R>
+
+  const { filename = 'document' } = parseDisposition(
+    headers.get('content-disposition') ?? 'inline',
+  ).parameters
+  return { name: filename, contentType: headers.get('content-type'), content: data } as RouteResult<R>
+}
+
+export function isRefusal<Code extends Problem['code']>(
+  error: unknown,
+  code: Code,
+): error is Refusal & { problem: Problem<Code> } {
+  return error instanceof Refusal && error.problem.code === code
+}
+
+function isSet(filter: unknown): boolean {
+  return (
+    filter !== undefined &&
+    filter !== null &&
+    filter !== '' &&
+    !(Array.isArray(filter) && filter.length === 0)
+  )
+}
+
+function formOf({ name, bytes, content }: PickedFile): FormData {
+  if (bytes > MAX_UPLOAD_BYTES) throw new Refusal({ code: 'too_large', maxBytes: MAX_UPLOAD_BYTES })
+  const form = new FormData()
+  form.append('file', content, name)
+  return form
+}
+
+// A proxy's error page is not one of our problems.
+function problemOf({ response, data }: FetchError<unknown>): Problem | undefined {
+  if (!response?.headers.get('content-type')?.includes('problem+json')) return undefined
+  const problem = (data instanceof ArrayBuffer ? JSON.parse(new TextDecoder().decode(data)) : data) as Problem
+  return problem.code in errorStatus ? problem : { code: 'internal_error' }
+}

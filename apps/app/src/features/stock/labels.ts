@@ -1,0 +1,47 @@
+import type { LegalDetail } from '@crm/domain/french-law/contract-details'
+import type { UnitStatus, UnitType } from '@crm/domain/stock/units'
+import { t } from '@lingui/core/macro'
+import type { Tone } from '../../ui/theme'
+
+export function unitTypeLabel(type: UnitType): string {
+  const named: Partial<Record<UnitType, string>> = {
+    studio: t`Studio`,
+    house: t`House`,
+    parking: t`Parking`,
+    cellar: t`Cellar`,
+  }
+  return named[type] ?? type
+}
+
+export function unitStatusLabel(status: UnitStatus): string {
+  return {
+    available: t`Available`,
+    optioned: t`Optioned`,
+    reserved: t`Reserved`,
+    sold: t`Sold`,
+    delivered: t`Delivered`,
+    withheld: t`Withheld`,
+  }[status]
+}
+
+export const unitStatusTone: Record<UnitStatus, Tone> = {
+  available: 'green',
+  optioned: 'amber',
+  reserved: 'blue',
+  sold: 'grey',
+  delivered: 'grey',
+  withheld: 'grey',
+}
+
+export function legalDetailLabel(detail: LegalDetail): string {
+  return {
+    address: t`Address`,
+    postcode: t`Postcode`,
+    sellingCompany: t`Selling company`,
+    notary: t`Notary`,
+    escrowHolder: t`Escrow holder`,
+    completionGuarantor: t`Completion guarantor`,
+    mediator: t`Consumer mediator`,
+    annexes: t`Annexes`,
+  }[detail]
+}

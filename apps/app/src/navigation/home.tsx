@@ -1,0 +1,41 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import { Fragment } from 'react'
+import { useLanguage } from '../platform/language'
+import { useTheme } from '../ui/theme'
+import { type ScreenName, tabs } from './screens'
+import { Sidebar } from './sidebar'
+import { Stack, stackOptions, stackScreen } from './stack'
+import { TabBar } from './tab-bar'
+
+const Tabs = createBottomTabNavigator()
+
+/** The five tabs of everyone who sells: a bar on phones, a sidebar at a desk. */
+export function Home() {
+  const { wide } = useTheme()
+  return (
+    <Tabs.Navigator
+      backBehavior="fullHistory"
+      screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
+      tabBar={(props) => (wide ? <Sidebar {...props} /> : <TabBar {...props} />)}
+    >
+      {Object.entries(tabs).map(([tab, names]) => (
+        <Tabs.Screen key={tab} name={tab}>
+          {() => <TabStack names={names} />}
+        </Tabs.Screen>
+      ))}
+    </Tabs.Navigator>
+  )
+}
+
+function TabStack({ names }: { names: readonly ScreenName[] }) {
+  const language = useLanguage()
+  return (
+    <Stack.Navigator
+      screenOptions={stackOptions}
+      // Draws every screen again in a new language, and keeps the stack as it is.
+      layout={({ children }) => <Fragment key={language}>{children}</Fragment>}
+    >
+      {names.map(stackScreen)}
+    </Stack.Navigator>
+  )
+}

@@ -1,0 +1,44 @@
+import { listNotifications } from '@crm/domain/inbox/contract'
+import { t } from '@lingui/core/macro'
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
+import Building from 'lucide-react-native/icons/building-2'
+import FilePen from 'lucide-react-native/icons/file-pen-line'
+import Inbox from 'lucide-react-native/icons/inbox'
+import Menu from 'lucide-react-native/icons/menu'
+import Users from 'lucide-react-native/icons/users'
+import { paths } from '../data/paths'
+import { useRead } from '../data/queries'
+import { useLanguage } from '../platform/language'
+import type { Glyph } from '../ui/icon'
+
+export interface MenuEntry {
+  label: string
+  icon: Glyph
+  href: string
+  current: boolean
+  badge?: number
+  onPress?: () => void
+}
+
+const UNREAD_CHECK_MS = 30_000
+
+export function useMenu({ state, navigation }: BottomTabBarProps): MenuEntry[] {
+  useLanguage()
+  const unread = useRead(
+    listNotifications,
+    { query: { unread: 'true', limit: 1 } },
+    { every: UNREAD_CHECK_MS },
+  )
+  const entries = [
+    { tab: 'StockTab', label: t`Stock`, icon: Building, href: paths.stock },
+    { tab: 'ContactsTab', label: t`Contacts`, icon: Users, href: paths.contacts },
+    { tab: 'SalesTab', label: t`Sales`, icon: FilePen, href: paths.sales },
+    { tab: 'InboxTab', label: t`Inbox`, icon: Inbox, href: paths.inbox, badge: unread.data?.total },
+    { tab: 'MoreTab', label: t`More`, icon: Menu, href: paths.more },
+  ]
+  return entries.map(({ tab, ...entry }) => {
+    const current = state.routes[state.index]?.name === tab
+    // Another tab opens where it was left, and the current one goes back to its first screen.
+    return { ...entry, current, onPress: current ? undefined : () => navigation.navigate(tab) }
+  })
+}

@@ -1,0 +1,121 @@
+import { t } from '@lingui/core/macro'
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
+import { getFocusedRouteNameFromRoute, useLinkTo } from '@react-navigation/native'
+import Search from 'lucide-react-native/icons/search'
+import Settings from 'lucide-react-native/icons/settings'
+import UserCog from 'lucide-react-native/icons/user-cog'
+import { useMe } from '../data/me'
+import { paths } from '../data/paths'
+import { roleLabel } from '../features/accounts/labels'
+import { useShortcut } from '../platform/keyboard'
+import { Avatar } from '../ui/avatar'
+import { Badge } from '../ui/chip'
+import { useInputStyles } from '../ui/form/input-styles'
+import { Icon } from '../ui/icon'
+import { Row, Stack } from '../ui/layout'
+import { Text } from '../ui/text'
+import { makeStyles, radius } from '../ui/theme'
+import { Touchable } from '../ui/touchable'
+import { type MenuEntry, useMenu } from './menu'
+
+/** The tabs at a desk, with More opened out. */
+export function Sidebar(props: BottomTabBarProps) {
+  const styles = useStyles()
+  const me = useMe()
+  const tab = props.state.routes[props.state.index]
+  const screen = tab && getFocusedRouteNameFromRoute(tab)
+  const entries = useMenu(props).filter(({ href }) => href !== paths.more)
+  if (me.role === 'admin') {
+    entries.push(
+      { label: t`Users`, icon: UserCog, href: paths.users, current: screen === 'Users' },
+      { label: t`Settings`, icon: Settings, href: paths.settings, current: screen === 'Settings' },
+    )
+  }
+
+  return (
+    <Stack role="navigation" gap={12} style={[styles.sidebar, { paddingTop: props.insets.top + 16 }]}>
+      <Row style={styles.brand}>
+        <Avatar brand name={me.organization.name} />
+        <Text strong numberOfLines={2}>
+          {me.organization.name}
+        </Text>
+      </Row>
+      <SearchLink />
+      <Stack grow gap={2}>
+        {entries.map((entry) => (
+          <Entry key={entry.href} {...entry} />
+        ))}
+      </Stack>
+      <Touchable href={paths.more} style={[styles.entry, styles.account]}>
+        <Avatar name={me.name} />
+        <Stack grow>
+          <Text strong numberOfLines={1}>
+            {me.name}
+          </Text>
+          <Text size="small" color="muted">
+            {roleLabel(me.role)}
+          </Text>
+        </Stack>
+      </Touchable>
+    </Stack>
+  )
+}
+
+function Entry({ label, icon, href, current, badge }: MenuEntry) {
+  const styles = useStyles()
+  const color = current ? 'accent' : 'muted'
+  return (
+    <Touchable
+      href={href}
+      aria-current={current && 'page'}
+      feedback={current ? 'fade' : 'fill'}
+      style={[styles.entry, current && styles.current]}
+    >
+      <Icon glyph={icon} color={color} />
+      <Text strong={current} color={color} style={styles.label}>
+        {label}
+      </Text>
+      {badge ? <Badge count={badge} /> : null}
+    </Touchable>
+  )
+}
+
+function SearchLink() {
+  const styles = useStyles()
+  const linkTo = useLinkTo()
+  useShortcut(
+    ({ key, ctrlKey, metaKey }, typing) => (key === 'k' && (ctrlKey || metaKey)) || (key === '/' && !typing),
+    () => linkTo(paths.stockSearch),
+  )
+  return (
+    <Touchable href={paths.stockSearch} style={useInputStyles().frame}>
+      <Icon glyph={Search} color="muted" size={16} />
+      <Text color="muted" style={styles.label}>{t`Search`}</Text>
+      <Text size="small" color="muted">
+        Ctrl K
+      </Text>
+    </Touchable>
+  )
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  sidebar: {
+    width: 232,
+    padding: 12,
+    backgroundColor: colors.page,
+    borderRightWidth: 1,
+    borderColor: colors.border,
+  },
+  brand: { paddingHorizontal: 8, paddingVertical: 4 },
+  entry: {
+    minHeight: 36,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 10,
+    borderRadius: radius.control,
+  },
+  current: { backgroundColor: colors.tint },
+  account: { paddingVertical: 6, paddingHorizontal: 8 },
+  label: { flex: 1 },
+}))

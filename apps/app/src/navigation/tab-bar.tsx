@@ -1,0 +1,47 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
+import { View } from 'react-native'
+import { Badge } from '../ui/chip'
+import { Icon } from '../ui/icon'
+import { Text } from '../ui/text'
+import { makeStyles } from '../ui/theme'
+import { Touchable } from '../ui/touchable'
+import { useMenu } from './menu'
+
+export function TabBar(props: BottomTabBarProps) {
+  const styles = useStyles()
+  return (
+    <View role="navigation" style={[styles.bar, { paddingBottom: props.insets.bottom }]}>
+      {useMenu(props).map(({ label, icon, current, badge, ...link }) => (
+        <Touchable
+          key={link.href}
+          {...link}
+          aria-current={current && 'page'}
+          feedback="fade"
+          style={styles.tab}
+        >
+          <Icon glyph={icon} size={22} color={current ? 'accent' : 'muted'} />
+          <Text
+            size="small"
+            strong={current}
+            color={current ? 'accent' : 'muted'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
+          >
+            {label}
+          </Text>
+          {badge ? (
+            <View style={styles.badge}>
+              <Badge count={badge} />
+            </View>
+          ) : null}
+        </Touchable>
+      ))}
+    </View>
+  )
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  bar: { flexDirection: 'row', backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.border },
+  tab: { flex: 1, minHeight: 56, alignItems: 'center', justifyContent: 'center' },
+  badge: { position: 'absolute', top: 2, left: '55%' },
+}))

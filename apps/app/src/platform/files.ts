@@ -1,0 +1,39 @@
+import { getDocumentAsync } from 'expo-document-picker'
+import { Directory, File, Paths } from 'expo-file-system'
+import { shareAsync } from 'expo-sharing'
+
+export interface PickedFile {
+  name: string
+  bytes: number
+  content: Blob
+}
+
+export interface FetchedFile {
+  name: string
+  contentType: string
+  content: ArrayBuffer
+}
+
+export async function pickFile(contentTypes: string[]): Promise<PickedFile | null> {
+  const [asset] = (await getDocumentAsync({ type: contentTypes })).assets ?? []
+  if (!asset) return null
+  const file = new File(asset.uri)
+  return { name: asset.name, bytes: file.size, content: file }
+}
+
+const downloads = () => new Directory(Paths.cache, 'downloads')
+
+/** Hands the file to the system's sheet, which previews, prints, sends or keeps it. */
+export async function openFile(fetchFile: () => Promise<FetchedFile>): Promise<void> {
+  const { name, contentType, content } = await fetchFile()
+  downloads().create({ idempotent: true })
+  const file = new File(downloads(), name.replaceAll('/', '-'))
+  await file.write(content)
+  await shareAsync(file.uri, { mimeType: contentType })
+}
+
+export const saveFile = openFile
+
+export function forgetDownloads(): void {
+  if (downloads().exists) downloads().delete()
+}

@@ -1,0 +1,37 @@
+import { getDocumentAsync } from 'expo-document-picker'
+import type { FetchedFile, PickedFile } from './files'
+
+const addresses = new Set<string>()
+
+export async function pickFile(contentTypes: string[]): Promise<PickedFile | null> {
+  const [asset] = (await getDocumentAsync({ type: contentTypes, base64: false })).assets ?? []
+  return asset?.file ? { name: asset.name, bytes: asset.file.size, content: asset.file } : null
+}
+
+export async function openFile(fetchFile: () => Promise<FetchedFile>): Promise<void> {
+  // Browsers allow a new tab only during the tap itself, so it opens before the file arrives.
+  const tab = navigator.pdfViewerEnabled ? window.open() : null
+  if (!tab) return saveFile(fetchFile)
+  try {
+    tab.location.href = addressOf(await fetchFile())
+  } catch (error) {
+    tab.close()
+    throw error
+  }
+}
+
+export async function saveFile(fetchFile: () => Promise<FetchedFile>): Promise<void> {
+  const file = await fetchFile()
+  Object.assign(document.createElement('a'), { href: addressOf(file), download: file.name }).click()
+}
+
+export function forgetDownloads(): void {
+  for (const address of addresses) URL.revokeObjectURL(address)
+  addresses.clear()
+}
+
+function addressOf({ content, contentType }: FetchedFile): string {
+  const address = URL.createObjectURL(new Blob([content], { type: contentType }))
+  addresses.add(address)
+  return address
+}

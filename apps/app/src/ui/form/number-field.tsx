@@ -1,0 +1,88 @@
+import { parseCents } from '@crm/domain/money'
+import { t } from '@lingui/core/macro'
+import { useState } from 'react'
+import { type FieldValues, useController } from 'react-hook-form'
+import { currentFormats } from '../../platform/language'
+import type { FieldProps } from './field'
+import { Input, type InputProps } from './input'
+
+const KINDS = {
+  money: { read: parseCents, write: (cents: number) => currentFormats().money(cents), inputMode: 'decimal' },
+  decimal: {
+    read: (typed: string) => (/^\d+([.,]\d{0,2})?$/.test(typed) ? Number(typed.replace(',', '.')) : null),
+    write: (value: number) =>
+      currentFormats()
+        .number(value)
+        .replace(/[\s,](?=\d{3})/g, ''),
+    inputMode: 'decimal',
+  },
+  integer: {
+    read: (typed: string) => (/^-?\d+$/.test(typed) ? Number(typed) : null),
+    write: String,
+    inputMode: 'numeric',
+  },
+} as const
+
+interface NumberInputProps extends Omit<InputProps, 'value'> {
+  /** `money` is in cents. */
+  kind: keyof typeof KINDS
+  /** Null when blank, and NaN while what is typed is no number. */
+  value: number | null
+  onChange: (value: number | null) => void
+}
+
+export function NumberInput({ kind, value, onChange, onBlur, error, ...input }: NumberInputProps) {
+  const { read, write, inputMode } = KINDS[kind]
+  const [typed, setTyped] = useState<{ text: string; value: number | null } | null>(null)
+  const written = value === null || Number.isNaN(value) ? '' : write(value)
+
+  function type(text: string) {
+    const next = text.trim() === '' ? null : (read(text.trim()) ?? Number.NaN)
+    setTyped({ text, value: next })
+    onChange(next)
+  }
+
+  function leave() {
+    // What could not be read stays as it was typed.
+    if (!Number.isNaN(value)) setTyped(null)
+    if (value !== null) onBlur?.()
+  }
+
+  const unreadable = kind === 'money' ? t`Enter an amount like 245,000 or 245,000.50.` : t`Enter a number.`
+  return (
+    <Input
+      inputMode={inputMode}
+      autoComplete="off"
+      selectTextOnFocus
+      {...input}
+      value={typed && Object.is(typed.value, value) ? typed.text : written}
+      error={error && Number.isNaN(value) ? unreadable : error}
+      onChangeText={type}
+      onBlur={leave}
+    />
+  )
+}
+
+interface NumberFieldProps<Values extends FieldValues>
+  extends
+    FieldProps<Values>,
+    Pick<NumberInputProps, 'kind' | 'suffix' | 'autoFocus' | 'placeholder' | 'inputMode' | 'error'> {}
+
+export function NumberField<Values extends FieldValues>({
+  control,
+  name,
+  error,
+  ...input
+}: NumberFieldProps<Values>) {
+  const { field, fieldState } = useController({ control, name })
+  return (
+    <NumberInput
+      {...input}
+      ref={field.ref}
+      value={field.value ?? null}
+      error={fieldState.error?.message ?? error}
+      onChange={field.onChange}
+      onBlur={field.onBlur}
+    />
+  )
+}

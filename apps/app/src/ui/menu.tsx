@@ -1,0 +1,87 @@
+import { t } from '@lingui/core/macro'
+import { useLinkTo } from '@react-navigation/native'
+import Check from 'lucide-react-native/icons/check'
+import Ellipsis from 'lucide-react-native/icons/ellipsis'
+import { IconButton } from './button'
+import { type Glyph, Icon } from './icon'
+import { Popover } from './popover'
+import { Text } from './text'
+import { makeStyles, radius } from './theme'
+import { Touchable } from './touchable'
+
+export interface Choice<Value> {
+  value: Value
+  label: string
+  /** One line on what it means. */
+  hint?: string
+}
+
+export interface MenuAction {
+  label: string
+  icon?: Glyph
+  danger?: boolean
+  href?: string
+  onPress?: () => void
+}
+
+/** The ⋯ menu of rare actions. False entries are skipped, and with none left it is not drawn. */
+export function ActionMenu({ actions, framed }: { actions: (MenuAction | false)[]; framed?: boolean }) {
+  const linkTo = useLinkTo()
+  const shown = actions.filter((action) => action !== false)
+  if (shown.length === 0) return null
+  const title = t`More actions`
+  return (
+    <Popover
+      title={title}
+      trigger={(open, isOpen) => (
+        <IconButton label={title} icon={Ellipsis} framed={framed} aria-expanded={isOpen} onPress={open} />
+      )}
+    >
+      {(close) =>
+        shown.map(({ href, onPress, ...action }) => (
+          <MenuItem
+            key={action.label}
+            {...action}
+            onPress={() => {
+              close()
+              if (href) linkTo(href)
+              else onPress?.()
+            }}
+          />
+        ))
+      }
+    </Popover>
+  )
+}
+
+interface MenuItemProps extends Omit<MenuAction, 'href'> {
+  role?: 'button' | 'checkbox' | 'radio'
+  checked?: boolean
+}
+
+export function MenuItem({ label, icon, danger, role = 'button', checked, onPress }: MenuItemProps) {
+  const styles = useStyles()
+  const color = danger ? 'red' : 'text'
+  return (
+    <Touchable role={role} aria-checked={checked} onPress={onPress} style={styles.item}>
+      {icon && <Icon glyph={icon} color={color} />}
+      <Text color={color} strong={checked} style={styles.label}>
+        {label}
+      </Text>
+      {checked && <Icon glyph={Check} color="accent" />}
+    </Touchable>
+  )
+}
+
+const useStyles = makeStyles(({ target, wide }) => ({
+  item: {
+    minHeight: target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: wide ? 10 : 4,
+    paddingVertical: 4,
+    borderRadius: radius.control,
+  },
+  label: { flex: 1 },
+}))
