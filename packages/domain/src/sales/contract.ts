@@ -185,7 +185,7 @@ export const submitSale = defineRoute({
   body: reservation,
   output: sale,
   creates: true,
-  errors: [...termsErrors, 'quota_reached'],
+  errors: termsErrors,
 })
 
 export const saleSorts = ['createdAt', 'netPrice', 'step'] as const

@@ -61,11 +61,21 @@ export function termsProblems(
   if (terms.plannedDeedOn < today) {
     problems.push({ code: 'invalid_fields', errors: [{ field: 'plannedDeedOn', code: 'date_in_past' }] })
   }
-  const cap = legalDepositCap(netPrice, today, terms.plannedDeedOn)
-  if (legalRules === 'france' && terms.deposit > cap.max) {
-    problems.push({ code: 'deposit_over_legal_cap', ...cap, article: DEPOSIT_ARTICLE })
-  } else if (terms.deposit > netPrice) problems.push({ code: 'deposit_over_net_price', max: netPrice })
-  return problems
+  const deposit = depositProblem(terms, legalRules, today)
+  return deposit ? [...problems, deposit] : problems
+}
+
+export function depositProblem(
+  { price, discount, deposit, plannedDeedOn }: Terms,
+  legalRules: LegalRules,
+  contractOn: Day,
+): Problem<'deposit_over_legal_cap' | 'deposit_over_net_price'> | null {
+  const netPrice = price - discount
+  const cap = legalDepositCap(netPrice, contractOn, plannedDeedOn)
+  if (legalRules === 'france' && deposit > cap.max) {
+    return { code: 'deposit_over_legal_cap', ...cap, article: DEPOSIT_ARTICLE }
+  }
+  return deposit > netPrice ? { code: 'deposit_over_net_price', max: netPrice } : null
 }
 
 /** The net price at each VAT rate. The discount is shared in proportion, to the cent. */

@@ -1,0 +1,50 @@
+import type { Body } from '@crm/domain/route'
+import type * as routes from '@crm/domain/sales/contract'
+import { planStep } from '@crm/domain/sales/plan-step'
+import { holdAt, type SaleStep } from '@crm/domain/sales/steps'
+import { today, type Tx } from '../../access/actor.ts'
+import { checkVersion, nextVersion } from '../../platform/database/sql.ts'
+import type { Row } from '../../platform/database/tables.ts'
+import { setHolder } from '../stock/holder.ts'
+import { saleEvents } from './events.ts'
+import { inviteBuyers, voidBuyerInvitations } from './invite-buyers.ts'
+import { lockSale } from './lock-sale.ts'
+import { notifySale } from './notify-sale.ts'
+import { recordStep } from './record-step.ts'
+
+export async function changeStep(tx: Tx, id: string, request: Body<typeof routes.changeStep>) {
+  const { sale, heldUnits } = await lockSale(tx, id)
+  checkVersion(sale, request.version)
+  const events = await saleEvents(tx, id)
+  const { move, on, reason, after } = planStep(tx.actor, { ...sale, events }, request, today(tx))
+
+  await tx.db
+    .updateTable('sales')
+    .set({ ...after, correctionNote: null, version: nextVersion })
+    .where('id', '=', id)
+    .execute()
+  await moveUnits(tx, id, after.step, heldUnits)
+  await recordStep(
+    tx,
+    {
+      saleId: id,
+      fromStep: sale.step,
+      toStep: after.step,
+      happenedOn: on,
+      reason,
+      note: request.note ?? null,
+    },
+    heldUnits,
+  )
+  if (move === 'approve') await inviteBuyers(tx, sale.buyerContactIds)
+  if (after.step === 'submitted') await voidBuyerInvitations(tx, sale.buyerContactIds)
+  await notifySale(tx, id, move === 'stepBack' ? 'stepUndone' : 'stepReached')
+  return id
+}
+
+async function moveUnits(tx: Tx, saleId: string, step: SaleStep, units: Row<'units'>[]): Promise<void> {
+  const unitIds = units.map((unit) => unit.id)
+  if (step !== 'cancelled') return setHolder(tx, unitIds, { hold: holdAt[step], saleId })
+  await setHolder(tx, unitIds, null)
+  await tx.db.updateTable('saleLines').set({ live: false }).where('saleId', '=', saleId).execute()
+}

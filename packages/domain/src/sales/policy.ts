@@ -1,0 +1,36 @@
+import { allowedActions, isTeam, type Person } from '../accounts/roles.ts'
+import { type SaleAction, saleActions } from './contract.ts'
+import type { DiscountStatus } from './discount-contract.ts'
+import type { SaleStep } from './steps.ts'
+
+export interface SaleStanding {
+  step: SaleStep
+  /** The sale's owner. */
+  userId: string
+  approvedOn: string | null
+}
+
+/** What a person who can see a sale may do with it. */
+export function actionsOnSale(person: Person, { step, userId, approvedOn }: SaleStanding): SaleAction[] {
+  const admin = person.role === 'admin'
+  const team = isTeam(person)
+  const pending = step === 'submitted'
+  const underWay = step === 'approved' || step === 'signed' || step === 'loanOffer'
+  const sold = step === 'notaryDeed'
+  return allowedActions(saleActions, {
+    approve: admin && pending,
+    sendBack: admin && pending,
+    reject: admin && pending,
+    correct: pending && (team || userId === person.id),
+    advance: team && (underWay || sold),
+    stepBack: admin && (underWay || sold || step === 'delivered'),
+    cancel: (team && underWay) || (admin && sold),
+    inviteBuyer: team && approvedOn !== null,
+    generateDocument: team,
+    uploadDocument: true,
+  })
+}
+
+export function actionsOnDiscountRequest(person: Person, request: { status: DiscountStatus }): 'decide'[] {
+  return person.role === 'admin' && request.status === 'pending' ? ['decide'] : []
+}
