@@ -89,3 +89,6 @@ export const named = z.object({ id, name: z.string() })
 export type Named = z.output<typeof named>
 
 export const MAX_UPLOAD_BYTES = 25 * 1024 * 1024
+
+export const PDF = 'application/pdf'
+export const PDF_OR_PICTURE = [PDF, 'image/png', 'image/jpeg', 'image/webp']

@@ -32,12 +32,17 @@ export function useRouteForm<R extends RouteWithBody>(route: R, options: FormOpt
   const [error, setError] = useState<unknown>(null)
   const [done, setDone] = useState<{ result: RouteResult<R> } | null>(null)
   const sending = useRef(false)
+  const { isDirty, isSubmitting } = form.formState
 
   // Called after the render in which the form stops being unsaved, so that it can navigate away.
   const finish = useEffectEvent((result: RouteResult<R>) => options.onDone(result))
   useEffect(() => {
     if (done) finish(done.result)
   }, [done])
+  // A form that is reset after saving can be used again.
+  useEffect(() => {
+    if (done && !isDirty) setDone(null)
+  }, [done, isDirty])
 
   // After a stale edit, the colleague's changes come in around what this user typed.
   const rebase = useEffectEvent(() => form.reset(defaultValues, { keepDirtyValues: true }))
@@ -66,7 +71,6 @@ export function useRouteForm<R extends RouteWithBody>(route: R, options: FormOpt
       .finally(() => (sending.current = false))
   }
 
-  const { isDirty, isSubmitting } = form.formState
   return {
     ...form,
     submit,

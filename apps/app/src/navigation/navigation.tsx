@@ -41,9 +41,9 @@ export const Navigation = observer(function Navigation() {
                   {stackScreen('Reserve')}
                 </>
               )}
+              {stackScreen('SetUp')}
+              {stackScreen('Invitation')}
             </Stack.Group>
-            {stackScreen('SetUp')}
-            {stackScreen('Invitation')}
           </Stack.Navigator>
         )}
       </NavigationContainer>

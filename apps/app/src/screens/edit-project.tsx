@@ -1,5 +1,25 @@
-import { Screen } from '../ui/screen'
+import { getProject } from '@crm/domain/stock/project-contract'
+import { t } from '@lingui/core/macro'
+import { paths } from '../data/paths'
+import { useRead } from '../data/queries'
+import { AdminsOnly } from '../features/accounts/admins-only'
+import { ProjectForm } from '../features/stock/forms/project-form'
+import { LoadedScreen } from '../ui/screen'
+import type { ScreenProps } from './params'
 
-export default function Unwritten() {
-  return <Screen title="edit-project">{null}</Screen>
+export default function EditProjectScreen({ route, navigation }: ScreenProps<'EditProject'>) {
+  const { projectId } = route.params
+  const read = useRead(getProject, { params: { id: projectId } })
+  return (
+    <AdminsOnly>
+      <LoadedScreen read={read} back={{ label: t`Stock`, href: paths.stock }}>
+        {(project) => (
+          <ProjectForm
+            project={project}
+            onSaved={() => navigation.popTo('Project', { projectId, tab: 'details' })}
+          />
+        )}
+      </LoadedScreen>
+    </AdminsOnly>
+  )
 }

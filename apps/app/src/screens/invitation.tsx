@@ -1,5 +1,58 @@
-import { Screen } from '../ui/screen'
+import { readInvitation } from '@crm/domain/accounts/session-contract'
+import { t } from '@lingui/core/macro'
+import { useRead } from '../data/queries'
+import { session } from '../data/session'
+import { isRefusal } from '../data/transport'
+import { AcceptInvitation } from '../features/accounts/accept-invitation'
+import { CodeForm } from '../features/accounts/code-form'
+import { WelcomeFrame } from '../features/accounts/welcome-frame'
+import { useLanguage } from '../platform/language'
+import { Button } from '../ui/button'
+import { Notice } from '../ui/notice'
+import { Pending } from '../ui/states'
+import type { ScreenProps } from './params'
 
-export default function Unwritten() {
-  return <Screen title="invitation">{null}</Screen>
+export default function InvitationScreen({ route, navigation }: ScreenProps<'Invitation'>) {
+  useLanguage()
+  const code = route.params?.code ?? ''
+  const read = useRead(readInvitation, { body: { code } }, { enabled: code !== '' })
+  const { data: invitation } = read
+
+  // The first screen of the stack is the home of whoever is signed in, or Sign in.
+  const leave = () =>
+    navigation.reset({
+      routes: navigation
+        .getState()
+        .routeNames.slice(0, 1)
+        .map((name) => ({ name })),
+    })
+  const back = (
+    <Button kind="quiet" label={session.user ? t`Back to my account` : t`Back to sign in`} onPress={leave} />
+  )
+
+  if (invitation) {
+    const { name, orgName } = invitation
+    const subtitle = invitation.forBuyer
+      ? t`${orgName} invites you to follow your purchase.`
+      : t`${orgName} invites you to its sales workspace.`
+    return (
+      <WelcomeFrame title={t`Welcome, ${name}`} subtitle={subtitle}>
+        <AcceptInvitation code={code} invitation={invitation} onLinked={leave} />
+        {session.user && back}
+      </WelcomeFrame>
+    )
+  }
+
+  const refused = isRefusal(read.error, 'code_invalid')
+  return (
+    <WelcomeFrame title={t`Your invitation`}>
+      {refused && <Notice tone="red" text={read.failure ?? undefined} />}
+      {code === '' || refused ? (
+        <CodeForm onValid={(valid) => navigation.setParams({ code: valid })} />
+      ) : (
+        <Pending {...read} rows={2} />
+      )}
+      {back}
+    </WelcomeFrame>
+  )
 }

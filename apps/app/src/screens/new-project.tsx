@@ -1,5 +1,11 @@
-import { Screen } from '../ui/screen'
+import { AdminsOnly } from '../features/accounts/admins-only'
+import { ProjectForm } from '../features/stock/forms/project-form'
+import type { ScreenProps } from './params'
 
-export default function Unwritten() {
-  return <Screen title="new-project">{null}</Screen>
+export default function NewProjectScreen({ navigation }: ScreenProps<'NewProject'>) {
+  return (
+    <AdminsOnly>
+      <ProjectForm onSaved={({ id }) => navigation.replace('Project', { projectId: id })} />
+    </AdminsOnly>
+  )
 }

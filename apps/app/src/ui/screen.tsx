@@ -6,6 +6,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { IconButton } from './button'
 import { Row, Stack } from './layout'
+import { Pending, type Reading } from './states'
 import { Text } from './text'
 import { makeStyles, useTheme } from './theme'
 import { Touchable } from './touchable'
@@ -26,6 +27,8 @@ interface ScreenProps extends HeaderProps {
   buttons?: ReactNode
   /** A detail panel beside the screen, shown at a desk only. */
   aside?: ReactNode
+  /** Stays under the title while the content scrolls. */
+  banner?: ReactNode
   /** False when the content scrolls itself, as a `List` does. */
   scroll?: boolean
   /** Keeps forms and settings to a readable width. */
@@ -33,7 +36,16 @@ interface ScreenProps extends HeaderProps {
   children: ReactNode
 }
 
-export function Screen({ buttons, aside, scroll = true, narrow, actions, children, ...header }: ScreenProps) {
+export function Screen({
+  buttons,
+  banner,
+  aside,
+  scroll = true,
+  narrow,
+  actions,
+  children,
+  ...header
+}: ScreenProps) {
   const { wide } = useTheme()
   const styles = useStyles()
   const { top, left, right } = useSafeAreaInsets()
@@ -56,6 +68,7 @@ export function Screen({ buttons, aside, scroll = true, narrow, actions, childre
               )
             }
           />
+          {banner && <View style={styles.banner}>{banner}</View>}
         </View>
         {scroll ? (
           <ScrollView
@@ -76,6 +89,21 @@ export function Screen({ buttons, aside, scroll = true, narrow, actions, childre
       )}
     </View>
   )
+}
+
+/** A screen whose title and content wait for a record. */
+export function LoadedScreen<Data>({ read, back, children }: LoadedScreenProps<Data>) {
+  if (read.data !== undefined) return children(read.data)
+  return (
+    <Screen title={read.failure ? t`Unavailable` : t`Loading`} back={back}>
+      <Pending failure={read.failure} retry={read.retry} />
+    </Screen>
+  )
+}
+
+interface LoadedScreenProps<Data> extends Pick<HeaderProps, 'back'> {
+  read: Reading & { data?: Data }
+  children: (data: Data) => ReactNode
 }
 
 /** Names the browser's tab. `Screen` does it for its own title. */
@@ -130,6 +158,7 @@ const useStyles = makeStyles(({ colors, gutter, wide }) => ({
   main: { flex: 1, minWidth: 0 },
   narrow: { width: '100%', maxWidth: 760 },
   header: { paddingHorizontal: gutter, paddingTop: 16, paddingBottom: wide ? 16 : 12, minHeight: 72 },
+  banner: { paddingHorizontal: gutter, paddingBottom: 12 },
   back: { marginLeft: -12, marginRight: -4 },
   crumb: { alignSelf: 'flex-start', paddingVertical: 3, marginBottom: -2 },
   title: { rowGap: 0 },

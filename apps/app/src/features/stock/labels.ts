@@ -45,3 +45,18 @@ export function legalDetailLabel(detail: LegalDetail): string {
     annexes: t`Annexes`,
   }[detail]
 }
+
+/** A compass point is translated, and any other text is shown as it was entered. */
+export function orientationLabel(orientation: string): string {
+  const points = new Map([
+    ['north', t`North`],
+    ['north-east', t`North-east`],
+    ['east', t`East`],
+    ['south-east', t`South-east`],
+    ['south', t`South`],
+    ['south-west', t`South-west`],
+    ['west', t`West`],
+    ['north-west', t`North-west`],
+  ])
+  return points.get(orientation) ?? orientation
+}

@@ -1,0 +1,82 @@
+import { createProject, editProject, type Project, projectFields } from '@crm/domain/stock/project-contract'
+import { t } from '@lingui/core/macro'
+import { useRouteForm } from '../../../data/forms'
+import { paths } from '../../../data/paths'
+import { Card } from '../../../ui/card'
+import { ChoiceField } from '../../../ui/form/choice-field'
+import { DayField } from '../../../ui/form/day-field'
+import { FormScreen } from '../../../ui/form/form-screen'
+import { SelectField } from '../../../ui/form/select-field'
+import { TextField } from '../../../ui/form/text-field'
+import { Columns } from '../../../ui/layout'
+import { Text } from '../../../ui/text'
+import { legalDetailLabel } from '../labels'
+import { contractParties, projectStatusChoices, quarterChoices } from './project-choices'
+
+/** Creates a project, or edits the one given. */
+export function ProjectForm({
+  project,
+  onSaved,
+}: {
+  project?: Project
+  onSaved: (project: Project) => void
+}) {
+  const form = useRouteForm(project ? editProject : createProject, {
+    params: project && { id: project.id },
+    defaultValues: project ?? { name: '', city: '', status: 'launched' },
+    schema: projectFields,
+    onDone: onSaved,
+  })
+  const { control } = form
+  const header = project
+    ? {
+        title: t`Edit project`,
+        back: { label: project.name, href: paths.project(project.id, 'details') },
+        submitLabel: t`Save`,
+      }
+    : { title: t`New project`, back: { label: t`Stock`, href: paths.stock }, submitLabel: t`Create project` }
+
+  return (
+    <FormScreen {...header} form={form}>
+      <Card gap={16}>
+        <TextField control={control} name="name" kind="name" label={t`Name`} autoFocus={!project} />
+        <Columns>
+          <TextField control={control} name="city" kind="name" label={t`City`} />
+          <SelectField
+            control={control}
+            name="deliveryQuarter"
+            label={t`Delivery`}
+            choices={quarterChoices(project?.deliveryQuarter)}
+          />
+        </Columns>
+        <ChoiceField
+          control={control}
+          name="status"
+          label={t`Status`}
+          hint={t`Partners do not see a draft.`}
+          choices={projectStatusChoices()}
+        />
+      </Card>
+      <Card
+        title={t`For contracts`}
+        action={<Text size="small" color="muted">{t`Can be filled in later`}</Text>}
+        gap={16}
+      >
+        <TextField control={control} name="address" label={legalDetailLabel('address')} />
+        <Columns>
+          <TextField control={control} name="postcode" kind="code" label={legalDetailLabel('postcode')} />
+          <DayField control={control} name="plannedDeedOn" label={t`Planned deed date`} />
+        </Columns>
+        {contractParties.map((party) => (
+          <TextField
+            key={party}
+            control={control}
+            name={party}
+            label={legalDetailLabel(party)}
+            placeholder={t`Name and address`}
+          />
+        ))}
+      </Card>
+    </FormScreen>
+  )
+}
