@@ -3,6 +3,7 @@ import { accountEndpoints } from './features/accounts/routes.ts'
 import { contactEndpoints } from './features/contacts/routes.ts'
 import { documentEndpoints } from './features/documents/routes.ts'
 import { inboxEndpoints } from './features/inbox/routes.ts'
+import { optionEndJob } from './features/options/expire-options.ts'
 import { optionEndpoints } from './features/options/routes.ts'
 import { registrationEndpoints } from './features/registrations/routes.ts'
 import { saleEndpoints } from './features/sales/routes.ts'
@@ -15,12 +16,14 @@ import { type Clock, openRuntime } from './platform/runtime.ts'
 import type { Settings } from './platform/settings.ts'
 import { expiryJob } from './workflows/expiry.ts'
 import { setUpEndpoint } from './workflows/set-up.ts'
+import { unitEndpoints } from './workflows/units.ts'
 
 export const endpoints: Endpoint[] = [
   healthEndpoint,
   setUpEndpoint,
   ...accountEndpoints,
   ...stockEndpoints,
+  ...unitEndpoints,
   ...contactEndpoints,
   ...registrationEndpoints,
   ...optionEndpoints,
@@ -29,7 +32,7 @@ export const endpoints: Endpoint[] = [
   ...inboxEndpoints,
 ]
 
-const jobs: Job[] = [expiryJob]
+const jobs: Job[] = [expiryJob, optionEndJob]
 
 const WEB_ROOT = fileURLToPath(new URL('../../app/dist', import.meta.url))
 

@@ -1,3 +1,25 @@
-import type { Endpoint } from '../../http/endpoint.ts'
+import * as routes from '@crm/domain/options/contract'
+import { read, write } from '../../http/endpoint.ts'
+import { extendOption } from './extend-option.ts'
+import { handOverOption } from './hand-over-option.ts'
+import { placeOption } from './place-option.ts'
+import { findOptions, getOption } from './queries.ts'
+import { releaseOption } from './release-option.ts'
 
-export const optionEndpoints: Endpoint[] = []
+export const optionEndpoints = [
+  read(routes.listOptions, (context, { query }) => findOptions(context, query)),
+  read(routes.getOption, (context, { params }) => getOption(context, params.id)),
+  write(routes.placeOption, { change: (tx, { body }) => placeOption(tx, body), present: getOption }),
+  write(routes.releaseOption, {
+    change: (tx, { params }) => releaseOption(tx, params.id),
+    present: getOption,
+  }),
+  write(routes.extendOption, {
+    change: (tx, { params, body }) => extendOption(tx, params.id, body.days),
+    present: getOption,
+  }),
+  write(routes.handOverOption, {
+    change: (tx, { params, body }) => handOverOption(tx, params.id, body.userId),
+    present: getOption,
+  }),
+]
