@@ -4,7 +4,6 @@ import { contactEndpoints } from './features/contacts/routes.ts'
 import { documentEndpoints } from './features/documents/routes.ts'
 import { inboxEndpoints } from './features/inbox/routes.ts'
 import { optionEndJob } from './features/options/expire-options.ts'
-import { optionEndJob } from './features/options/expire-options.ts'
 import { optionEndpoints } from './features/options/routes.ts'
 import { registrationEndpoints } from './features/registrations/routes.ts'
 import { saleEndpoints } from './features/sales/routes.ts'
@@ -33,7 +32,7 @@ export const endpoints: Endpoint[] = [
   ...inboxEndpoints,
 ]
 
-const jobs: Job[] = [expiryJob, optionEndJob, optionEndJob]
+const jobs: Job[] = [expiryJob, optionEndJob]
 
 const WEB_ROOT = fileURLToPath(new URL('../../app/dist', import.meta.url))
 

@@ -1,8 +1,6 @@
 import { forgetEndedSessions } from '../features/accounts/sessions.ts'
 import { expireOptions } from '../features/options/expire-options.ts'
 import { expireRegistrations } from '../features/registrations/expire-registrations.ts'
-import { expireOptions } from '../features/options/expire-options.ts'
-import { expireRegistrations } from '../features/registrations/expire-registrations.ts'
 import { forgetOldIdempotencyKeys } from '../http/idempotency.ts'
 import type { Job } from '../platform/jobs.ts'
 
@@ -11,8 +9,6 @@ export const expiryJob: Job = {
   name: 'expiry',
   cron: '*/15 * * * *',
   async run(work) {
-    await expireOptions(work)
-    await expireRegistrations(work)
     await expireOptions(work)
     await expireRegistrations(work)
     await forgetEndedSessions(work)

@@ -1,14 +1,11 @@
 import { refuse } from '@crm/domain/errors'
 import type { Row } from '../../platform/database/tables.ts'
+import { isHeld } from '../stock/holder.ts'
 
 type Unit = Pick<Row<'units'>, 'hold' | 'heldUntil' | 'withheld' | 'homeId'>
 
-export function hasLapsed({ heldUntil }: Unit, now: Date): boolean {
-  return heldUntil !== null && heldUntil <= now
-}
-
 export function refuseUnlessAvailable(unit: Unit, now: Date): void {
-  if (unit.hold !== null && !hasLapsed(unit, now)) refuse({ code: 'unit_just_taken' })
+  if (isHeld(unit, now)) refuse({ code: 'unit_just_taken' })
   if (unit.withheld) refuse({ code: 'unit_withheld' })
 }
 

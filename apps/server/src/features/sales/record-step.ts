@@ -20,6 +20,5 @@ export async function recordStep(tx: Tx, step: Step, units: Units): Promise<void
 }
 
 export async function recordStepOfUnits(tx: Tx, saleId: string, step: SaleStep, units: Units): Promise<void> {
-  if (units.length === 0) return
   await recordUnitEvent(tx, units, { kind: 'saleStep', byUserId: tx.actor.id, details: { step }, saleId })
 }
