@@ -17,7 +17,7 @@ export type CancelReason = (typeof cancelReasons)[number]
 /** What makes a step ask for confirmation before it is recorded. */
 export type Outstanding = 'loanOfferMissing' | 'deedSigned'
 
-export const holdAt: Record<Milestone, Hold> = {
+export const holdAt: Record<Milestone, Exclude<Hold, 'option'>> = {
   submitted: 'pending',
   approved: 'reserved',
   signed: 'reserved',
