@@ -7,7 +7,7 @@ import UserCog from 'lucide-react-native/icons/user-cog'
 import { useMe } from '../data/me'
 import { paths } from '../data/paths'
 import { roleLabel } from '../features/accounts/labels'
-import { useShortcut } from '../platform/keyboard'
+import { isSearchKey, useShortcut } from '../platform/keyboard'
 import { Avatar } from '../ui/avatar'
 import { Badge } from '../ui/chip'
 import { useInputStyles } from '../ui/form/input-styles'
@@ -83,10 +83,7 @@ function Entry({ label, icon, href, current, badge }: MenuEntry) {
 function SearchLink() {
   const styles = useStyles()
   const linkTo = useLinkTo()
-  useShortcut(
-    ({ key, ctrlKey, metaKey }, typing) => (key === 'k' && (ctrlKey || metaKey)) || (key === '/' && !typing),
-    () => linkTo(paths.stockSearch),
-  )
+  useShortcut(isSearchKey, () => linkTo(paths.stockSearch))
   return (
     <Touchable href={paths.stockSearch} style={useInputStyles().frame}>
       <Icon glyph={Search} color="muted" size={16} />

@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto'
 import { getDocumentAsync } from 'expo-document-picker'
 import { Directory, File, Paths } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
@@ -25,11 +26,18 @@ const downloads = () => new Directory(Paths.cache, 'downloads')
 
 /** Hands the file to the system's sheet, which previews, prints, sends or keeps it. */
 export async function openFile(fetchFile: () => Promise<FetchedFile>): Promise<void> {
-  const { name, contentType, content } = await fetchFile()
-  downloads().create({ idempotent: true })
-  const file = new File(downloads(), name.replaceAll('/', '-'))
+  const file = await fetchFile()
+  await shareAsync(await addressOf(file), { mimeType: file.contentType })
+}
+
+/** Keeps a file on the device until sign-out, and gives its address there. */
+export async function addressOf({ name, content }: FetchedFile): Promise<string> {
+  // A folder each, so that two files of the same name never replace one another.
+  const folder = new Directory(downloads(), randomUUID())
+  folder.create({ intermediates: true })
+  const file = new File(folder, name.replaceAll('/', '-'))
   await file.write(content)
-  await shareAsync(file.uri, { mimeType: contentType })
+  return file.uri
 }
 
 export const saveFile = openFile

@@ -30,7 +30,7 @@ export function forgetDownloads(): void {
   addresses.clear()
 }
 
-function addressOf({ content, contentType }: FetchedFile): string {
+export function addressOf({ content, contentType }: FetchedFile): string {
   const address = URL.createObjectURL(new Blob([content], { type: contentType }))
   addresses.add(address)
   return address

@@ -20,3 +20,7 @@ export function useShortcut(
     return () => document.removeEventListener('keydown', onKey, true)
   }, [])
 }
+
+export function isSearchKey({ key, ctrlKey, metaKey }: KeyboardEvent, typing: boolean): boolean {
+  return (key === 'k' && (ctrlKey || metaKey)) || (key === '/' && !typing)
+}

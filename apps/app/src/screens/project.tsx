@@ -1,5 +1,76 @@
-import { Screen } from '../ui/screen'
+import { getProject, type Project } from '@crm/domain/stock/project-contract'
+import { t } from '@lingui/core/macro'
+import Plus from 'lucide-react-native/icons/plus'
+import { paths, type ProjectTab } from '../data/paths'
+import { useRead } from '../data/queries'
+import { SalesList } from '../features/sales/sales-list'
+import { CountsCard } from '../features/stock/counts'
+import { ProjectDetails } from '../features/stock/project-details'
+import { ProjectUnits, UnitTools } from '../features/stock/project-units'
+import { ProjectStatusChip } from '../features/stock/status-chips'
+import { UnitPanel } from '../features/stock/unit-panel'
+import { useUnitSelection } from '../features/stock/unit-selection'
+import { currentFormats } from '../platform/language'
+import { Button, IconButton } from '../ui/button'
+import type { Choice } from '../ui/menu'
+import { LoadedScreen, Screen } from '../ui/screen'
+import { Scroll } from '../ui/scroll'
+import { Tabs } from '../ui/tabs'
+import { useTheme } from '../ui/theme'
+import type { ScreenProps } from './params'
 
-export default function Unwritten() {
-  return <Screen title="project">{null}</Screen>
+export default function ProjectScreen({ route: { params }, navigation }: ScreenProps<'Project'>) {
+  const { wide } = useTheme()
+  const read = useRead(getProject, { params: { id: params.projectId } })
+  const back = { label: t`Stock`, href: paths.stock }
+  const tabs: Choice<ProjectTab>[] = [
+    { value: 'units', label: t`Units` },
+    { value: 'sales', label: t`Sales` },
+    { value: 'details', label: t`Details` },
+  ]
+  const tab = tabs.find(({ value }) => value === params.tab)?.value ?? 'units'
+  const select = (selected?: string) => navigation.setParams({ selected })
+  const selection = useUnitSelection(tab === 'units' ? params.selected : undefined, select)
+  const AddButton = wide ? Button : IconButton
+
+  return (
+    <LoadedScreen read={read} back={back}>
+      {(project) => (
+        <Screen
+          title={project.name}
+          subtitle={placeAndDelivery(project)}
+          status={<ProjectStatusChip status={project.status} />}
+          back={back}
+          scroll={false}
+          actions={
+            project.actions.includes('addUnit') && (
+              <AddButton label={t`Add unit`} icon={Plus} href={paths.newUnit(project.id)} />
+            )
+          }
+          aside={selection.selectedId && <UnitPanel unitId={selection.selectedId} onClose={() => select()} />}
+        >
+          {wide && <CountsCard project={project} />}
+          <Tabs
+            tabs={tabs}
+            value={tab}
+            onChange={(next) => navigation.setParams({ tab: next, selected: undefined })}
+            trailing={!wide && tab === 'units' && <UnitTools projectId={project.id} />}
+          />
+          {tab === 'units' && <ProjectUnits project={project} {...selection} />}
+          {tab === 'sales' && <SalesList projectId={project.id} />}
+          {tab === 'details' && (
+            <Scroll>
+              {!wide && <CountsCard project={project} />}
+              <ProjectDetails project={project} />
+            </Scroll>
+          )}
+        </Screen>
+      )}
+    </LoadedScreen>
+  )
+}
+
+function placeAndDelivery({ city, deliveryQuarter }: Project): string {
+  const quarter = currentFormats().quarter(deliveryQuarter)
+  return t`${city} · Delivery ${quarter}`
 }

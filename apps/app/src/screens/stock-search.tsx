@@ -1,5 +1,32 @@
+import { t } from '@lingui/core/macro'
+import House from 'lucide-react-native/icons/house'
+import { paths } from '../data/paths'
+import { StockFilters } from '../features/stock/stock-filters'
+import { UnitList } from '../features/stock/unit-list'
+import { UnitPanel } from '../features/stock/unit-panel'
+import { unitSearchOf } from '../features/stock/unit-search'
+import { useUnitSelection } from '../features/stock/unit-selection'
 import { Screen } from '../ui/screen'
+import type { ScreenProps } from './params'
 
-export default function Unwritten() {
-  return <Screen title="stock-search">{null}</Screen>
+export default function StockSearchScreen({ route, navigation }: ScreenProps<'StockSearch'>) {
+  const search = unitSearchOf()
+  const select = (selected?: string) => navigation.setParams({ selected })
+  const selection = useUnitSelection(route.params?.selected, select)
+  const empty = {
+    icon: House,
+    title: t`No units yet`,
+    action: { label: t`See the projects`, href: paths.stock },
+  }
+  return (
+    <Screen
+      title={t`Search the stock`}
+      back={{ label: t`Stock`, href: paths.stock }}
+      scroll={false}
+      aside={selection.selectedId && <UnitPanel unitId={selection.selectedId} onClose={() => select()} />}
+    >
+      <StockFilters search={search} />
+      <UnitList search={search} empty={empty} {...selection} />
+    </Screen>
+  )
 }

@@ -1,5 +1,44 @@
+import { listProjects } from '@crm/domain/stock/project-contract'
+import { t } from '@lingui/core/macro'
+import Plus from 'lucide-react-native/icons/plus'
+import Search from 'lucide-react-native/icons/search'
+import { useMe } from '../data/me'
+import { paths } from '../data/paths'
+import { useList } from '../data/queries'
+import { noProjects } from '../features/stock/no-projects'
+import { ProjectCard } from '../features/stock/project-card'
+import { Button, IconButton } from '../ui/button'
+import { Grid } from '../ui/grid'
+import { Row } from '../ui/layout'
+import { ListState } from '../ui/list'
 import { Screen } from '../ui/screen'
+import { useTheme } from '../ui/theme'
 
-export default function Unwritten() {
-  return <Screen title="stock">{null}</Screen>
+export default function StockScreen() {
+  const { wide } = useTheme()
+  const { role } = useMe()
+  const list = useList(listProjects, {}, { whole: true })
+  const projects = list.items ?? []
+  const newProject = role === 'admin' && { label: t`New project`, icon: Plus, href: paths.newProject }
+  const actions = wide ? (
+    newProject && <Button {...newProject} />
+  ) : (
+    <Row gap={0} style={{ marginRight: -10 }}>
+      {newProject && <IconButton {...newProject} />}
+      <IconButton label={t`Search`} icon={Search} href={paths.stockSearch} />
+    </Row>
+  )
+  return (
+    <Screen title={t`Stock`} actions={projects.length > 0 && actions}>
+      {projects.length === 0 ? (
+        <ListState list={list} empty={noProjects(role)} />
+      ) : (
+        <Grid gap={wide ? 16 : 12} minWidth={400}>
+          {projects.map((project) => (
+            <ProjectCard key={project.id} project={project} />
+          ))}
+        </Grid>
+      )}
+    </Screen>
+  )
 }

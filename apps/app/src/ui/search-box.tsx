@@ -1,11 +1,14 @@
 import Search from 'lucide-react-native/icons/search'
-import { useState } from 'react'
-import { TextInput, type TextInputProps, View } from 'react-native'
+import { type ComponentProps, useState } from 'react'
+import { TextInput, View } from 'react-native'
 import { useInputStyles } from './form/input-styles'
 import { Icon } from './icon'
 import { useTheme } from './theme'
 
-interface SearchBoxProps extends Pick<TextInputProps, 'autoFocus' | 'onSubmitEditing'> {
+interface SearchBoxProps extends Pick<
+  ComponentProps<typeof TextInput>,
+  'ref' | 'autoFocus' | 'onSubmitEditing'
+> {
   /** Says what can be typed, and is its placeholder too. */
   label: string
   value: string

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react'
 import { Row } from './layout'
 import type { Choice } from './menu'
 import { Text } from './text'
@@ -8,27 +9,32 @@ export function Tabs<Value extends string>(props: {
   tabs: Choice<Value>[]
   value: Value
   onChange: (value: Value) => void
+  /** Icon buttons at the end of the line. */
+  trailing?: ReactNode
 }) {
   const styles = useStyles()
   return (
-    <Row role="tablist" gap={22} style={styles.tabs}>
-      {props.tabs.map(({ value, label }) => {
-        const selected = value === props.value
-        return (
-          <Touchable
-            key={value}
-            role="tab"
-            aria-selected={selected}
-            feedback="fade"
-            onPress={() => props.onChange(value)}
-            style={[styles.tab, selected && styles.selected]}
-          >
-            <Text strong={selected} color={selected ? 'accent' : 'muted'}>
-              {label}
-            </Text>
-          </Touchable>
-        )
-      })}
+    <Row spread style={styles.tabs}>
+      <Row role="tablist" gap={22}>
+        {props.tabs.map(({ value, label }) => {
+          const selected = value === props.value
+          return (
+            <Touchable
+              key={value}
+              role="tab"
+              aria-selected={selected}
+              feedback="fade"
+              onPress={() => props.onChange(value)}
+              style={[styles.tab, selected && styles.selected]}
+            >
+              <Text strong={selected} color={selected ? 'accent' : 'muted'}>
+                {label}
+              </Text>
+            </Touchable>
+          )
+        })}
+      </Row>
+      {props.trailing}
     </Row>
   )
 }

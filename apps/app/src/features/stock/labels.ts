@@ -1,6 +1,8 @@
 import type { LegalDetail } from '@crm/domain/french-law/contract-details'
+import type { UnitSummary } from '@crm/domain/stock/unit-contract'
 import type { UnitStatus, UnitType } from '@crm/domain/stock/units'
 import { t } from '@lingui/core/macro'
+import { currentFormats } from '../../platform/language'
 import type { Tone } from '../../ui/theme'
 
 export function unitTypeLabel(type: UnitType): string {
@@ -59,4 +61,23 @@ export function orientationLabel(orientation: string): string {
     ['north-west', t`North-west`],
   ])
   return points.get(orientation) ?? orientation
+}
+
+export function floorLabel(floor: number): string {
+  return floor === 0 ? t`Ground floor` : t`Floor ${floor}`
+}
+
+/** `T4 · 82 m²`. A parking may have no surface. */
+export function typeAndSurface({ type, surfaceM2 }: Pick<UnitSummary, 'type' | 'surfaceM2'>): string {
+  const name = unitTypeLabel(type)
+  return surfaceM2 > 0 ? `${name} · ${currentFormats().area(surfaceM2)}` : name
+}
+
+export function unitPriceLabel({ price, homeId }: Pick<UnitSummary, 'price' | 'homeId'>): string {
+  return price === 0 && homeId !== null ? t`Included` : currentFormats().money(price)
+}
+
+/** A letter or a number needs the word before it; a name such as “Les Tilleuls” does not. */
+export function buildingLabel(building: string): string {
+  return building.length <= 3 ? t`Building ${building}` : building
 }

@@ -1,0 +1,29 @@
+import { type Option, releaseOption } from '@crm/domain/options/contract'
+import { t } from '@lingui/core/macro'
+import { useWrite } from '../../data/actions'
+import { toast } from '../../platform/toast'
+import { ConfirmDialog } from '../../ui/dialog'
+
+export function ReleaseOptionDialog({ option, onClose }: { option: Option; onClose: () => void }) {
+  const { run, pending } = useWrite(releaseOption)
+  const { id, lot } = option
+  const contact = option.contactName ?? ''
+  function done() {
+    toast.success(t`Lot ${lot} is available again`)
+    onClose()
+  }
+  return (
+    <ConfirmDialog
+      title={t`Release lot ${lot}?`}
+      text={t`The option for ${contact} ends now, and anyone can take the unit.`}
+      cancelLabel={t`Keep option`}
+      confirm={{
+        kind: 'danger',
+        label: t`Release option`,
+        pending,
+        onPress: () => run({ params: { id } }, done),
+      }}
+      onClose={onClose}
+    />
+  )
+}

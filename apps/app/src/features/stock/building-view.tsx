@@ -1,0 +1,76 @@
+import { listUnits, type UnitSummary } from '@crm/domain/stock/unit-contract'
+import { t } from '@lingui/core/macro'
+import { observer } from 'mobx-react-lite'
+import { View } from 'react-native'
+import { useList } from '../../data/queries'
+import { Card } from '../../ui/card'
+import { Grid } from '../../ui/grid'
+import { Stack } from '../../ui/layout'
+import { ListState } from '../../ui/list'
+import { Scroll } from '../../ui/scroll'
+import { Text } from '../../ui/text'
+import { makeStyles, useTheme } from '../../ui/theme'
+import { arrangeUnits, type UnitGroup } from './arrange-units'
+import { buildingLabel, floorLabel } from './labels'
+import type { UnitListProps } from './unit-list'
+import type { UnitSelection } from './unit-selection'
+import { UnitTile } from './unit-tile'
+
+/** A project's units as they stand: each building floor by floor, then houses and annexes. */
+export const BuildingView = observer(function BuildingView({
+  search,
+  projectId,
+  empty,
+  ...selection
+}: UnitListProps & { projectId: string }) {
+  const list = useList(listUnits, { query: { ...search.query, projectId } }, { whole: true })
+  const groups = arrangeUnits(list.items ?? [])
+  return (
+    <Scroll>
+      {groups.length === 0 && (
+        <ListState list={list} empty={empty} onClearFilters={search.filtered && search.clear} />
+      )}
+      {groups.map((group) => (
+        <Group key={`${group.kind} ${group.building}`} group={group} {...selection} />
+      ))}
+    </Scroll>
+  )
+})
+
+function Group({ group, ...selection }: UnitSelection & { group: UnitGroup<UnitSummary> }) {
+  const { wide } = useTheme()
+  const styles = useStyles()
+  // Every floor takes the columns of the longest, so that tiles line up from one to the next.
+  const longest = Math.max(...group.levels.map(({ units }) => units.length))
+  return (
+    <Card title={groupTitle(group)}>
+      {group.levels.map(({ floor, units }) => (
+        <View key={floor} style={styles.level}>
+          {floor !== null && (
+            <Text size="small" color="muted" style={styles.floor}>
+              {floor === 0 ? t`Ground` : floorLabel(floor)}
+            </Text>
+          )}
+          <Stack grow={wide}>
+            <Grid gap={8} minWidth={128} maxWidth={220} maxColumns={Math.max(longest, 2)}>
+              {units.map((unit) => (
+                <UnitTile key={unit.id} unit={unit} {...selection} />
+              ))}
+            </Grid>
+          </Stack>
+        </View>
+      ))}
+    </Card>
+  )
+}
+
+function groupTitle({ kind, building }: UnitGroup<UnitSummary>): string {
+  if (kind === 'houses') return t`Houses`
+  if (kind === 'annexes') return t`Parkings and cellars`
+  return building === null ? t`Apartments` : buildingLabel(building)
+}
+
+const useStyles = makeStyles(({ wide }) => ({
+  level: { flexDirection: wide ? 'row' : 'column', gap: 4 },
+  floor: wide ? { width: 56, paddingTop: 25 } : {},
+}))

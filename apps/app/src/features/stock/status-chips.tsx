@@ -1,0 +1,19 @@
+import type { ProjectStatus } from '@crm/domain/stock/project-contract'
+import type { UnitSummary } from '@crm/domain/stock/unit-contract'
+import { t } from '@lingui/core/macro'
+import { Chip } from '../../ui/chip'
+import { unitStatusLabel, unitStatusTone } from './labels'
+
+export function UnitStatusChip({ unit: { status } }: { unit: UnitSummary }) {
+  return <Chip label={unitStatusLabel(status)} tone={unitStatusTone[status]} />
+}
+
+/** A launched project is the usual case, and gets no chip. */
+export function ProjectStatusChip({ status }: { status: ProjectStatus }) {
+  if (status === 'launched') return null
+  return status === 'draft' ? (
+    <Chip label={t`Draft`} tone="amber" />
+  ) : (
+    <Chip label={t`Delivered`} tone="grey" />
+  )
+}

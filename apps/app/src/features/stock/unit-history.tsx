@@ -1,0 +1,78 @@
+import { type SaleStep, saleSteps } from '@crm/domain/sales/steps'
+import type { UnitEvent } from '@crm/domain/stock/unit-contract'
+import { t } from '@lingui/core/macro'
+import { dayAndTime } from '../../data/dates'
+import { currentFormats } from '../../platform/language'
+import { Stack } from '../../ui/layout'
+import { Text } from '../../ui/text'
+import { stepLabel } from '../sales/labels'
+
+/** `events` come newest first. */
+export function UnitHistory({ events }: { events: UnitEvent[] }) {
+  if (events.length === 0) return null
+  return (
+    <Stack gap={12}>
+      <Text heading={3}>{t`History`}</Text>
+      {events.map((event, index) => (
+        <Stack key={event.id}>
+          <Text>{eventText(event, events.slice(index + 1))}</Text>
+          <Text size="small" color="muted">
+            {[dayAndTime(event.at), event.byName].filter(Boolean).join(' · ')}
+          </Text>
+        </Stack>
+      ))}
+    </Stack>
+  )
+}
+
+function eventText(event: UnitEvent, earlier: UnitEvent[]): string {
+  switch (event.kind) {
+    case 'edited':
+      return t`Details edited`
+    case 'priceChanged':
+      return priceText(event)
+    case 'planChanged':
+      return t`Plan updated`
+    case 'withheld':
+      return t`Withheld from sale`
+    case 'putOnSale':
+      return t`Put on sale`
+    case 'optionPlaced':
+      return t`Option placed`
+    case 'optionExtended':
+      return t`Option extended`
+    case 'optionHandedOver':
+      return t`Option handed over`
+    case 'optionReleased':
+      return t`Option released`
+    case 'optionExpired':
+      return t`Option expired`
+    case 'saleStep':
+      return stepText(
+        event.step ?? 'submitted',
+        earlier.find(({ saleId, step }) => step && saleId === event.saleId)?.step,
+      )
+  }
+}
+
+function priceText({ fromPrice = 0, toPrice = 0 }: UnitEvent): string {
+  const from = currentFormats().money(fromPrice)
+  const to = currentFormats().money(toPrice)
+  return toPrice > fromPrice ? t`Price raised from ${from} to ${to}` : t`Price lowered from ${from} to ${to}`
+}
+
+function stepText(reached: SaleStep, previous: SaleStep | undefined): string {
+  if (previous && saleSteps.indexOf(reached) < saleSteps.indexOf(previous)) {
+    const step = stepLabel(reached)
+    return t`Sale moved back to “${step}”`
+  }
+  return {
+    submitted: t`Reservation submitted`,
+    approved: t`Reservation approved`,
+    signed: t`Contract signed`,
+    loanOffer: t`Loan offer received`,
+    notaryDeed: t`Deed signed`,
+    delivered: t`Keys handed over`,
+    cancelled: t`Sale cancelled`,
+  }[reached]
+}

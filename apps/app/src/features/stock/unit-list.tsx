@@ -1,0 +1,85 @@
+import { listUnits, type UnitSort, type UnitSummary } from '@crm/domain/stock/unit-contract'
+import { t } from '@lingui/core/macro'
+import { observer } from 'mobx-react-lite'
+import { paths } from '../../data/paths'
+import { useList } from '../../data/queries'
+import { currentFormats } from '../../platform/language'
+import { Item } from '../../ui/item'
+import { Stack } from '../../ui/layout'
+import { List } from '../../ui/list'
+import type { EmptyStateProps } from '../../ui/states'
+import type { Column } from '../../ui/table'
+import { Text } from '../../ui/text'
+import { floorLabel, orientationLabel, typeAndSurface, unitPriceLabel, unitTypeLabel } from './labels'
+import { UnitStatusChip } from './status-chips'
+import type { UnitSearch } from './unit-search'
+import type { UnitSelection } from './unit-selection'
+
+export interface UnitListProps extends UnitSelection {
+  search: UnitSearch
+  /** Without it, the units of every project. */
+  projectId?: string
+  empty: EmptyStateProps
+}
+
+export const UnitList = observer(function UnitList({ search, projectId, ...props }: UnitListProps) {
+  const { query, sort, order } = search
+  const list = useList(listUnits, {
+    query: { ...query, projectId: projectId ?? query.projectId, sort, order },
+  })
+  const withProject = projectId === undefined
+  return (
+    <List
+      {...props}
+      list={list}
+      row={(unit) => <UnitRow unit={unit} withProject={withProject} />}
+      columns={columns({ withProject, roomy: props.selectedId === undefined })}
+      sorting={{ sort, order, onChange: search.sortBy }}
+      href={(unit) => paths.unit(unit.id)}
+      onClearFilters={search.filtered && search.clear}
+    />
+  )
+})
+
+function UnitRow({ unit, withProject }: { unit: UnitSummary; withProject: boolean }) {
+  return (
+    <Item
+      title={withProject ? `${unit.lot} · ${unit.projectName}` : unit.lot}
+      detail={
+        unit.floor === null ? typeAndSurface(unit) : `${typeAndSurface(unit)} · ${floorLabel(unit.floor)}`
+      }
+      trailing={
+        <Stack style={{ alignItems: 'flex-end', paddingVertical: 8 }}>
+          <Text strong>{unitPriceLabel(unit)}</Text>
+          <UnitStatusChip unit={unit} />
+        </Stack>
+      }
+    />
+  )
+}
+
+function columns({
+  withProject,
+  roomy,
+}: {
+  withProject: boolean
+  roomy: boolean
+}): (Column<UnitSummary, UnitSort> | false)[] {
+  const area = (surface: number | null) => (surface ? currentFormats().area(surface) : '')
+  return [
+    { title: t`Lot`, flex: 2, sort: 'lot', strong: true, cell: (unit) => unit.lot },
+    withProject && { title: t`Project`, flex: 5, cell: (unit) => unit.projectName },
+    { title: t`Type`, flex: 2, sort: 'type', cell: (unit) => unitTypeLabel(unit.type) },
+    {
+      title: t`Floor`,
+      flex: 3,
+      sort: 'floor',
+      cell: ({ floor }) => (floor === null ? '' : floorLabel(floor)),
+    },
+    roomy && { title: t`Orientation`, flex: 3, cell: (unit) => orientationLabel(unit.orientation ?? '') },
+    { title: t`Surface`, flex: 2, sort: 'surfaceM2', right: true, cell: (unit) => area(unit.surfaceM2) },
+    roomy && { title: t`Outdoor`, flex: 2, right: true, cell: (unit) => area(unit.outdoorM2) },
+    { title: t`Price`, flex: 3, sort: 'price', right: true, strong: true, cell: unitPriceLabel },
+    { title: t`Status`, flex: 3, right: true, cell: (unit) => <UnitStatusChip unit={unit} /> },
+  ]
+}

@@ -1,0 +1,73 @@
+import type { Option } from '@crm/domain/options/contract'
+import type { Unit } from '@crm/domain/stock/unit-contract'
+import { t } from '@lingui/core/macro'
+import Pencil from 'lucide-react-native/icons/pencil'
+import Trash from 'lucide-react-native/icons/trash-2'
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus'
+import { type ReactNode, useState } from 'react'
+import { paths } from '../../data/paths'
+import { Button, type ButtonProps } from '../../ui/button'
+import { ActionMenu } from '../../ui/menu'
+import { ExtendOptionDialog } from '../options/extend-option-dialog'
+import { HandOverDialog } from '../options/hand-over-dialog'
+import { PlaceOptionDialog } from '../options/place-option-dialog'
+import { ReleaseOptionDialog } from '../options/release-option-dialog'
+import { DeleteUnitDialog } from './delete-unit-dialog'
+
+/**
+ * What the user may do with a unit, in three pieces that a panel and a screen place differently. An open
+ * dialog outlives its button, so that it can say why it failed when a colleague was faster.
+ */
+export function useUnitActions(unit: Unit, onDeleted: () => void) {
+  const [dialog, setDialog] = useState<ReactNode>(null)
+  const close = () => setDialog(null)
+  const { option, actions } = unit
+
+  const onOption = (action: Option['actions'][number], label: string, Dialog: typeof ReleaseOptionDialog) =>
+    option !== null &&
+    option.actions.includes(action) && {
+      label,
+      onPress: () => setDialog(<Dialog option={option} onClose={close} />),
+    }
+
+  const offered: (ButtonProps | false)[] = [
+    actions.includes('placeOption') && {
+      label: t`Place option`,
+      onPress: () => setDialog(<PlaceOptionDialog unit={unit} onClose={close} />),
+    },
+    actions.includes('reserve') && { label: t`Reserve`, href: paths.reserve(unit.id) },
+    onOption('extend', t`Extend`, ExtendOptionDialog),
+    onOption('release', t`Release`, ReleaseOptionDialog),
+  ]
+  const selling = actions.includes('placeOption') || actions.includes('reserve')
+  const buttons = offered
+    .filter((button) => button !== false)
+    .map((button, index) => {
+      const primary = selling && index === 0
+      return (
+        <Button
+          key={button.label}
+          {...button}
+          kind={primary ? 'primary' : 'secondary'}
+          grow={primary || !selling}
+        />
+      )
+    })
+
+  const handOver = onOption('handOver', t`Hand over`, HandOverDialog)
+  const menu = (
+    <ActionMenu
+      actions={[
+        handOver && { ...handOver, icon: UserRoundPlus },
+        actions.includes('edit') && { label: t`Edit`, icon: Pencil, href: paths.editUnit(unit.id) },
+        actions.includes('delete') && {
+          label: t`Delete`,
+          icon: Trash,
+          danger: true,
+          onPress: () => setDialog(<DeleteUnitDialog unit={unit} onDeleted={onDeleted} onClose={close} />),
+        },
+      ]}
+    />
+  )
+  return { buttons: buttons.length > 0 && buttons, menu, dialog }
+}
