@@ -91,9 +91,9 @@ async function generator(user, sale) {
 test('a contract is generated again as a new version, and a cancelled sale gets notices only', async () => {
   const { admin, staff, submit } = await newSalesOffice()
   const sale = await submit()
-  const generate = await generator(staff, sale)
+  const generate = await generator(admin, sale)
   expect((await generate()).body).toMatchObject({ kind: 'contract', version: 2, audience: 'all' })
-  expect(await inboxEvents(admin)).toContain('documentAdded')
+  expect(await inboxEvents(staff)).toContain('documentAdded')
 
   await moveSale(admin, sale, 'cancelled', { reason: 'withdrawal' })
   expect((await refusal(generate())).code).toBe('step_not_allowed')
