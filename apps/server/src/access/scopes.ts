@@ -48,16 +48,14 @@ export function visibleUnits(reader: Reader) {
   const reachable = inProjects(actor, 'units.projectId')
   const onSale = sql<SqlBool>`${unitStatus(now)} <> 'withheld'`
   const bought = sql<SqlBool>`units.sale_id in (${purchases(actor)})`
-  return db
-    .selectFrom('units')
-    .where(
-      scope(actor, 'units', {
-        admin: ALL,
-        staff: reachable,
-        partner: both(reachable, onSale),
-        client: bought,
-      }),
-    )
+  return db.selectFrom('units').where(
+    scope(actor, 'units', {
+      admin: ALL,
+      staff: reachable,
+      partner: both(reachable, onSale),
+      client: bought,
+    }),
+  )
 }
 
 export function visibleUnitEvents({ db, actor }: Reader) {

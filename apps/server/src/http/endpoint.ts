@@ -44,13 +44,12 @@ export function read<R extends SignedInRoute>(
 type Write<R extends Route, Prepared> = {
   /** Slow work that no transaction should wait for: rendering a PDF, storing a file, hashing. */
   prepare?: (context: Context, input: Input<R>) => Promise<Prepared>
-} & (undefined extends R['output']
-  ? { change: (tx: Tx, input: Input<R>, prepared: Prepared) => Promise<unknown>; present?: never }
-  : {
-      /** Runs in one transaction, and gives the id of the record to answer with. */
-      change: (tx: Tx, input: Input<R>, prepared: Prepared) => Promise<string>
-      present: (context: Context, id: string) => Promise<Answer<R>>
-    })
+  /** Runs in one transaction, and gives the id of the record to answer with. */
+  change: (tx: Tx, input: Input<R>, prepared: Prepared) => Promise<R extends Answering ? string : unknown>
+  present?: (context: Context, id: string) => Promise<Answer<R>>
+} & (R extends Answering ? { present: unknown } : unknown)
+
+type Answering = { output: unknown }
 
 /** The one path of every write: prepare, change in a transaction, present. */
 export function write<R extends SignedInRoute, Prepared = undefined>(

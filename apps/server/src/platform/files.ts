@@ -1,5 +1,6 @@
 import type { Readable } from 'node:stream'
 import { refuse } from '@crm/domain/errors'
+import { PDF_OR_PICTURE } from '@crm/domain/fields'
 import { fileTypeFromBuffer } from 'file-type'
 import { newId } from './database/sql.ts'
 import type { Row } from './database/tables.ts'
@@ -19,9 +20,6 @@ export interface Download {
 
 /** A file whose bytes are safely stored. It has no row until `recordFile`. */
 export type StoredFile = Omit<Row<'files'>, 'contactId' | 'createdAt'>
-
-export const PDF = 'application/pdf'
-export const PDF_OR_PICTURE = [PDF, 'image/png', 'image/jpeg', 'image/webp']
 
 export async function storeFile(
   { files }: Work,
@@ -60,4 +58,9 @@ export async function download(
   file: Pick<Row<'files'>, 'orgId' | 'id' | 'name' | 'contentType'>,
 ): Promise<Download> {
   return { name: file.name, contentType: file.contentType, content: await files.stream(file) }
+}
+
+/** Stores a PDF or a picture that a user sent. */
+export async function storeUpload(work: Work, orgId: string, upload: Upload): Promise<StoredFile> {
+  return storeFile(work, orgId, await identifyUpload(upload, PDF_OR_PICTURE))
 }

@@ -6,6 +6,7 @@ import { hashPassword } from '../features/accounts/passwords.ts'
 import { presentSession } from '../features/accounts/present-session.ts'
 import { type OpenedSession, openSession } from '../features/accounts/sessions.ts'
 import { useSetupCode } from '../features/accounts/setup-codes.ts'
+import { installSpecimens } from '../features/documents/specimens/install.ts'
 import { direct } from '../http/endpoint.ts'
 import { transact, type Work } from '../platform/work.ts'
 
@@ -20,6 +21,7 @@ async function setUp(work: Work, body: Body<typeof routes.setUp>): Promise<Opene
     await useSetupCode(tx, body.code)
     const orgId = await createOrganization(tx, { name: body.orgName, language, legalRules })
     const id = await createUser(tx, { orgId, role: 'admin', name, email, passwordHash, allProjects: true })
+    await installSpecimens(tx, orgId)
     return openSession(tx, { id, orgId }, body.browser)
   })
 }

@@ -1,3 +1,22 @@
-import type { Endpoint } from '../../http/endpoint.ts'
+import * as routes from '@crm/domain/contacts/contract'
+import { read, write } from '../../http/endpoint.ts'
+import { addNote } from './add-note.ts'
+import { createContact } from './create-contact.ts'
+import { deleteContact } from './delete-contact.ts'
+import { editContact } from './edit-contact.ts'
+import { findContacts, getContact, getNote } from './queries.ts'
 
-export const contactEndpoints: Endpoint[] = []
+export const contactEndpoints = [
+  read(routes.listContacts, (context, { query }) => findContacts(context, query)),
+  read(routes.getContact, (context, { params }) => getContact(context, params.id)),
+  write(routes.createContact, { change: (tx, { body }) => createContact(tx, body), present: getContact }),
+  write(routes.editContact, {
+    change: (tx, { params, body }) => editContact(tx, params.id, body),
+    present: getContact,
+  }),
+  write(routes.deleteContact, { change: (tx, { params }) => deleteContact(tx, params.id) }),
+  write(routes.addNote, {
+    change: (tx, { params, body }) => addNote(tx, params.id, body.text),
+    present: getNote,
+  }),
+]

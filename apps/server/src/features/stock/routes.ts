@@ -1,3 +1,33 @@
-import type { Endpoint } from '../../http/endpoint.ts'
+import * as projectRoutes from '@crm/domain/stock/project-contract'
+import * as unitRoutes from '@crm/domain/stock/unit-contract'
+import { read, write } from '../../http/endpoint.ts'
+import { addAnnex, downloadAnnex, getAnnex, removeAnnex, storeAnnex } from './annexes.ts'
+import { deleteUnit } from './delete-unit.ts'
+import { findUnits } from './find-units.ts'
+import { downloadPlan } from './plans.ts'
+import { findProjects, getProject } from './project-queries.ts'
+import { createProject, editProject } from './save-project.ts'
 
-export const stockEndpoints: Endpoint[] = []
+export const stockEndpoints = [
+  read(projectRoutes.listProjects, (context, { query }) => findProjects(context, query)),
+  read(projectRoutes.getProject, (context, { params }) => getProject(context, params.id)),
+  write(projectRoutes.createProject, {
+    change: (tx, { body }) => createProject(tx, body),
+    present: getProject,
+  }),
+  write(projectRoutes.editProject, {
+    change: (tx, { params, body }) => editProject(tx, params.id, body),
+    present: getProject,
+  }),
+  write(projectRoutes.addAnnex, {
+    prepare: (context, { params, file }) => storeAnnex(context, params.id, file),
+    change: (tx, { params }, file) => addAnnex(tx, params.id, file),
+    present: getAnnex,
+  }),
+  read(projectRoutes.getAnnexFile, (context, { params }) => downloadAnnex(context, params.id)),
+  write(projectRoutes.removeAnnex, { change: (tx, { params }) => removeAnnex(tx, params.id) }),
+
+  read(unitRoutes.listUnits, (context, { query }) => findUnits(context, query)),
+  read(unitRoutes.getPlan, (context, { params }) => downloadPlan(context, params.id)),
+  write(unitRoutes.deleteUnit, { change: (tx, { params }) => deleteUnit(tx, params.id) }),
+]

@@ -1,0 +1,37 @@
+import * as routes from '@crm/domain/contacts/contract'
+import { actionsOnContact } from '@crm/domain/contacts/policy'
+import { authorize, notFound } from '@crm/domain/errors'
+import type { Body } from '@crm/domain/route'
+import type { Tx } from '../../access/actor.ts'
+import { visibleContacts } from '../../access/scopes.ts'
+import { validate } from '../../http/validation.ts'
+import { checkVersion, nextVersion } from '../../platform/database/sql.ts'
+import { voidInvitation } from '../accounts/invitations.ts'
+import { audit } from '../audit/record.ts'
+import { isBuyer } from './queries.ts'
+import { searchColumns } from './search.ts'
+
+export async function editContact(tx: Tx, id: string, { version, ...edit }: Body<typeof routes.editContact>) {
+  const found = await visibleContacts(tx)
+    .selectAll()
+    .select(isBuyer.as('isBuyer'))
+    .where('id', '=', id)
+    .forNoKeyUpdate()
+    .executeTakeFirst()
+  const before = found ?? notFound()
+  checkVersion(before, version)
+  const after = { ...before, ...edit }
+  validate(routes.newContact, after)
+
+  if (after.email !== before.email && before.isBuyer) {
+    authorize(actionsOnContact(tx.actor, before).includes('editEmail'))
+    await voidInvitation(tx, { contactId: id })
+    await audit(tx, 'buyerEmailChanged', id)
+  }
+  await tx.db
+    .updateTable('contacts')
+    .set({ ...edit, ...searchColumns(after), version: nextVersion })
+    .where('id', '=', id)
+    .execute()
+  return id
+}

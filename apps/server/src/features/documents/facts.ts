@@ -1,0 +1,20 @@
+import type { Day } from '@crm/domain/calendar'
+import type { Row } from '../../platform/database/tables.ts'
+
+type Unit = Row<'units'>
+
+/** All that a sale's documents print. The sale hands it over, so this feature knows nothing of sales. */
+export interface SaleFacts {
+  today: Day
+  org: Pick<Row<'organizations'>, 'name' | 'language' | 'legalRules'>
+  project: Row<'projects'>
+  annexes: Row<'files'>[]
+  /** The main lot comes first, and prices are the sale's. */
+  lines: Pick<
+    Unit,
+    'lot' | 'type' | 'building' | 'floor' | 'surfaceM2' | 'outdoorM2' | 'orientation' | 'price' | 'vatRate'
+  >[]
+  buyers: Row<'contacts'>[]
+  terms: Pick<Row<'sales'>, 'price' | 'discount' | 'financing' | 'loanAmount' | 'deposit' | 'plannedDeedOn'>
+  ownerName: string
+}

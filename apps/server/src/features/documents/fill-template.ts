@@ -1,0 +1,35 @@
+import type { MergeValues } from '@crm/domain/documents/merge-fields'
+import { refuse } from '@crm/domain/errors'
+import { liquid, Missing, parseTemplate } from './liquid.ts'
+
+const MAX_OUTPUT_LENGTH = 500_000
+
+/** Gives the Markdown of a document, or refuses with every field that it prints and that is empty. */
+export function fillTemplate(body: string, values: MergeValues): string {
+  const missing = new Set<string>()
+
+  function marked(value: unknown, path: string): unknown {
+    if (value === null) return new Missing(() => missing.add(path))
+    if (Array.isArray(value)) return value.map((item, index) => marked(item, `${path}[${index}]`))
+    if (typeof value !== 'object') return value
+    return Object.fromEntries(
+      Object.entries(value).map(([key, inner]) => [key, marked(inner, path ? `${path}.${key}` : key)]),
+    )
+  }
+
+  const template = parseTemplate(body)
+  let markdown: string
+  try {
+    markdown = String(liquid.renderSync(template, marked(values, '') as object))
+  } catch {
+    // A template that parsed fails only on the limits of time and memory.
+    refuseAsTooHeavy()
+  }
+  if (markdown.length > MAX_OUTPUT_LENGTH) refuseAsTooHeavy()
+  if (missing.size > 0) refuse({ code: 'merge_fields_missing', fields: [...missing] })
+  return markdown
+}
+
+function refuseAsTooHeavy(): never {
+  refuse({ code: 'template_invalid', reason: 'tooHeavy', fields: [], line: null })
+}

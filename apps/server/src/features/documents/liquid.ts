@@ -1,0 +1,60 @@
+import { MAX_TEMPLATE_LENGTH } from '@crm/domain/documents/contract'
+import { refuse } from '@crm/domain/errors'
+import { Drop, Liquid, LiquidError, type Template } from 'liquidjs'
+
+/** Stands for an empty field. Conditions see nothing, and printing it is noticed. */
+export class Missing extends Drop {
+  readonly #report: () => void
+
+  constructor(report: () => void) {
+    super()
+    this.#report = report
+  }
+
+  printed(): string {
+    this.#report()
+    return ''
+  }
+
+  override valueOf(): null {
+    return null
+  }
+}
+
+export const liquid = new Liquid({
+  strictFilters: true,
+  parseLimit: MAX_TEMPLATE_LENGTH,
+  renderLimit: 500,
+  memoryLimit: 2_000_000,
+  outputEscape: (value: unknown) =>
+    value instanceof Missing ? value.printed() : asPlainText(String(value ?? '')),
+})
+
+// The other tags read files, or would let a value past the escaping.
+const TAGS = new Set(['if', 'unless', 'for', 'case', 'comment'])
+for (const tag of Object.keys(liquid.tags)) if (!TAGS.has(tag)) Reflect.deleteProperty(liquid.tags, tag)
+Reflect.deleteProperty(liquid.filters, 'raw')
+
+// A filter must not turn a missing field into an empty text that nobody notices.
+for (const [name, filter] of Object.entries(liquid.filters)) {
+  const apply = typeof filter === 'function' ? filter : filter.handler
+  liquid.registerFilter(name, function (value: unknown, ...rest: unknown[]): unknown {
+    return value instanceof Missing && name !== 'default' ? value : apply.call(this, value, ...rest)
+  })
+}
+
+/** As character references, a value's punctuation can never be read as Markdown. */
+function asPlainText(value: string): string {
+  return value
+    .replace(/[\t\r\n]+/g, ' ')
+    .replace(/[^\p{Letter}\d]/gu, (character) => `&#${character.codePointAt(0)};`)
+}
+
+export function parseTemplate(body: string): Template[] {
+  try {
+    return liquid.parse(body)
+  } catch (error) {
+    const line = error instanceof LiquidError ? (error.token.getPosition()[0] ?? null) : null
+    return refuse({ code: 'template_invalid', reason: 'syntax', fields: [], line })
+  }
+}

@@ -1,0 +1,45 @@
+import type { SaleDocument } from '@crm/domain/documents/contract'
+import { notFound } from '@crm/domain/errors'
+import type { PageQuery } from '@crm/domain/route'
+import type { InferResult } from 'kysely'
+import type { Context, Reader } from '../../access/actor.ts'
+import { visibleDocuments, visibleSales } from '../../access/scopes.ts'
+import { paginate } from '../../platform/database/paginate.ts'
+import { type Download, download } from '../../platform/files.ts'
+
+export async function findDocuments(reader: Reader, saleId: string, query: PageQuery) {
+  if (!(await visibleSales(reader).select('id').where('id', '=', saleId).executeTakeFirst())) notFound()
+  const found = documents(reader).where('saleId', '=', saleId)
+  return paginate(reader, found, query, { by: ['createdAt', 'id'], order: 'desc', present })
+}
+
+export async function getDocument(reader: Reader, id: string): Promise<SaleDocument> {
+  return present((await documents(reader).where('id', '=', id).executeTakeFirst()) ?? notFound())
+}
+
+export async function downloadDocument(context: Context, id: string): Promise<Download> {
+  const file = await visibleDocuments(context)
+    .innerJoin('files', 'files.id', 'documents.fileId')
+    .selectAll('files')
+    .where('documents.id', '=', id)
+    .executeTakeFirst()
+  return download(context, file ?? notFound())
+}
+
+function documents(reader: Reader) {
+  return visibleDocuments(reader)
+    .select(['id', 'saleId', 'kind', 'name', 'templateId', 'fileId', 'status', 'audience'])
+    .select(['version', 'superseded', 'draft', 'createdAt'])
+}
+
+function present({
+  fileId,
+  createdAt,
+  ...document
+}: InferResult<ReturnType<typeof documents>>[number]): SaleDocument {
+  return {
+    ...document,
+    fileUrl: fileId && `/api/documents/${document.id}/file`,
+    createdAt: createdAt.toISOString(),
+  }
+}

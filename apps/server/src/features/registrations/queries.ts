@@ -1,0 +1,61 @@
+import { notFound } from '@crm/domain/errors'
+import type { listRegistrations, Registration } from '@crm/domain/registrations/contract'
+import type { Query } from '@crm/domain/route'
+import type { InferResult } from 'kysely'
+import type { Reader } from '../../access/actor.ts'
+import { visibleRegistrations } from '../../access/scopes.ts'
+import { registrationStatus } from '../../access/statuses.ts'
+import { paginate } from '../../platform/database/paginate.ts'
+import { type Claim, claimsOn, identityOf, isHeldByAnother } from './claims.ts'
+
+export function findRegistrations(reader: Reader, query: Query<typeof listRegistrations>) {
+  const { contactId, projectId } = query
+  const found = registrations(reader).where(({ and }) => and({ contactId, projectId }))
+  return paginate(reader, found, query, {
+    by: ['registrations.createdAt', 'registrations.id'],
+    order: 'desc',
+    present,
+  })
+}
+
+export async function getRegistration(reader: Reader, id: string): Promise<Registration> {
+  return present(
+    (await registrations(reader).where('registrations.id', '=', id).executeTakeFirst()) ?? notFound(),
+  )
+}
+
+export async function checkRegistration(reader: Reader, claim: Claim) {
+  const held = await isHeldByAnother(reader, claim.projectId, [await identityOf(reader, claim)])
+  return { status: held ? 'refused' : 'accepted' } as const
+}
+
+export async function partnersHolding(reader: Reader, claim: Claim) {
+  const claims = await claimsOn(reader, claim.projectId, [await identityOf(reader, claim)])
+    .innerJoin('users', 'users.id', 'registrations.partnerId')
+    .select(['users.name', 'registrations.expiresAt'])
+    .execute()
+  return { partners: claims.map(({ name, expiresAt }) => ({ name, until: expiresAt.toISOString() })) }
+}
+
+function registrations(reader: Reader) {
+  return visibleRegistrations(reader)
+    .innerJoin('projects', 'projects.id', 'registrations.projectId')
+    .innerJoin('users', 'users.id', 'registrations.partnerId')
+    .select([
+      'registrations.id',
+      'contactId',
+      'projectId',
+      'partnerId',
+      'expiresAt',
+      'registrations.createdAt',
+    ])
+    .select([
+      'projects.name as projectName',
+      'users.name as partnerName',
+      registrationStatus(reader.now).as('status'),
+    ])
+}
+
+function present(row: InferResult<ReturnType<typeof registrations>>[number]): Registration {
+  return { ...row, expiresAt: row.expiresAt.toISOString(), createdAt: row.createdAt.toISOString() }
+}

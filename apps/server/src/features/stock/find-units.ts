@@ -1,0 +1,60 @@
+import { isTeam } from '@crm/domain/accounts/roles'
+import type { Query } from '@crm/domain/route'
+import type { listUnits, UnitSort, UnitSummary } from '@crm/domain/stock/unit-contract'
+import { lotKey, unitTypes } from '@crm/domain/stock/units'
+import { type Expression, type InferResult, sql, type SqlBool } from 'kysely'
+import type { Reader } from '../../access/actor.ts'
+import { visibleUnits } from '../../access/scopes.ts'
+import { unitStatus } from '../../access/statuses.ts'
+import { paginate } from '../../platform/database/paginate.ts'
+import { contains, isAnyOf, rankIn } from '../../platform/database/sql.ts'
+
+const sortKeys: Record<UnitSort, (string | Expression<unknown>)[]> = {
+  lot: ['units.lotSort'],
+  type: [rankIn('units.type', unitTypes), 'units.lotSort'],
+  floor: [sql`coalesce(units.floor, 0)`, 'units.lotSort'],
+  surfaceM2: ['units.surfaceM2', 'units.lotSort'],
+  price: ['units.price'],
+}
+
+export function findUnits(reader: Reader, query: Query<typeof listUnits>) {
+  const { projectId, type, floor, status, minPrice, maxPrice, q } = query
+  let found = unitSummaries(reader)
+  if (projectId) found = found.where('units.projectId', '=', projectId)
+  if (type) found = found.where(isAnyOf('units.type', type))
+  if (floor) found = found.where(isAnyOf('units.floor', floor))
+  if (status) found = found.where(sql<SqlBool>`${unitStatus(reader.now)} = any(${status})`)
+  if (minPrice !== undefined) found = found.where('units.price', '>=', minPrice)
+  if (maxPrice !== undefined) found = found.where('units.price', '<=', maxPrice)
+  if (q) found = found.where(contains(sql.ref('units.lotKey'), lotKey(q)))
+  return paginate(reader, found, query, {
+    by: [...sortKeys[query.sort], 'units.id'],
+    order: query.order,
+    present: summarizeUnit,
+  })
+}
+
+export function unitSummaries(reader: Reader) {
+  const { actor, now } = reader
+  const saleInView = isTeam(actor)
+    ? sql`true`
+    : sql`exists (select from sales where id = units.sale_id and partner_id = ${actor.id})`
+  return visibleUnits(reader)
+    .select(['units.id', 'projectId', 'lot', 'building', 'type', 'floor', 'surfaceM2', 'outdoorM2'])
+    .select(['orientation', 'price', 'vatRate', 'homeId', 'planFileId', 'updatedAt'])
+    .select([
+      unitStatus(now).as('status'),
+      sql<string>`(select name from projects where id = units.project_id)`.as('projectName'),
+      sql<boolean>`coalesce(units.hold = 'pending' and ${saleInView}, false)`.as('reservationPending'),
+    ])
+}
+
+export function summarizeUnit({
+  planFileId,
+  updatedAt,
+  ...unit
+}: InferResult<ReturnType<typeof unitSummaries>>[number]): UnitSummary {
+  // The file's id makes a replaced plan a new address.
+  const planUrl = planFileId && `/api/units/${unit.id}/plan?v=${planFileId}`
+  return { ...unit, planUrl, updatedAt: updatedAt.toISOString() }
+}

@@ -1,0 +1,34 @@
+import type { Hold } from '@crm/domain/stock/units'
+import { isAnyOf } from '../../platform/database/sql.ts'
+import type { Row } from '../../platform/database/tables.ts'
+import type { WorkTx } from '../../platform/work.ts'
+
+export type Holder =
+  | { hold: 'option'; optionId: string; heldUntil: Date }
+  | { hold: Exclude<Hold, 'option'>; saleId: string }
+
+/** Locks units and the annexes attached to them, always in id order so that no two writers deadlock. */
+export async function lockUnitRows(tx: WorkTx, unitIds: string[]): Promise<Row<'units'>[]> {
+  const lock = tx.db
+    .selectFrom('units')
+    .selectAll()
+    .where(({ or }) => or([isAnyOf('id', unitIds), isAnyOf('homeId', unitIds)]))
+    .orderBy('id')
+    .forNoKeyUpdate()
+  // A statement that waited for a lock does not see an annex attached meanwhile. The second one does.
+  await lock.execute()
+  return lock.execute()
+}
+
+/** The units must be locked. */
+export async function setHolder(tx: WorkTx, unitIds: string[], holder: Holder | null): Promise<void> {
+  await tx.db
+    .updateTable('units')
+    .set({ hold: null, optionId: null, heldUntil: null, saleId: null, ...holder, updatedAt: tx.now })
+    .where(isAnyOf('id', unitIds))
+    .execute()
+}
+
+export function isHeld({ hold, heldUntil }: Pick<Row<'units'>, 'hold' | 'heldUntil'>, now: Date): boolean {
+  return hold !== null && (heldUntil === null || heldUntil > now)
+}

@@ -1,0 +1,54 @@
+import { buffer } from 'node:stream/consumers'
+import PDFDocument from 'pdfkit'
+import type { Block } from './blocks.ts'
+import { drawBlocks, INK, MARGIN, WIDTH } from './draw-blocks.ts'
+import { fontFiles } from './fonts.ts'
+
+export interface PdfRequest {
+  markdown: string
+  language: string
+  title: string
+  author: string
+  footer: string
+  /** Printed across the top of every page. */
+  warning?: string
+  /** PDFs to append as they are. */
+  annexes: Uint8Array[]
+}
+
+export function typeset(blocks: Block[], request: PdfRequest): Promise<Buffer> {
+  const pdf = new PDFDocument({
+    size: 'A4',
+    margins: { top: 64, bottom: 68, left: MARGIN, right: MARGIN },
+    bufferPages: true,
+    lang: request.language,
+    displayTitle: true,
+    info: { Title: request.title, Author: request.author },
+  })
+  for (const [name, file] of Object.entries(fontFiles)) pdf.registerFont(name, file)
+  drawBlocks(pdf, blocks)
+
+  const { count } = pdf.bufferedPageRange()
+  for (let page = 0; page < count; page++) {
+    pdf.switchToPage(page)
+    drawMargins(pdf, request, `Page ${page + 1} / ${count}`)
+  }
+  pdf.end()
+  return buffer(pdf)
+}
+
+function drawMargins(pdf: PDFKit.PDFDocument, { footer, warning }: PdfRequest, pageNumber: string): void {
+  // Giving a height keeps pdfkit from starting a new page for text below the margin.
+  const line = { height: 14, ellipsis: true }
+  const y = pdf.page.height - 46
+  pdf.font('regular').fontSize(8.5).fillColor(INK.muted)
+  pdf.text(footer, MARGIN, y, { ...line, width: WIDTH - 70 })
+  pdf.text(pageNumber, MARGIN, y, { ...line, width: WIDTH, align: 'right' })
+  if (warning === undefined) return
+  pdf.roundedRect(MARGIN, 26, WIDTH, 22, 4).fill('#FDF0D2')
+  pdf
+    .font('strong')
+    .fontSize(10)
+    .fillColor('#7A4B00')
+    .text(warning, MARGIN, 30, { ...line, height: 16, width: WIDTH, align: 'center' })
+}
