@@ -11,15 +11,14 @@ import { SearchBox } from '../../ui/search-box'
 import { useTheme } from '../../ui/theme'
 import { UnitFilters } from './unit-filters'
 import type { UnitSearch } from './unit-search'
+import { useFloors } from './use-floors'
 
 /** The search box and the filters over the stock of every project. */
 export const StockFilters = observer(function StockFilters({ search }: { search: UnitSearch }) {
   const { wide } = useTheme()
   const { q, projectId } = search.filters
   const projects = useList(listProjects, {}, { whole: true }).items ?? []
-  const floors = projects
-    .filter(({ id }) => !projectId || id === projectId)
-    .flatMap((project) => project.floors)
+  const floors = useFloors(projectId)
 
   const box = useRef<ComponentRef<typeof TextInput>>(null)
   useShortcut(isSearchKey, () => box.current?.focus())
