@@ -1,80 +1,18 @@
-import { randomUUID } from 'node:crypto'
 import { issueSetupCode } from '../src/features/accounts/setup-codes.ts'
 import { client } from './client.ts'
+import { joinWith, setUpOrganization } from './records.ts'
 import { testServer } from './server.ts'
 
-export const PASSWORD = 'correct horse battery'
+export { addContact, PASSWORD, reservation, uniqueEmail } from './records.ts'
 
-export const uniqueEmail = (name = 'user') => `${name}-${randomUUID().slice(0, 8)}@example.com`
+export async function newSetupCode() {
+  return issueSetupCode((await testServer()).runtime.newWork())
+}
 
-/** A new organization, with shortcuts that make records through the API. Amounts are cents. */
 export async function newOrganization(settings = {}) {
-  const { runtime } = await testServer()
-  const admin = client(
-    await client().post('/setup', {
-      code: await issueSetupCode(runtime.newWork()),
-      orgName: 'Atelier Habitat',
-      legalRules: 'france',
-      name: 'Camille Morel',
-      email: uniqueEmail('admin'),
-      password: PASSWORD,
-      ...settings,
-    }),
-  )
-  let lots = 0
-
-  return {
-    admin,
-    async addUser(role: string, fields = {}) {
-      const user = await admin.post('/users', {
-        name: `A ${role}`,
-        email: uniqueEmail(role),
-        role,
-        ...fields,
-      })
-      return acceptInvitation(user.invitationCode)
-    },
-    addProject: (fields = {}) =>
-      admin.post('/projects', {
-        name: 'Les Jardins de l’Erdre',
-        city: 'Nantes',
-        deliveryQuarter: '2028-Q3',
-        status: 'launched',
-        ...fields,
-      }),
-    addUnit: (project, fields = {}) =>
-      admin.post(`/projects/${project.id}/units`, {
-        lot: `A${++lots}`,
-        type: 'T3',
-        floor: 1,
-        surfaceM2: 63,
-        price: 300_000_00,
-        ...fields,
-      }),
-  }
+  return setUpOrganization(client, await newSetupCode(), settings)
 }
 
-export async function acceptInvitation(code: string, fields = {}) {
-  return client(await client().post('/auth/accept-invitation', { code, password: PASSWORD, ...fields }))
-}
-
-export function addContact(owner, fields = {}) {
-  return owner.post('/contacts', {
-    firstName: 'Hélène',
-    lastName: 'Lefèvre',
-    email: uniqueEmail('buyer'),
-    ...fields,
-  })
-}
-
-/** The body of a valid cash reservation. */
-export function reservation(unit, contact, fields = {}) {
-  return {
-    unitId: unit.id,
-    buyerContactIds: [contact.id],
-    discount: 0,
-    financing: 'cash',
-    deposit: 0,
-    ...fields,
-  }
+export function acceptInvitation(code: string, fields = {}) {
+  return joinWith(client, code, fields)
 }

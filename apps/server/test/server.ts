@@ -1,11 +1,10 @@
-import { randomUUID } from 'node:crypto'
 import { cpSync, mkdtempSync } from 'node:fs'
 import { join } from 'node:path'
-import pg from 'pg'
 import { inject } from 'vitest'
 import { openApp } from '../src/app.ts'
 import { readSettings } from '../src/platform/settings.ts'
 import { expiryJob } from '../src/workflows/expiry.ts'
+import { createDatabase } from './create-database.ts'
 
 /** Every test starts at this moment: a Wednesday, 10:00 in Paris. */
 export const START = new Date('2027-01-06T09:00:00Z')
@@ -41,13 +40,7 @@ export async function freshEnvironment() {
     cpSync(inject('preparedData'), DATA_DIR, { recursive: true })
     return { DATA_DIR }
   }
-  const url = new URL(postgresUrl)
-  url.pathname = `crm_test_${randomUUID().replaceAll('-', '')}`
-  const client = new pg.Client(postgresUrl)
-  await client.connect()
-  await client.query(`create database ${url.pathname.slice(1)}`)
-  await client.end()
-  return { DATA_DIR, DATABASE_URL: url.href }
+  return { DATA_DIR, DATABASE_URL: await createDatabase(postgresUrl) }
 }
 
 async function start() {

@@ -1,0 +1,59 @@
+import type { AddressInfo } from 'node:net'
+import { renderUnicodeCompact } from 'uqr'
+import { type App, openApp } from '../app.ts'
+import { hasOrganization } from '../features/accounts/setup-codes.ts'
+import { systemClock } from '../platform/runtime.ts'
+import { readSettings } from '../platform/settings.ts'
+import { StartupError } from '../platform/startup-error.ts'
+import { addressOf, EVERY_INTERFACE, setUpLink } from './addresses.ts'
+
+interface Options {
+  lan?: boolean
+}
+
+export async function serve(options: Options): Promise<void> {
+  await listen(await openApp(readSettings(process.env), systemClock), options)
+}
+
+export async function serveDemo({ reset, ...options }: Options & { reset?: boolean }): Promise<void> {
+  // Anyone can sign in to the demo, so it takes none of the settings that lead to real data.
+  const { PORT, HOST, WEB_DIR, LOG_LEVEL, DEMO_DATA_DIR } = process.env
+  const settings = readSettings({
+    HOST,
+    WEB_DIR,
+    LOG_LEVEL,
+    PORT: PORT || '4001',
+    DATA_DIR: DEMO_DATA_DIR || 'data-demo',
+  })
+  const { openDemo } = await import('../demo/open-demo.ts')
+  await listen(await openDemo(settings, { reset, report: console.log }), options)
+}
+
+async function listen(app: App, { lan }: Options): Promise<void> {
+  const { runtime, http } = app
+  const host = lan ? EVERY_INTERFACE : runtime.settings.host
+  try {
+    await http.listen({ host, port: runtime.settings.port })
+  } catch (cause) {
+    await app.close()
+    const reason = cause instanceof Error ? cause.message : String(cause)
+    throw new StartupError(`Cannot listen: ${reason}. Set another PORT or HOST.`, { cause })
+  }
+  await runtime.startJobs()
+  closeWhenAsked(app)
+
+  const { port } = http.server.address() as AddressInfo
+  const address = addressOf({ ...runtime.settings, host, port })
+  console.log(`${runtime.settings.demo ? 'The demo' : 'New Home Sales CRM'} is running at ${address}`)
+  const link = (await hasOrganization(runtime.newWork())) ? undefined : await setUpLink(runtime, address)
+  if (link) console.log(`Open this link to create your organization. It works once:\n${link}`)
+  if (lan) console.log(renderUnicodeCompact(link ?? address))
+}
+
+/** Running requests finish first. `disconnect` comes when the launcher was killed outright. */
+function closeWhenAsked(app: App): void {
+  let closing: Promise<void> | undefined
+  const close = () => void (closing ??= app.close().then(() => process.exit()))
+  for (const event of ['SIGINT', 'SIGTERM', 'disconnect']) process.on(event, close)
+  if (process.send && !process.connected) close()
+}

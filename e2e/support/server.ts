@@ -1,0 +1,33 @@
+// The real app in a process of its own, with two more routes that only these tests mount.
+import { mkdtempSync, rmSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import { openApp } from '../../apps/server/src/app.ts'
+import { issueSetupCode } from '../../apps/server/src/features/accounts/setup-codes.ts'
+import { readSettings } from '../../apps/server/src/platform/settings.ts'
+import { expiryJob } from '../../apps/server/src/workflows/expiry.ts'
+import { createDatabase } from '../../apps/server/test/create-database.ts'
+
+const { TEST_DATABASE_URL, WEB_DIR } = process.env
+const DATA_DIR = mkdtempSync(join(tmpdir(), 'crm-browser-'))
+const DATABASE_URL = TEST_DATABASE_URL && (await createDatabase(TEST_DATABASE_URL))
+
+let aheadMs = 0
+const { http, runtime, close } = await openApp(
+  readSettings({ DATA_DIR, DATABASE_URL, WEB_DIR }),
+  () => new Date(Date.now() + aheadMs),
+)
+
+http.post('/api/test/setup-code', async () => ({ code: await issueSetupCode(runtime.newWork()) }))
+http.post('/api/test/clock', async ({ body: { daysAhead, expire } }) => {
+  aheadMs = daysAhead * 86_400_000
+  if (expire) await expiryJob.run(runtime.newWork(), {})
+  return {}
+})
+
+process.send(await http.listen({ host: '127.0.0.1', port: 0 }))
+process.on('disconnect', async () => {
+  await close()
+  rmSync(DATA_DIR, { recursive: true, force: true })
+  process.exit()
+})
