@@ -2,7 +2,7 @@ import { Refusal } from '@crm/domain/errors'
 import { MAX_PAGE_SIZE, type Page, type Route } from '@crm/domain/route'
 import { useIsFocused } from '@react-navigation/native'
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query'
-import { useEffect, useMemo } from 'react'
+import { useEffect, useId, useMemo } from 'react'
 import { errorText } from './error-text'
 import { api } from './session'
 import type { RouteInput, RouteResult } from './transport'
@@ -13,10 +13,15 @@ interface Options {
   every?: number
 }
 
-/** Reads a route. A screen that comes back into view shows what it had, and reads again. */
-export function useRead<R extends Route>(route: R, input: RouteInput<R>, { enabled, every }: Options = {}) {
+/** Reads a route. A screen that comes back into view shows what it had and reads again; `fresh` waits instead. */
+export function useRead<R extends Route>(
+  route: R,
+  input: RouteInput<R>,
+  { enabled, every, fresh }: Options & { fresh?: boolean } = {},
+) {
+  const visit = useId()
   const { data, error, refetch } = useQuery({
-    queryKey: [route.path, input],
+    queryKey: [route.path, input, fresh && visit],
     queryFn: () => api(route, input),
     subscribed: useIsFocused(),
     refetchInterval: every,

@@ -1,4 +1,3 @@
-import { listNotifications } from '@crm/domain/inbox/contract'
 import { t } from '@lingui/core/macro'
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
 import Building from 'lucide-react-native/icons/building-2'
@@ -7,7 +6,7 @@ import Inbox from 'lucide-react-native/icons/inbox'
 import Menu from 'lucide-react-native/icons/menu'
 import Users from 'lucide-react-native/icons/users'
 import { paths } from '../data/paths'
-import { useRead } from '../data/queries'
+import { useUnreadCount } from '../features/inbox/use-unread-count'
 import { useLanguage } from '../platform/language'
 import type { Glyph } from '../ui/icon'
 
@@ -20,20 +19,14 @@ export interface MenuEntry {
   onPress?: () => void
 }
 
-const UNREAD_CHECK_MS = 30_000
-
 export function useMenu({ state, navigation }: BottomTabBarProps): MenuEntry[] {
   useLanguage()
-  const unread = useRead(
-    listNotifications,
-    { query: { unread: 'true', limit: 1 } },
-    { every: UNREAD_CHECK_MS },
-  )
+  const unread = useUnreadCount()
   const entries = [
     { tab: 'StockTab', label: t`Stock`, icon: Building, href: paths.stock },
     { tab: 'ContactsTab', label: t`Contacts`, icon: Users, href: paths.contacts },
     { tab: 'SalesTab', label: t`Sales`, icon: FilePen, href: paths.sales },
-    { tab: 'InboxTab', label: t`Inbox`, icon: Inbox, href: paths.inbox, badge: unread.data?.total },
+    { tab: 'InboxTab', label: t`Inbox`, icon: Inbox, href: paths.inbox, badge: unread },
     { tab: 'MoreTab', label: t`More`, icon: Menu, href: paths.more },
   ]
   return entries.map(({ tab, ...entry }) => {

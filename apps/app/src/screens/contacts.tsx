@@ -1,5 +1,37 @@
+import { t } from '@lingui/core/macro'
+import Plus from 'lucide-react-native/icons/plus'
+import { useState } from 'react'
+import { ContactDialog } from '../features/contacts/contact-dialog'
+import { ContactList } from '../features/contacts/contact-list'
+import { ContactPanel } from '../features/contacts/contact-panel'
+import { Button } from '../ui/button'
 import { Screen } from '../ui/screen'
+import { useTheme } from '../ui/theme'
+import type { ScreenProps } from './params'
 
-export default function Unwritten() {
-  return <Screen title="contacts">{null}</Screen>
+export default function ContactsScreen({ route, navigation }: ScreenProps<'Contacts'>) {
+  const { wide } = useTheme()
+  const [adding, setAdding] = useState(false)
+  const selectedId = wide ? route.params?.selected : undefined
+  const select = (selected?: string) => navigation.setParams({ selected })
+
+  function show({ id }: { id: string }) {
+    setAdding(false)
+    if (wide) select(id)
+    else navigation.navigate('Contact', { contactId: id })
+  }
+
+  return (
+    <Screen
+      title={t`Contacts`}
+      scroll={false}
+      buttons={
+        <Button kind="primary" grow icon={Plus} label={t`Add contact`} onPress={() => setAdding(true)} />
+      }
+      aside={selectedId && <ContactPanel key={selectedId} contactId={selectedId} onClose={() => select()} />}
+    >
+      <ContactList selectedId={selectedId} onSelect={show} onAdd={() => setAdding(true)} />
+      {adding && <ContactDialog onSaved={show} onClose={() => setAdding(false)} />}
+    </Screen>
+  )
 }

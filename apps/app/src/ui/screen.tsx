@@ -59,10 +59,10 @@ export function Screen({
             {...header}
             actions={
               wide ? (
-                <>
+                <Row>
                   {buttons}
                   {actions}
-                </>
+                </Row>
               ) : (
                 actions
               )

@@ -6,8 +6,10 @@ import { anyOf, defineRoute, pageOf, pageQuery, sortOrder } from '../route.ts'
 import { unitTypes } from '../stock/units.ts'
 import { cancelReasons, financings, milestones, saleSteps } from './steps.ts'
 
+export const MAX_BUYERS = 8
+
 export const saleTerms = z.object({
-  buyerContactIds: ids(8).min(1),
+  buyerContactIds: ids(MAX_BUYERS).min(1),
   /** Free parkings and cellars to sell with the unit. Those attached to it come by themselves. */
   annexUnitIds: ids(20).optional(),
   discount: cents,

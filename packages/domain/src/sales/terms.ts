@@ -47,6 +47,17 @@ export function discountProblem(
   return discount > max && !approved ? { code: 'discount_needs_approval', max } : null
 }
 
+type Discounted = { discount: number; buyerContactIds: string[] }
+
+/** An admin's own discount has no request behind it, and must survive a colleague's unrelated correction. */
+export function keepsGrantedDiscount(asked: Discounted, corrected?: Discounted & { price: number }): boolean {
+  return (
+    corrected?.discount === asked.discount &&
+    corrected.discount > freeDiscountLimit(corrected.price) &&
+    corrected.buyerContactIds.every((id) => asked.buyerContactIds.includes(id))
+  )
+}
+
 /** Every rule that a reservation's terms break, in the order of the wizard: the discount comes first. */
 export function termsProblems(
   terms: Terms,

@@ -1,6 +1,10 @@
-import type { SaleStep } from '@crm/domain/sales/steps'
+import { buyerNames } from '@crm/domain/contacts/names'
+import type { Sale, SaleSummary } from '@crm/domain/sales/contract'
+import type { CancelReason, SaleStep } from '@crm/domain/sales/steps'
 import { t } from '@lingui/core/macro'
+import { currentFormats } from '../../platform/language'
 import type { Tone } from '../../ui/theme'
+import { unitTypeLabel } from '../stock/labels'
 
 export function stepLabel(step: SaleStep): string {
   return {
@@ -22,4 +26,24 @@ export const stepTone: Record<SaleStep, Tone> = {
   notaryDeed: 'grey',
   delivered: 'grey',
   cancelled: 'red',
+}
+
+export function cancelReasonLabel(reason: CancelReason): string {
+  return {
+    withdrawal: t`The buyer withdrew`,
+    loanRefused: t`The loan was refused`,
+    buyerDefault: t`The buyer did not follow through`,
+    sellerDecision: t`Seller’s decision`,
+    other: t`Another reason`,
+  }[reason]
+}
+
+export function buyersLabel({ buyers }: Pick<SaleSummary, 'buyers'>): string {
+  return currentFormats().list(buyerNames(buyers))
+}
+
+/** `Lot A33 and parking P14` */
+export function lotsLabel({ lot, lines }: Sale): string {
+  const annexes = lines.slice(1).map((line) => `${unitTypeLabel(line.type).toLowerCase()} ${line.lot}`)
+  return currentFormats().list([t`Lot ${lot}`, ...annexes])
 }

@@ -22,15 +22,6 @@ export async function findDiscountApproval(
   return (usedByThisSale ?? approvals.find(({ status }) => status === 'approved'))?.id
 }
 
-/** An admin's own discount has no request behind it, and must survive a colleague's unrelated correction. */
-export function keepsGrantedDiscount(asked: Reservation, corrected?: SaleRecord): boolean {
-  return (
-    corrected?.discount === asked.discount &&
-    corrected.discount > freeDiscountLimit(corrected.price) &&
-    corrected.buyerContactIds.every((id) => asked.buyerContactIds.includes(id))
-  )
-}
-
 export async function useDiscountApproval(tx: Tx, id: string, saleId: string): Promise<void> {
   await tx.db.updateTable('discountRequests').set({ status: 'used', saleId }).where('id', '=', id).execute()
 }

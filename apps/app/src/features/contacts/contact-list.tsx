@@ -1,0 +1,94 @@
+import { type ContactSort, type ContactSummary, listContacts } from '@crm/domain/contacts/contract'
+import { formatPhone } from '@crm/domain/contacts/phone'
+import type { SortOrder } from '@crm/domain/route'
+import { t } from '@lingui/core/macro'
+import Users from 'lucide-react-native/icons/users'
+import { observer } from 'mobx-react-lite'
+import { dayOfMoment, shortDay } from '../../data/dates'
+import { useFilters } from '../../data/filters'
+import { useMe } from '../../data/me'
+import { paths } from '../../data/paths'
+import { useList } from '../../data/queries'
+import { currentFormats } from '../../platform/language'
+import { Avatar } from '../../ui/avatar'
+import { Item } from '../../ui/item'
+import { Row, Stack } from '../../ui/layout'
+import { List } from '../../ui/list'
+import { SearchBox } from '../../ui/search-box'
+import { useTheme } from '../../ui/theme'
+import { OwnerToggle } from '../accounts/owner-toggle'
+import { howToReach } from './labels'
+
+interface ContactListProps {
+  selectedId?: string
+  onSelect?: (contact: ContactSummary) => void
+  onAdd: () => void
+}
+
+interface Filters {
+  q: string
+  owner: 'mine' | 'all'
+  sort: ContactSort
+  order: SortOrder
+}
+
+export const ContactList = observer(function ContactList({ selectedId, onSelect, onAdd }: ContactListProps) {
+  const { wide } = useTheme()
+  const team = useMe().role !== 'partner'
+  const [filters, change] = useFilters<Filters>({ q: '', owner: 'all', sort: 'name', order: 'asc' })
+  const list = useList(listContacts, { query: filters })
+  const roomy = selectedId === undefined
+
+  return (
+    <>
+      <Row>
+        <Stack grow={!wide}>
+          <SearchBox
+            label={wide ? t`Name, e-mail or phone` : t`Search`}
+            width={280}
+            value={filters.q}
+            onChange={(q) => change({ q })}
+          />
+        </Stack>
+        <OwnerToggle value={filters.owner} onChange={(owner) => change({ owner })} />
+      </Row>
+      <List<ContactSummary, ContactSort>
+        list={list}
+        empty={{
+          icon: Users,
+          title: t`No contacts yet`,
+          text: t`One name and an e-mail or a phone are enough.`,
+          action: { label: t`Add your first contact`, kind: 'secondary', onPress: onAdd },
+        }}
+        onClearFilters={
+          (filters.q !== '' || filters.owner === 'mine') && (() => change({ q: '', owner: 'all' }))
+        }
+        href={({ id }) => paths.contact(id)}
+        onSelect={onSelect}
+        selectedId={selectedId}
+        sorting={{ ...filters, onChange: (sort, order) => change({ sort, order }) }}
+        row={(contact) => (
+          <Item title={contact.name} detail={howToReach(contact)} leading={<Avatar name={contact.name} />} />
+        )}
+        columns={[
+          { title: t`Name`, flex: 3, strong: true, sort: 'name', cell: ({ name }) => name },
+          { title: t`E-mail`, flex: 4, cell: ({ email }) => email ?? '' },
+          { title: t`Phone`, flex: 2, cell: ({ phone }) => (phone ? formatPhone(phone) : '') },
+          roomy && {
+            title: t`Budget`,
+            flex: 1.5,
+            right: true,
+            cell: ({ budget }) => (budget === null ? '' : currentFormats().money(budget)),
+          },
+          roomy && team && { title: t`Owner`, flex: 2, cell: ({ ownerName }) => ownerName },
+          {
+            title: t`Added`,
+            flex: 1.7,
+            sort: 'createdAt',
+            cell: ({ createdAt }) => shortDay(dayOfMoment(createdAt)),
+          },
+        ]}
+      />
+    </>
+  )
+})

@@ -1,0 +1,52 @@
+import { listNotifications, type Notification, readNotification } from '@crm/domain/inbox/contract'
+import { t } from '@lingui/core/macro'
+import { useLinkTo } from '@react-navigation/native'
+import Inbox from 'lucide-react-native/icons/inbox'
+import { useWrite } from '../../data/actions'
+import { dayAndTime } from '../../data/dates'
+import { paths } from '../../data/paths'
+import { useList } from '../../data/queries'
+import { useLanguage } from '../../platform/language'
+import { Chip } from '../../ui/chip'
+import { Row, Stack } from '../../ui/layout'
+import { List } from '../../ui/list'
+import { Text } from '../../ui/text'
+
+export function NotificationList() {
+  const list = useList(listNotifications, { query: { language: useLanguage() } })
+  const markRead = useWrite(readNotification)
+  const linkTo = useLinkTo()
+
+  function open(notification: Notification) {
+    if (!notification.read) markRead.run({ params: { id: notification.id } })
+    linkTo(targetOf(notification))
+  }
+
+  return (
+    <List
+      list={list}
+      empty={{
+        icon: Inbox,
+        title: t`Nothing new`,
+        text: t`Options, reservations and steps on your projects appear here.`,
+      }}
+      href={targetOf}
+      onSelect={open}
+      row={({ text, at, read }) => (
+        <Row style={{ paddingVertical: 10 }}>
+          <Stack grow>
+            <Text strong={!read}>{text}</Text>
+            <Text size="small" color="muted">
+              {dayAndTime(at)}
+            </Text>
+          </Stack>
+          {!read && <Chip tone="green" label={t`New`} />}
+        </Row>
+      )}
+    />
+  )
+}
+
+function targetOf({ targetType, targetId }: Notification): string {
+  return paths[targetType](targetId)
+}

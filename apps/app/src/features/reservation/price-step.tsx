@@ -1,0 +1,104 @@
+import { requestDiscount } from '@crm/domain/sales/discount-contract'
+import { t } from '@lingui/core/macro'
+import Plus from 'lucide-react-native/icons/plus'
+import { useWrite } from '../../data/actions'
+import { currentFormats } from '../../platform/language'
+import { Button } from '../../ui/button'
+import { NumberField } from '../../ui/form/number-field'
+import { MenuItem } from '../../ui/menu'
+import { Notice } from '../../ui/notice'
+import { Popover } from '../../ui/popover'
+import { discountShare } from '../discounts/labels'
+import { unitTypeLabel } from '../stock/labels'
+import type { Wizard } from './use-wizard'
+
+export function PriceStep({ wizard }: { wizard: Wizard }) {
+  const { form, deal, quote, errorOf } = wizard
+  const { discount } = deal.body
+  return (
+    <>
+      <NumberField
+        control={form.control}
+        name="discount"
+        kind="money"
+        label={t`Discount`}
+        placeholder={currentFormats().money(0)}
+        suffix={discount > 0 ? discountShare(discount, deal.price) : undefined}
+        error={errorOf('discount')}
+      />
+      <Approval wizard={wizard} />
+      {quote.freeAnnexes.length > 0 && <AnnexPicker wizard={wizard} />}
+    </>
+  )
+}
+
+function Approval({ wizard: { deal, unitId, sale } }: { wizard: Wizard }) {
+  const request = useWrite(requestDiscount)
+  const status = deal.request?.status
+  const {
+    discount: amount,
+    annexUnitIds,
+    buyerContactIds: [contactId],
+  } = deal.body
+  if (status === 'approved') return <Notice tone="green" text={t`An admin has approved this discount.`} />
+  if (!deal.needsApproval || contactId === undefined) return null
+  if (status === 'pending') {
+    return (
+      <Notice
+        tone="amber"
+        title={t`Waiting for an admin`}
+        text={t`You can wait here, or leave: the answer will be in your Inbox. The request does not hold the unit.`}
+      />
+    )
+  }
+  return (
+    <>
+      {status === 'refused' && <Notice tone="grey" text={t`An admin has refused this discount.`} />}
+      <Button
+        label={t`Request approval`}
+        pending={request.pending}
+        onPress={() => request.run({ body: { unitId, contactId, amount, annexUnitIds, saleId: sale?.id } })}
+      />
+    </>
+  )
+}
+
+function AnnexPicker({ wizard: { form, values, quote } }: { wizard: Wizard }) {
+  const chosen = values.annexUnitIds
+  const title = t`Add a parking or cellar`
+  function toggle(id: string) {
+    form.setValue(
+      'annexUnitIds',
+      chosen.includes(id) ? chosen.filter((other) => other !== id) : [...chosen, id],
+      { shouldTouch: true },
+    )
+  }
+  return (
+    <Popover
+      title={title}
+      trigger={(open, isOpen) => (
+        <Button
+          icon={Plus}
+          label={chosen.length > 0 ? t`Change the parkings and cellars` : title}
+          aria-expanded={isOpen}
+          onPress={open}
+        />
+      )}
+    >
+      {(close) =>
+        quote.freeAnnexes.map(({ unitId, type, lot, price }) => (
+          <MenuItem
+            key={unitId}
+            role="checkbox"
+            label={`${unitTypeLabel(type)} ${lot} · ${currentFormats().money(price)}`}
+            checked={chosen.includes(unitId)}
+            onPress={() => {
+              toggle(unitId)
+              close()
+            }}
+          />
+        ))
+      }
+    </Popover>
+  )
+}

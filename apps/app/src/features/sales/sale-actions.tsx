@@ -1,0 +1,80 @@
+import { type Sale, type SaleAction, sendBackSale } from '@crm/domain/sales/contract'
+import { t } from '@lingui/core/macro'
+import { useState } from 'react'
+import { useRouteForm } from '../../data/forms'
+import { paths } from '../../data/paths'
+import { Button } from '../../ui/button'
+import { FormDialog } from '../../ui/form/form'
+import { TextField } from '../../ui/form/text-field'
+import { ActionMenu } from '../../ui/menu'
+import { useTheme } from '../../ui/theme'
+import { advanceTo, cancellation, deedWithoutLoanOffer, stepBackTo } from './step-changes'
+import { type StepChange, StepDialog } from './step-dialog'
+
+/** The one main button, the ⋯ menu and whichever dialog they opened, for the screen to place. */
+export function useSaleActions(sale: Sale) {
+  const { wide } = useTheme()
+  const [open, setOpen] = useState<StepChange | 'sendBack' | null>(null)
+  const can = (action: SaleAction) => sale.actions.includes(action)
+  const opening = (change: StepChange) => ({ label: change.title, onPress: () => setOpen(change) })
+  const close = () => setOpen(null)
+  const { nextStep, previousStep } = sale
+
+  const advance =
+    (can('approve') || can('advance')) &&
+    nextStep !== null &&
+    nextStep !== 'submitted' &&
+    opening(advanceTo(nextStep))
+  const correct = can('correct') && {
+    label: t`Correct reservation`,
+    href: paths.correctSale(sale.unitId, sale.id),
+  }
+  const main = advance || (sale.needsCorrection && correct)
+  const rare = [
+    correct !== main && correct,
+    can('sendBack') && { label: t`Send back for correction`, onPress: () => setOpen('sendBack') },
+    can('advance') &&
+      nextStep === 'loanOffer' && {
+        ...opening(deedWithoutLoanOffer()),
+        label: t`Record deed without a loan offer`,
+      },
+    can('stepBack') && previousStep !== null && opening(stepBackTo(previousStep)),
+    (can('reject') || can('cancel')) && { ...opening(cancellation(sale)), danger: true },
+  ]
+
+  return {
+    button: main && <Button kind="primary" grow {...main} />,
+    menu: <ActionMenu framed={wide} actions={rare} />,
+    dialog:
+      open === 'sendBack' ? (
+        <SendBackDialog sale={sale} onClose={close} />
+      ) : (
+        open && <StepDialog sale={sale} change={open} onClose={close} />
+      ),
+  }
+}
+
+function SendBackDialog({ sale, onClose }: { sale: Sale; onClose: () => void }) {
+  const form = useRouteForm(sendBackSale, {
+    params: { id: sale.id },
+    defaultValues: { note: '' },
+    onDone: onClose,
+  })
+  return (
+    <FormDialog
+      title={t`Send back for correction`}
+      form={form}
+      submit={{ label: t`Send back` }}
+      onClose={onClose}
+    >
+      <TextField
+        control={form.control}
+        name="note"
+        kind="paragraph"
+        label={t`What needs correcting`}
+        hint={t`The unit stays held meanwhile.`}
+        autoFocus
+      />
+    </FormDialog>
+  )
+}

@@ -1,0 +1,59 @@
+import type { Sale } from '@crm/domain/sales/contract'
+import type { Milestone } from '@crm/domain/sales/steps'
+import { t } from '@lingui/core/macro'
+import { stepLabel } from './labels'
+import type { StepChange } from './step-dialog'
+
+export function advanceTo(to: Exclude<Milestone, 'submitted'>): StepChange {
+  const words = {
+    approved: {
+      title: t`Approve reservation`,
+      done: t`Reservation approved`,
+      effect: t`The unit becomes reserved, and each buyer gets an invitation to the portal, for you to send.`,
+    },
+    signed: { title: t`Record signature`, done: t`Signature recorded` },
+    loanOffer: { title: t`Record loan offer`, done: t`Loan offer recorded` },
+    notaryDeed: { title: t`Record deed`, done: t`Deed recorded`, effect: t`The unit becomes sold.` },
+    delivered: {
+      title: t`Record handover`,
+      done: t`Handover recorded`,
+      effect: t`A delivered sale can no longer be cancelled.`,
+    },
+  }[to]
+  return { to, dated: to !== 'approved', ...words }
+}
+
+export function deedWithoutLoanOffer(): StepChange {
+  return {
+    ...advanceTo('notaryDeed'),
+    confirmation: t`No loan offer is recorded. The deed was signed all the same.`,
+  }
+}
+
+export function stepBackTo(to: Milestone): StepChange {
+  const step = stepLabel(to)
+  return {
+    to,
+    title: t`Undo the last step`,
+    effect: t`The sale goes back to “${step}”. The history keeps both entries.`,
+    done: t`Step undone`,
+  }
+}
+
+export function cancellation({ step }: Sale): StepChange {
+  const effect = t`The unit becomes available again. This cannot be undone.`
+  if (step === 'submitted')
+    return { to: 'cancelled', effect, title: t`Reject reservation`, done: t`Reservation rejected` }
+  const confirmation =
+    step === 'notaryDeed'
+      ? t`The deed is signed. I confirm that this sale has been legally undone.`
+      : undefined
+  return {
+    to: 'cancelled',
+    effect,
+    confirmation,
+    dated: true,
+    title: t`Cancel sale`,
+    done: t`Sale cancelled`,
+  }
+}

@@ -1,0 +1,77 @@
+import { changeStep, type Sale } from '@crm/domain/sales/contract'
+import { cancelReasons, type SaleStep } from '@crm/domain/sales/steps'
+import { t } from '@lingui/core/macro'
+import { today } from '../../data/dates'
+import { useRouteForm } from '../../data/forms'
+import { toast } from '../../platform/toast'
+import { CheckField } from '../../ui/form/choice-field'
+import { DayField } from '../../ui/form/day-field'
+import { FormDialog } from '../../ui/form/form'
+import { SelectField } from '../../ui/form/select-field'
+import { TextField } from '../../ui/form/text-field'
+import { Text } from '../../ui/text'
+import { cancelReasonLabel } from './labels'
+
+export interface StepChange {
+  to: SaleStep
+  /** Names the action, in the title and on the button. */
+  title: string
+  effect?: string
+  done: string
+  /** What the user must tick first, when something is outstanding. */
+  confirmation?: string
+  /** Approving and stepping back happen now; the other steps may have happened earlier. */
+  dated?: boolean
+}
+
+export function StepDialog({
+  sale,
+  change,
+  onClose,
+}: {
+  sale: Sale
+  change: StepChange
+  onClose: () => void
+}) {
+  const { to, title, effect, done, confirmation, dated } = change
+  const cancels = to === 'cancelled'
+  const form = useRouteForm(changeStep, {
+    params: { id: sale.id },
+    defaultValues: {
+      to,
+      version: sale.version,
+      on: dated ? today() : null,
+      reason: undefined,
+      note: '',
+      confirm: false,
+    },
+    fieldOf: { step_date_out_of_range: 'on', step_needs_confirmation: 'confirm' },
+    onDone() {
+      toast.success(done)
+      onClose()
+    },
+  })
+  const { control } = form
+
+  return (
+    <FormDialog
+      title={title}
+      form={form}
+      submit={{ label: title, kind: cancels ? 'danger' : 'primary' }}
+      onClose={onClose}
+    >
+      {effect !== undefined && <Text>{effect}</Text>}
+      {cancels && (
+        <SelectField
+          control={control}
+          name="reason"
+          label={t`Reason`}
+          choices={cancelReasons.map((value) => ({ value, label: cancelReasonLabel(value) }))}
+        />
+      )}
+      {dated && <DayField control={control} name="on" label={t`Date`} min={sale.stepOn} max={today()} />}
+      {cancels && <TextField control={control} name="note" kind="paragraph" label={t`Comment (optional)`} />}
+      {confirmation !== undefined && <CheckField control={control} name="confirm" label={confirmation} />}
+    </FormDialog>
+  )
+}

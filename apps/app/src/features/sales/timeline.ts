@@ -1,0 +1,31 @@
+import type { Sale } from '@crm/domain/sales/contract'
+import type { Milestone } from '@crm/domain/sales/steps'
+import { t } from '@lingui/core/macro'
+import { shortDay } from '../../data/dates'
+import { currentFormats } from '../../platform/language'
+import type { Stop } from '../../ui/progress-track'
+import { lateness } from './due'
+
+/** A sale's milestones, each with the day on which it happened, is due or is planned. */
+export function stopsOf(sale: Sale, label: (step: Milestone) => string): (Stop & { step: Milestone })[] {
+  return sale.timeline.map(({ step, on }) => {
+    const stop = { step, label: label(step) }
+    if (on) return { ...stop, state: 'done', note: shortDay(on) }
+    if (step !== sale.nextStep)
+      return { ...stop, state: 'later', note: sale.nextStep ? plannedFor(sale, step) : undefined }
+    const day = sale.stepDueOn && shortDay(sale.stepDueOn)
+    const late = lateness(sale.stepDueOn) !== null
+    return {
+      ...stop,
+      state: 'next',
+      late,
+      note: late ? t`Was due ${day}` : (plannedFor(sale, step) ?? t`Due ${day}`),
+    }
+  })
+}
+
+function plannedFor(sale: Sale, step: Milestone): string | undefined {
+  if (step === 'delivered') return currentFormats().quarter(sale.deliveryQuarter)
+  const day = shortDay(sale.plannedDeedOn)
+  return step === 'notaryDeed' ? t`Planned ${day}` : undefined
+}
