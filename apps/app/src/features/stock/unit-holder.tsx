@@ -1,3 +1,4 @@
+import { sum } from '@crm/domain/money'
 import type { Unit } from '@crm/domain/stock/unit-contract'
 import { t } from '@lingui/core/macro'
 import { paths } from '../../data/paths'
@@ -11,7 +12,7 @@ import { unitStatusTone } from './labels'
 export function UnitHolder({ unit }: { unit: Unit }) {
   const { option, sale, status } = unit
   if (option) {
-    const listPrice = unit.annexes.reduce((sum, annex) => sum + annex.price, unit.price)
+    const listPrice = sum([unit, ...unit.annexes].map(({ price }) => price))
     return (
       <OptionNotice option={option} priceChanged={option.unitId === unit.id && option.price !== listPrice} />
     )

@@ -1,3 +1,4 @@
+import { MAX_CENTS } from '@crm/domain/money'
 import type { SortOrder } from '@crm/domain/route'
 import type { UnitSort } from '@crm/domain/stock/unit-contract'
 import type { UnitStatus, UnitType } from '@crm/domain/stock/units'
@@ -98,5 +99,5 @@ export function unitSearchOf(projectId?: string): UnitSearch {
 }
 
 function amount(typed: number | null): number | undefined {
-  return typed === null || Number.isNaN(typed) ? undefined : typed
+  return typed === null || Number.isNaN(typed) ? undefined : Math.min(typed, MAX_CENTS)
 }
