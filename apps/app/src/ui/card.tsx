@@ -46,7 +46,7 @@ export function Fact({ label, strong, children }: { label: string; strong?: bool
       <Text color="muted" style={styles.label}>
         {label}
       </Text>
-      <Text strong={strong} align="right" selectable>
+      <Text strong={strong} align="right" selectable style={{ minWidth: 0 }}>
         {children}
       </Text>
     </Row>

@@ -154,7 +154,7 @@ const useStyles = makeStyles(({ colors, wide, gutter }) => ({
     flexShrink: 1,
     alignItems: 'center',
     gap: 6,
-    paddingHorizontal: wide ? 10 : 14,
+    paddingHorizontal: wide ? 10 : 11,
   },
   clear: { justifyContent: 'center', paddingLeft: 4, paddingRight: wide ? 8 : 14, marginLeft: -4 },
 }))

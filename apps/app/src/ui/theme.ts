@@ -12,6 +12,8 @@ const light = {
   accent: '#123F3A',
   onAccent: '#FFFFFF',
   tint: '#E2EBE8',
+  /** Behind a drawing, which is made for a light ground in either theme. */
+  paper: '#F6F5F1',
   scrim: 'rgba(27, 35, 33, 0.45)',
   /** Colour means status. `text` reads on `tint`, and `solid` fills bars and dots. */
   tones: {
@@ -34,6 +36,7 @@ const dark: Colors = {
   accent: '#8FD0C3',
   onAccent: '#0C2623',
   tint: '#213833',
+  paper: light.paper,
   scrim: 'rgba(0, 0, 0, 0.65)',
   tones: {
     green: { text: '#93DDB0', tint: '#193426', solid: '#3E7A57' },

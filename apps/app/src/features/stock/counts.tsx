@@ -7,9 +7,11 @@ import { Card } from '../../ui/card'
 import { Row, Stack } from '../../ui/layout'
 import { Text } from '../../ui/text'
 import { makeStyles, radius, useTheme } from '../../ui/theme'
-import { unitStatusLabel, unitStatusTone } from './labels'
+import { unitStatusTone } from './labels'
 
 const COUNTED = ['available', 'optioned', 'reserved', 'sold'] as const
+// Equal columns would cut “Disponibles” on a phone.
+const COLUMN_SHARE = { available: 9, optioned: 8, reserved: 8, sold: 7 }
 const FURTHEST_FIRST = ['sold', 'reserved', 'optioned', 'available'] as const
 
 export function CountsCard({ project }: { project: ProjectSummary }) {
@@ -38,21 +40,22 @@ export function CountsCard({ project }: { project: ProjectSummary }) {
 export function Counts({ counts }: { counts: UnitCounts }) {
   const { tones } = useTheme().colors
   const styles = useStyles()
+  const words = countWords(counts)
   return (
     <Row gap={4} align="flex-start">
       {COUNTED.map((status) => (
         <Stack
           key={status}
-          grow
+          style={{ flex: COLUMN_SHARE[status] }}
           accessible
           role="group"
-          aria-label={`${counts[status]} ${unitStatusLabel(status)}`}
+          aria-label={`${counts[status]} ${words[status]}`}
         >
           <Text size="large">{counts[status]}</Text>
           <Row gap={5}>
             <View style={[styles.key, { backgroundColor: tones[unitStatusTone[status]].solid }]} />
             <Text size="small" color="muted" numberOfLines={1}>
-              {unitStatusLabel(status)}
+              {words[status]}
             </Text>
           </Row>
         </Stack>
@@ -90,6 +93,16 @@ export function progressLabel({ counts, withheldCount }: ProjectSummary): string
 
 export function withheldLabel({ withheldCount }: ProjectSummary): string | null {
   return withheldCount > 0 ? plural(withheldCount, { one: '# withheld', other: '# withheld' }) : null
+}
+
+// English has one word for any number, but French agrees.
+function countWords({ available, optioned, reserved, sold }: UnitCounts) {
+  return {
+    available: plural(available, { one: 'Available', other: 'Available' }),
+    optioned: plural(optioned, { one: 'Optioned', other: 'Optioned' }),
+    reserved: plural(reserved, { one: 'Reserved', other: 'Reserved' }),
+    sold: plural(sold, { one: 'Sold', other: 'Sold' }),
+  }
 }
 
 const useStyles = makeStyles(({ colors }) => ({

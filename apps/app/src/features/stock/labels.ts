@@ -67,6 +67,11 @@ export function floorLabel(floor: number): string {
   return floor === 0 ? t`Ground floor` : t`Floor ${floor}`
 }
 
+/** For a place that already says “Floor”. */
+export function floorNumber(floor: number): string {
+  return floor === 0 ? t`Ground` : String(floor)
+}
+
 /** `T4 · 82 m²`. A parking may have no surface. */
 export function typeAndSurface({ type, surfaceM2 }: Pick<UnitSummary, 'type' | 'surfaceM2'>): string {
   const name = unitTypeLabel(type)

@@ -50,6 +50,6 @@ export function Plan({ unitId, version, contentType }: PlanProps) {
 const useStyles = makeStyles(({ colors }) => ({
   frame: { overflow: 'hidden', borderRadius: radius.control, backgroundColor: colors.page },
   picture: { width: '100%', aspectRatio: 1.7, maxHeight: 340 },
-  image: { flex: 1 },
+  image: { flex: 1, backgroundColor: colors.paper },
   tile: { minHeight: 56, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 8 },
 }))

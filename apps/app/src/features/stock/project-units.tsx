@@ -65,7 +65,7 @@ export const ProjectUnits = observer(function ProjectUnits({
 export const UnitTools = observer(function UnitTools({ projectId }: { projectId: string }) {
   const search = unitSearchOf(projectId)
   return (
-    <Row gap={0} style={{ marginRight: -10 }}>
+    <Row gap={0}>
       <IconButton
         label={search.lotBoxShown ? t`Close the search` : t`Find a lot`}
         icon={search.lotBoxShown ? X : Search}

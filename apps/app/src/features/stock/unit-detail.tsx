@@ -10,7 +10,14 @@ import { Text } from '../../ui/text'
 import { useTheme } from '../../ui/theme'
 import { Touchable } from '../../ui/touchable'
 import { DiscountRequests } from '../discounts/discount-requests'
-import { buildingLabel, orientationLabel, typeAndSurface, unitPriceLabel, unitTypeLabel } from './labels'
+import {
+  buildingLabel,
+  floorNumber,
+  orientationLabel,
+  typeAndSurface,
+  unitPriceLabel,
+  unitTypeLabel,
+} from './labels'
 import { Plan } from './plan'
 import { UnitHistory } from './unit-history'
 import { UnitHolder } from './unit-holder'
@@ -56,7 +63,7 @@ function Facts({ unit }: { unit: Unit }) {
       <Fact label={t`Type`}>{typeAndSurface(unit)}</Fact>
       {floor !== null && (
         <Fact label={t`Floor`}>
-          {[floor === 0 ? t`Ground` : floor, building && buildingLabel(building)].filter(Boolean).join(' · ')}
+          {[floorNumber(floor), building && buildingLabel(building)].filter(Boolean).join(' · ')}
         </Fact>
       )}
       {orientation !== null && <Fact label={t`Orientation`}>{orientationLabel(orientation)}</Fact>}

@@ -10,7 +10,14 @@ import { List } from '../../ui/list'
 import type { EmptyStateProps } from '../../ui/states'
 import type { Column } from '../../ui/table'
 import { Text } from '../../ui/text'
-import { floorLabel, orientationLabel, typeAndSurface, unitPriceLabel, unitTypeLabel } from './labels'
+import {
+  floorLabel,
+  floorNumber,
+  orientationLabel,
+  typeAndSurface,
+  unitPriceLabel,
+  unitTypeLabel,
+} from './labels'
 import { UnitStatusChip } from './status-chips'
 import type { UnitSearch } from './unit-search'
 import type { UnitSelection } from './unit-selection'
@@ -28,12 +35,14 @@ export const UnitList = observer(function UnitList({ search, projectId, ...props
     query: { ...query, projectId: projectId ?? query.projectId, sort, order },
   })
   const withProject = projectId === undefined
+  // The lesser columns take the room that is kept for the panel, while it is closed.
+  const roomy = props.onSelect !== undefined && props.selectedId === undefined
   return (
     <List
       {...props}
       list={list}
       row={(unit) => <UnitRow unit={unit} withProject={withProject} />}
-      columns={columns({ withProject, roomy: props.selectedId === undefined })}
+      columns={columns({ withProject, roomy })}
       sorting={{ sort, order, onChange: search.sortBy }}
       href={(unit) => paths.unit(unit.id)}
       onClearFilters={search.filtered && search.clear}
@@ -68,13 +77,13 @@ function columns({
   const area = (surface: number | null) => (surface ? currentFormats().area(surface) : '')
   return [
     { title: t`Lot`, flex: 2, sort: 'lot', strong: true, cell: (unit) => unit.lot },
-    withProject && { title: t`Project`, flex: 5, cell: (unit) => unit.projectName },
+    withProject && { title: t`Project`, flex: 6, cell: (unit) => unit.projectName },
     { title: t`Type`, flex: 2, sort: 'type', cell: (unit) => unitTypeLabel(unit.type) },
     {
       title: t`Floor`,
-      flex: 3,
+      flex: 2,
       sort: 'floor',
-      cell: ({ floor }) => (floor === null ? '' : floorLabel(floor)),
+      cell: ({ floor }) => (floor === null ? '' : floorNumber(floor)),
     },
     roomy && { title: t`Orientation`, flex: 3, cell: (unit) => orientationLabel(unit.orientation ?? '') },
     { title: t`Surface`, flex: 2, sort: 'surfaceM2', right: true, cell: (unit) => area(unit.surfaceM2) },

@@ -1,4 +1,6 @@
-import { useTheme } from '../../ui/theme'
+import { useWindowDimensions } from 'react-native'
+
+const PANEL_FROM = 1280
 
 /** The unit whose panel is open. Without `onSelect`, a unit opens on its own screen. */
 export interface UnitSelection {
@@ -6,10 +8,10 @@ export interface UnitSelection {
   onSelect?: (unit: { id: string }) => void
 }
 
-/** Only a desk has room for the panel. */
+/** On a smaller desk or a tablet, the panel would crush the units beside it. */
 export function useUnitSelection(
   selectedId: string | undefined,
   select: (id: string) => void,
 ): UnitSelection {
-  return useTheme().wide ? { selectedId, onSelect: ({ id }) => select(id) } : {}
+  return useWindowDimensions().width >= PANEL_FROM ? { selectedId, onSelect: ({ id }) => select(id) } : {}
 }
