@@ -1,4 +1,5 @@
 // The real app in a process of its own, with two more routes that only these tests mount.
+import { once } from 'node:events'
 import { mkdtempSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
@@ -26,8 +27,7 @@ http.post('/api/test/clock', async ({ body: { daysAhead, expire } }) => {
 })
 
 process.send(await http.listen({ host: '127.0.0.1', port: 0 }))
-process.on('disconnect', async () => {
-  await close()
-  rmSync(DATA_DIR, { recursive: true, force: true })
-  process.exit()
-})
+await once(process, 'disconnect')
+await close()
+rmSync(DATA_DIR, { recursive: true, force: true })
+process.exit()

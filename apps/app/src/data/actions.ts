@@ -38,13 +38,13 @@ export function useWrite<R extends Route>(route: R) {
 /** Opens a route's file for reading, or saves it. */
 export function useFile<R extends Route & { output: 'file' }>(route: R) {
   const { mutate, isPending: pending } = useMutation({
-    mutationFn: ({ input, use }: { input: RouteInput<R>; use: typeof openFile }) =>
-      use(() => api<Route & { output: 'file' }>(route, input as never)),
+    mutationFn: ({ input, hand }: { input: RouteInput<R>; hand: typeof openFile }) =>
+      hand(() => api<Route & { output: 'file' }>(route, input as never)),
     onError: showFailure,
   })
   return {
-    open: (input: RouteInput<R>) => mutate({ input, use: openFile }),
-    save: (input: RouteInput<R>) => mutate({ input, use: saveFile }),
+    open: (input: RouteInput<R>) => mutate({ input, hand: openFile }),
+    save: (input: RouteInput<R>) => mutate({ input, hand: saveFile }),
     pending,
   }
 }

@@ -38,7 +38,9 @@ export function Touchable({ href, onPress, feedback = 'fill', style, ...props }:
       onPress={press}
       style={({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => [
         style,
-        hovered && (feedback === 'fill' ? { backgroundColor: colors.hover } : { opacity: 0.92 }),
+        hovered &&
+          !props.disabled &&
+          (feedback === 'fill' ? { backgroundColor: colors.hover } : { opacity: 0.92 }),
         pressed && { opacity: 0.7 },
       ]}
     />

@@ -1,6 +1,7 @@
 import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises'
 import { dirname, join } from 'node:path'
 import type { Readable } from 'node:stream'
+import { syncToDisk } from './sync-to-disk.ts'
 
 export interface FileKey {
   orgId: string
@@ -30,18 +31,11 @@ export function diskFileStore(root: string): FileStore {
         await rm(`${path}.part`, { force: true })
         throw error
       }
-      await syncDirectory(dirname(path))
-      if (created) await Promise.all([root, dirname(root)].map(syncDirectory))
+      syncToDisk(dirname(path))
+      if (created) [root, dirname(root)].forEach(syncToDisk)
     },
     read: (key) => readFile(pathOf(key)),
     stream: async (key) => (await open(pathOf(key))).createReadStream(),
     remove: (key) => rm(pathOf(key), { force: true }),
   }
-}
-
-async function syncDirectory(path: string): Promise<void> {
-  // Windows cannot open a directory, and journals its entries itself.
-  if (process.platform === 'win32') return
-  await using directory = await open(path)
-  await directory.sync()
 }

@@ -1,18 +1,21 @@
-import { type CountryCode, parsePhoneNumberFromString } from 'libphonenumber-js/min'
+import { parsePhoneNumberFromString } from 'libphonenumber-js/min'
 
 // Overseas France dials ten-digit national numbers too, but under its own country codes.
-const FRENCH_REGIONS: CountryCode[] = ['FR', 'RE', 'GP', 'MQ', 'GF']
-const OVERSEAS_PREFIX = /^(?:26[239]|639|59[046]|69[0-467])/
+// 06 39 98 is the mainland's range for fiction, not Mayotte's.
+const OVERSEAS = Object.entries({
+  '+262': /^(26[239]|69[23]|639(?!98))/,
+  '+590': /^(590|69[01])/,
+  '+594': /^(594|694)/,
+  '+596': /^(596|69[67])/,
+})
 
 /** The number in E.164, read as French unless it has a country code, or null if it is no phone number. */
 export function normalizePhone(typed: string): string | null {
   const phone = parsePhoneNumberFromString(typed.trim(), { defaultCountry: 'FR', extract: false })
   if (!phone?.isPossible()) return null
-  if (phone.countryCallingCode !== '33' || !OVERSEAS_PREFIX.test(phone.nationalNumber)) return phone.number
-  const overseas = FRENCH_REGIONS.map((region) =>
-    parsePhoneNumberFromString(`0${phone.nationalNumber}`, region),
-  )
-  return (overseas.findLast((candidate) => candidate?.isValid()) ?? phone).number
+  const overseas =
+    phone.countryCallingCode === '33' && OVERSEAS.find(([, prefix]) => prefix.test(phone.nationalNumber))
+  return overseas ? overseas[0] + phone.nationalNumber : phone.number
 }
 
 export function formatPhone(e164: string): string {

@@ -20,8 +20,8 @@ test('a year from 29 February ends on 28 February', () => {
   expect(legalDepositCap(100_00, '2028-02-29', '2029-03-01').percent).toBe(2)
 })
 
-test('the cap rounds down, and never grows as the deed gets later', () => {
-  fc.assert(
+test('the cap rounds down, and never grows as the deed gets later', async () => {
+  await fc.assert(
     fc.property(fc.integer({ min: 0, max: MAX_CENTS }), fc.nat(1000), fc.nat(400), (price, days, more) => {
       const capAfter = (delay) =>
         legalDepositCap(price, '2027-01-06', addToDay('2027-01-06', { days: delay }))

@@ -86,16 +86,16 @@ test('a step’s day lies between the previous step’s and today', () => {
   expect(take(sale, 'staff', { to: 'signed' }).stepOn).toBe(TODAY)
 })
 
-test('whatever is tried, the sale agrees with its history, and a cancelled one never moves', () => {
+test('whatever is tried, the sale agrees with its history, and a cancelled one never moves', async () => {
   const attempt = fc.record({
     role: fc.constantFrom(...roles, 'admin', 'admin', 'admin'),
     to: fc.constantFrom(...saleSteps, ...milestonesOf('loan')),
     daysAgo: fc.nat(3),
     confirm: fc.boolean(),
   })
-  const attempts = fc.array(attempt, { maxLength: 60, size: 'max' })
-  fc.assert(
-    fc.property(fc.constantFrom(...financings), attempts, (financing, attempts) => {
+  const anyAttempts = fc.array(attempt, { maxLength: 60, size: 'max' })
+  await fc.assert(
+    fc.property(fc.constantFrom(...financings), anyAttempts, (financing, attempts) => {
       let sale = submitted(financing)
       for (const [days, { role, daysAgo, ...request }] of attempts.entries()) {
         const today = addToDay(START, { days })
@@ -107,7 +107,8 @@ test('whatever is tried, the sale agrees with its history, and a cancelled one n
         const reached = reachedMilestones(sale)
         expect(reached.map((each) => each.on)).toEqual(reached.map((each) => each.on).toSorted())
         expect(sale.approvedOn).toBe(reached[1]?.on ?? null)
-        if (sale.step !== 'cancelled') expect(reached.at(-1)).toEqual({ step: sale.step, on: sale.stepOn })
+        if (sale.step === 'cancelled') continue
+        expect(reached.at(-1)).toEqual({ step: sale.step, on: sale.stepOn })
       }
     }),
     { seed: 1 },

@@ -5,7 +5,7 @@ import { MAX_CENTS, sum } from '../money.ts'
 import { defaultDeedDay, depositRange, termsProblems, vatBreakdown } from './terms.ts'
 
 const today = '2027-01-06'
-const price = fc.integer({ min: 1, max: MAX_CENTS })
+const anyPrice = fc.integer({ min: 1, max: MAX_CENTS })
 
 function problems(terms, circumstances = {}) {
   return termsProblems(
@@ -20,9 +20,9 @@ test('exactly 10% of discount passes, and one cent more needs approval', () => {
   expect(problems({ discount: 30_000_01 }, { discountApproved: true })).toEqual([])
 })
 
-test('at any price, approval is needed exactly when the discount is above a tenth', () => {
-  fc.assert(
-    fc.property(price, fc.nat(1), (price, extra) => {
+test('at any price, approval is needed exactly when the discount is above a tenth', async () => {
+  await fc.assert(
+    fc.property(anyPrice, fc.nat(1), (price, extra) => {
       const discount = Math.floor(price / 10) + extra
       expect(problems({ price, discount }).length > 0).toBe(discount * 10 > price)
     }),
@@ -51,9 +51,9 @@ test('the loan, the deed’s day and the deposit are reported together, against 
   ])
 })
 
-test('the wizard’s maximum is the most that passes, and the deposit that it offers passes too', () => {
-  fc.assert(
-    fc.property(price, fc.nat(1000), fc.constantFrom('france', 'none'), (price, days, legalRules) => {
+test('the wizard’s maximum is the most that passes, and the deposit that it offers passes too', async () => {
+  await fc.assert(
+    fc.property(anyPrice, fc.nat(1000), fc.constantFrom('france', 'none'), (price, days, legalRules) => {
       const plannedDeedOn = addToDay(today, { days })
       const { usual, max } = depositRange(price, plannedDeedOn, legalRules, today)
       const codes = (deposit) =>
@@ -86,9 +86,9 @@ test('lots that cost nothing have no VAT line', () => {
   expect(vatBreakdown([{ price: 0, vatRate: 20 }], 0)).toEqual([])
 })
 
-test('the VAT lines add up to the net price, each within a cent of its share', () => {
+test('the VAT lines add up to the net price, each within a cent of its share', async () => {
   const line = fc.record({ price: fc.nat(2_000_000_00), vatRate: fc.constantFrom(0, 5.5, 10, 20) })
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(line, { minLength: 1, maxLength: 6 }), fc.nat(100), (lines, percent) => {
       const total = sum(lines.map((each) => each.price))
       const discount = Math.floor((total * percent) / 100)

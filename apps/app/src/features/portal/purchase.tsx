@@ -40,7 +40,11 @@ export function Purchase({ saleId }: { saleId: string }) {
           <Card title={t`Your documents`} gap={0}>
             <SaleDocuments sale={sale} />
           </Card>
-          {sale.step !== 'cancelled' && sale.lines[0]?.hasPlan && <Plan unitId={sale.unitId} />}
+          {sale.step !== 'cancelled' && sale.lines[0]?.hasPlan && (
+            <Card>
+              <Plan unitId={sale.unitId} />
+            </Card>
+          )}
           <Card title={t`Price`} gap={0} style={{ paddingBottom: 8 }}>
             <PriceSummary {...sale} />
           </Card>

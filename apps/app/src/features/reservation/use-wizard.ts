@@ -90,7 +90,9 @@ export function useWizard(unitId: string, situation: Situation, onSubmitted: (sa
     errorOf: (field: WizardField) => deal.broken[field] ?? (tried ? deal.unfinished[field] : undefined),
     unsaved: submitted === null && Object.keys(form.formState.touchedFields).length + index > 0,
     previewing: contract.pending,
-    preview: () => void (checked() && contract.open({ body: { ...deal.body, unitId, saleId: sale?.id } })),
+    preview() {
+      if (checked()) contract.open({ body: { ...deal.body, unitId, saleId: sale?.id } })
+    },
   }
 }
 

@@ -1,5 +1,6 @@
 import type { SaleLine } from '@crm/domain/sales/contract'
 import { vatBreakdown } from '@crm/domain/sales/terms'
+import { isAnnex } from '@crm/domain/stock/units'
 import { t } from '@lingui/core/macro'
 import { currentFormats } from '../../platform/language'
 import { Divided, Fact } from '../../ui/card'
@@ -20,7 +21,10 @@ export function PriceSummary({ lines, price, discount, deposit, loanAmount }: Pr
     <Divided>
       {lines.length > 1 ? (
         lines.map((line) => (
-          <Fact key={line.unitId} label={`${unitTypeLabel(line.type)} ${line.lot}`}>
+          <Fact
+            key={line.unitId}
+            label={`${isAnnex(line.type) ? unitTypeLabel(line.type) : t`Lot`} ${line.lot}`}
+          >
             {unitPriceLabel(line)}
           </Fact>
         ))

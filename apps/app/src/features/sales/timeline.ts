@@ -13,7 +13,7 @@ export function stopsOf(sale: Sale, label: (step: Milestone) => string): (Stop &
     if (on) return { ...stop, state: 'done', note: shortDay(on) }
     if (step !== sale.nextStep)
       return { ...stop, state: 'later', note: sale.nextStep ? plannedFor(sale, step) : undefined }
-    const day = sale.stepDueOn && shortDay(sale.stepDueOn)
+    const day = shortDay(sale.stepDueOn ?? sale.plannedDeedOn)
     const late = lateness(sale.stepDueOn) !== null
     return {
       ...stop,

@@ -14,7 +14,7 @@ export async function issueSetupCode({ db, now }: Work): Promise<string> {
   return code
 }
 
-export async function useSetupCode(tx: WorkTx, typed: string): Promise<void> {
+export async function spendSetupCode(tx: WorkTx, typed: string): Promise<void> {
   const used = tx.db
     .deleteFrom('setupCodes')
     .where('codeHash', '=', sha256(normalizeCode(typed)))

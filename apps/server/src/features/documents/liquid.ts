@@ -26,7 +26,7 @@ export const liquid = new Liquid({
   parseLimit: MAX_TEMPLATE_LENGTH,
   renderLimit: 500,
   memoryLimit: 2_000_000,
-  outputEscape: (value: unknown) =>
+  outputEscape: (value: Missing | string | number | boolean | undefined) =>
     value instanceof Missing ? value.printed() : asPlainText(String(value ?? '')),
 })
 

@@ -22,6 +22,6 @@ export async function findDiscountApproval(
   return (usedByThisSale ?? approvals.find(({ status }) => status === 'approved'))?.id
 }
 
-export async function useDiscountApproval(tx: Tx, id: string, saleId: string): Promise<void> {
+export async function spendDiscountApproval(tx: Tx, id: string, saleId: string): Promise<void> {
   await tx.db.updateTable('discountRequests').set({ status: 'used', saleId }).where('id', '=', id).execute()
 }

@@ -3,7 +3,7 @@ import { newId } from '../../platform/database/sql.ts'
 import { type ProducedDocument, recordDocument } from '../documents/produce-document.ts'
 import { convertOptions } from '../options/convert-options.ts'
 import { setHolder } from '../stock/holder.ts'
-import { useDiscountApproval } from './discount-approval.ts'
+import { spendDiscountApproval } from './discount-approval.ts'
 import type { Draft } from './draft.ts'
 
 /** Makes a draft, checked under the locks, the content of a pending sale. */
@@ -13,7 +13,7 @@ export async function recordDraft(tx: Tx, saleId: string, draft: Draft, contract
   await convertOptions(tx, draft.options)
   const unitIds = draft.lots.map((lot) => lot.id)
   await setHolder(tx, unitIds, { hold: 'pending', saleId })
-  if (draft.discountApprovalId) await useDiscountApproval(tx, draft.discountApprovalId, saleId)
+  if (draft.discountApprovalId) await spendDiscountApproval(tx, draft.discountApprovalId, saleId)
 }
 
 /** Replaces the sale's lots and buyers, and keeps a dated copy so that any past day can be reported. */

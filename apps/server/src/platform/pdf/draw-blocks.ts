@@ -122,5 +122,5 @@ function rowHeight(pdf: Pdf, cells: Cell[]): number {
 }
 
 function keepTogether(pdf: Pdf, height: number): void {
-  if (pdf.y + height > pdf.page.maxY()) pdf.addPage()
+  if (pdf.y + height > pdf.page.maxY()) pdf.addPage().fillColor(INK.text)
 }

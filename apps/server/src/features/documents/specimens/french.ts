@@ -27,7 +27,7 @@ Le Réservant réalise le programme {{ project.name }}, situé {% if project.add
 {% for u in units -%}
 | {{ u.lot }} | {{ u.type }} | {{ u.building | default: "–" }} | {{ u.floor | default: "–" }} | {% if u.surfaceM2 == "0" %}–{% else %}{{ u.surfaceM2 }} m²{% endif %} | {{ u.price }} |
 {% endfor %}
-{% if unit.mainRooms %}Le lot {{ unit.lot }} comprend {{ unit.mainRooms }} {% if unit.mainRooms == "1" %}pièce principale{% else %}pièces principales{% endif %}, pour une surface habitable d’environ {{ unit.surfaceM2 }} m². {% endif %}{% if unit.outdoorM2 %}Il dispose d’un espace extérieur de {{ unit.outdoorM2 }} m². {% endif %}{% if unit.orientation %}Il est exposé {{ unit.orientation }}. {% endif %}Les surfaces sont relevées sur les plans et peuvent varier légèrement à la construction.
+{% if unit.mainRooms %}Le lot {{ unit.lot }} comprend {{ unit.mainRooms }} {% if unit.mainRooms == "1" %}pièce principale{% else %}pièces principales{% endif %}, pour une surface habitable d’environ {{ unit.surfaceM2 }} m². {% endif %}{% if unit.outdoorM2 %}Il dispose d’un espace extérieur de {{ unit.outdoorM2 }} m². {% endif %}{% if unit.orientation %}Exposition : {{ unit.orientation }}. {% endif %}Les surfaces sont relevées sur les plans et peuvent varier légèrement à la construction.
 
 ## 3. Prix
 
