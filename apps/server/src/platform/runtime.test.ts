@@ -51,7 +51,7 @@ test.runIf(postgresUrl)(
   async () => {
     const environment = await freshEnvironment()
     const runtimes = await Promise.all([open(environment), open(environment), open(environment)])
-    onTestFinished(async () => void (await Promise.all(runtimes.map((runtime) => runtime.close()))))
+    onTestFinished(() => Promise.all(runtimes.map((runtime) => runtime.close())))
     const token = await runtimes[0].tokens.sign({ sid: 'session' }, new Date())
     expect(await runtimes[2].tokens.sessionIdOf(token, new Date())).toBe('session')
   },
