@@ -10,11 +10,11 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 90_000,
-  expect: { timeout: 15_000 },
+  expect: { timeout: 10_000 },
   use: {
     locale: 'en-GB',
     timezoneId: 'Europe/Paris',
-    actionTimeout: 15_000,
+    actionTimeout: 10_000,
     screenshot: 'only-on-failure',
     launchOptions: { executablePath, args: ['--disable-quic'] },
   },

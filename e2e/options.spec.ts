@@ -1,7 +1,5 @@
 import { addContact, expect, signIn, test } from './support/fixtures.ts'
-
-const button = (page, name) => page.getByRole('button', { name, exact: true })
-const status = (page, name) => page.getByText(name, { exact: true }).filter({ visible: true })
+import { button, countTaps, shown } from './support/screen.ts'
 
 async function fillOption(page, unit, comment) {
   await page.goto(`/units/${unit.id}`)
@@ -22,10 +20,7 @@ test('an option for an existing contact takes three taps, and ends in seven days
   await addContact(staff)
   await signIn(page, staff)
   await page.goto(`/units/${unit.id}`)
-  await page.evaluate(() => {
-    window.taps = 0
-    document.addEventListener('pointerdown', () => window.taps++, true)
-  })
+  const taps = await countTaps(page)
 
   await button(page, 'Place option').click()
   await expect(page.getByRole('dialog').getByText(/^Ends .*, in 7 days$/)).toBeVisible()
@@ -33,8 +28,8 @@ test('an option for an existing contact takes three taps, and ends in seven days
   await button(page, 'Confirm option').click()
 
   await expect(page.getByRole('link', { name: /Option for Hélène Lefèvre/ })).toContainText('in 7 days')
-  await expect(status(page, 'Optioned')).toBeVisible()
-  expect(await page.evaluate(() => window.taps)).toBe(3)
+  await expect(shown(page, 'Optioned')).toBeVisible()
+  expect(await taps()).toBe(3)
 })
 
 test('acceptance check 3: of two options confirmed at once, exactly one succeeds', async ({
@@ -50,7 +45,7 @@ test('acceptance check 3: of two options confirmed at once, exactly one succeeds
 
   await Promise.all(pages.map((each) => button(each, 'Confirm option').click()))
 
-  for (const each of pages) await expect(status(each, 'Optioned')).toBeVisible()
+  for (const each of pages) await expect(shown(each, 'Optioned')).toBeVisible()
   const { items } = await org.admin.get(`/options?unitId=${unit.id}`)
   expect(items).toHaveLength(1)
   const winner = items[0].comment === 'Seller 0' ? 0 : 1
@@ -68,13 +63,13 @@ test('acceptance check 6: once the clock has passed an option, the job frees its
   const { unit, option } = await optionedUnit(org, org.admin)
   await signIn(page, org.admin)
   await page.goto(`/units/${unit.id}`)
-  await expect(status(page, 'Optioned')).toBeVisible()
+  await expect(shown(page, 'Optioned')).toBeVisible()
 
   await clock.advance({ days: 8 })
   await clock.runExpiryJob()
   await page.reload()
 
-  await expect(status(page, 'Available')).toBeVisible()
+  await expect(shown(page, 'Available')).toBeVisible()
   await expect(page.getByText('Option expired')).toBeVisible()
   await expect(button(page, 'Place option')).toBeVisible()
   expect((await org.admin.get(`/options/${option.id}`)).status).toBe('expired')
@@ -115,6 +110,6 @@ test('an admin extends an option, hands it over and releases it', async ({ page,
 
   await button(page, 'Release').click()
   await button(page, 'Release option').click()
-  await expect(status(page, 'Available')).toBeVisible()
+  await expect(shown(page, 'Available')).toBeVisible()
   await expect(page.getByText('Option released')).toBeVisible()
 })

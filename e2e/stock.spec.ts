@@ -1,11 +1,11 @@
 import { addContact, expect, file, signIn, test } from './support/fixtures.ts'
+import { button } from './support/screen.ts'
 
 const PIXEL = Buffer.from(
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==',
   'base64',
 )
 
-const button = (page, name) => page.getByRole('button', { name, exact: true })
 const lots = (page) => page.getByRole('link', { name: /^[ABMP]\d+\b/ })
 
 /** In the order in which they are drawn, which a virtual list does not keep in the page's source. */

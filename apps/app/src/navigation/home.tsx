@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { Fragment } from 'react'
 import { useLanguage } from '../platform/language'
 import { useTheme } from '../ui/theme'
-import { type ScreenName, tabs } from './screens'
+import { type ScreenName, stackableScreens, tabs } from './screens'
 import { Sidebar } from './sidebar'
 import { Stack, stackOptions, stackScreen } from './stack'
 import { TabBar } from './tab-bar'
@@ -18,16 +18,16 @@ export function Home() {
       screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
       tabBar={(props) => (wide ? <Sidebar {...props} /> : <TabBar {...props} />)}
     >
-      {Object.entries(tabs).map(([tab, names]) => (
+      {Object.entries(tabs).map(([tab, [first]]) => (
         <Tabs.Screen key={tab} name={tab}>
-          {() => <TabStack names={names} />}
+          {() => <TabStack first={first} />}
         </Tabs.Screen>
       ))}
     </Tabs.Navigator>
   )
 }
 
-function TabStack({ names }: { names: readonly ScreenName[] }) {
+function TabStack({ first }: { first: ScreenName }) {
   const language = useLanguage()
   return (
     <Stack.Navigator
@@ -35,7 +35,7 @@ function TabStack({ names }: { names: readonly ScreenName[] }) {
       // Draws every screen again in a new language, and keeps the stack as it is.
       layout={({ children }) => <Fragment key={language}>{children}</Fragment>}
     >
-      {names.map(stackScreen)}
+      {[first, ...stackableScreens].map(stackScreen)}
     </Stack.Navigator>
   )
 }

@@ -1,6 +1,11 @@
-import type { LinkingOptions, ParamListBase } from '@react-navigation/native'
+import {
+  findFocusedRoute,
+  getPathFromState,
+  type LinkingOptions,
+  type ParamListBase,
+} from '@react-navigation/native'
 import { serverAddress } from '../platform/server-address'
-import { fullScreens, type ScreenName, screens, tabs } from './screens'
+import { fullScreens, type ScreenName, screens, tabOf, tabs } from './screens'
 
 const pathsOf = (names: readonly ScreenName[]) =>
   Object.fromEntries(names.map((name) => [name, screens[name].path]))
@@ -10,7 +15,19 @@ const tabPaths = Object.fromEntries(
   Object.entries(tabs).map(([tab, names]) => [tab, { initialRouteName: names[0], screens: pathsOf(names) }]),
 )
 
-export const linking = {
+const config = {
+  screens: { Home: { screens: tabPaths }, ...pathsOf(fullScreens) },
+} as LinkingOptions<ParamListBase>['config']
+
+export const linking: LinkingOptions<ParamListBase> = {
   prefixes: ['newhomesales://', serverAddress],
-  config: { screens: { Home: { screens: tabPaths }, ...pathsOf(fullScreens) } },
-} as LinkingOptions<ParamListBase>
+  config,
+  // A screen has one address, whichever tab it was opened in.
+  getPathFromState(state) {
+    const screen = findFocusedRoute(state)
+    const tab = tabOf(screen?.name)
+    if (!screen || !tab) return getPathFromState(state, config)
+    const inItsTab = { routes: [{ name: tab, state: { routes: [screen] } }] }
+    return getPathFromState({ routes: [{ name: 'Home', state: inItsTab }] }, config)
+  },
+}

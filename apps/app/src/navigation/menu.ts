@@ -1,5 +1,4 @@
 import { t } from '@lingui/core/macro'
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
 import Building from 'lucide-react-native/icons/building-2'
 import FilePen from 'lucide-react-native/icons/file-pen-line'
 import Inbox from 'lucide-react-native/icons/inbox'
@@ -16,10 +15,9 @@ export interface MenuEntry {
   href: string
   current: boolean
   badge?: number
-  onPress?: () => void
 }
 
-export function useMenu({ state, navigation }: BottomTabBarProps): MenuEntry[] {
+export function useMenu(currentTab: string | undefined) {
   useLanguage()
   const unread = useUnreadCount()
   const entries = [
@@ -29,9 +27,5 @@ export function useMenu({ state, navigation }: BottomTabBarProps): MenuEntry[] {
     { tab: 'InboxTab', label: t`Inbox`, icon: Inbox, href: paths.inbox, badge: unread },
     { tab: 'MoreTab', label: t`More`, icon: Menu, href: paths.more },
   ]
-  return entries.map(({ tab, ...entry }) => {
-    const current = state.routes[state.index]?.name === tab
-    // Another tab opens where it was left, and the current one goes back to its first screen.
-    return { ...entry, current, onPress: current ? undefined : () => navigation.navigate(tab) }
-  })
+  return entries.map((entry) => ({ ...entry, current: entry.tab === currentTab }))
 }

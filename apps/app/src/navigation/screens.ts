@@ -30,7 +30,7 @@ export const screens: Registry = {
   Settings: { path: 'settings', component: lazy(() => import('../screens/settings')) },
 }
 
-/** The screens of each tab, its first screen first. */
+/** The screens that belong to each tab, its first screen first. The others can be opened in any tab. */
 export const tabs = {
   StockTab: ['Stock', 'StockSearch', 'NewProject', 'Project', 'EditProject', 'NewUnit', 'Unit', 'EditUnit'],
   ContactsTab: ['Contacts', 'Contact'],
@@ -47,3 +47,9 @@ export const fullScreens = [
   'Portal',
   'Reserve',
 ] as const satisfies ScreenName[]
+
+export function tabOf(screen: string | undefined): string | undefined {
+  return Object.entries(tabs).find(([, names]) => names.some((name) => name === screen))?.[0]
+}
+
+export const stackableScreens = Object.values(tabs).flatMap((names) => names.slice(1))

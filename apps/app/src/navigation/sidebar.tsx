@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro'
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
-import { getFocusedRouteNameFromRoute, useLinkTo } from '@react-navigation/native'
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native'
 import Search from 'lucide-react-native/icons/search'
 import Settings from 'lucide-react-native/icons/settings'
 import UserCog from 'lucide-react-native/icons/user-cog'
@@ -13,10 +13,12 @@ import { Badge } from '../ui/chip'
 import { useInputStyles } from '../ui/form/input-styles'
 import { Icon } from '../ui/icon'
 import { Row, Stack } from '../ui/layout'
+import { useFollowLink } from '../ui/links'
 import { Text } from '../ui/text'
 import { makeStyles, radius } from '../ui/theme'
 import { Touchable } from '../ui/touchable'
 import { type MenuEntry, useMenu } from './menu'
+import { tabOf } from './screens'
 
 /** The tabs at a desk, with More opened out. */
 export function Sidebar(props: BottomTabBarProps) {
@@ -24,7 +26,7 @@ export function Sidebar(props: BottomTabBarProps) {
   const me = useMe()
   const tab = props.state.routes[props.state.index]
   const screen = tab && getFocusedRouteNameFromRoute(tab)
-  const entries = useMenu(props).filter(({ href }) => href !== paths.more)
+  const entries: MenuEntry[] = useMenu(tabOf(screen) ?? tab?.name).filter(({ href }) => href !== paths.more)
   if (me.role === 'admin') {
     entries.push(
       { label: t`Users`, icon: UserCog, href: paths.users, current: screen === 'Users' },
@@ -82,8 +84,8 @@ function Entry({ label, icon, href, current, badge }: MenuEntry) {
 
 function SearchLink() {
   const styles = useStyles()
-  const linkTo = useLinkTo()
-  useShortcut(isSearchKey, () => linkTo(paths.stockSearch))
+  const follow = useFollowLink()
+  useShortcut(isSearchKey, () => follow(paths.stockSearch))
   return (
     <Touchable href={paths.stockSearch} style={useInputStyles().frame}>
       <Icon glyph={Search} color="muted" size={16} />

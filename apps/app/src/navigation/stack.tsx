@@ -1,4 +1,3 @@
-import type { ParamListBase, RouteProp } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { type ComponentType, type ReactElement, Suspense } from 'react'
 import { ScreenBoundary } from './screen-boundary'
@@ -11,14 +10,19 @@ export const stackOptions = { headerShown: false }
 export function stackScreen(name: ScreenName) {
   // The registry has already matched each component with its own parameters.
   const component = screens[name].component as ComponentType<object>
-  return <Stack.Screen key={name} name={name} component={component} layout={layout} />
+  return <Stack.Screen key={name} name={name} component={component} layout={layout} getId={recordOf} />
 }
 
-function layout({ route, children }: { route: RouteProp<ParamListBase>; children: ReactElement }) {
-  // A screen that is given another record starts afresh, with nothing left over from the last.
-  const record = Object.entries(route.params ?? {}).filter(([param]) => param.endsWith('Id'))
+/** Another record gets a screen of its own, with nothing left over from the last. */
+function recordOf({ params = {} }: { params?: object }): string {
+  return Object.entries(params)
+    .filter(([param]) => param.endsWith('Id'))
+    .join()
+}
+
+function layout({ children }: { children: ReactElement }) {
   return (
-    <ScreenBoundary key={record.join()}>
+    <ScreenBoundary>
       <Suspense>{children}</Suspense>
     </ScreenBoundary>
   )

@@ -7,14 +7,16 @@ import { makeStyles } from '../ui/theme'
 import { Touchable } from '../ui/touchable'
 import { useMenu } from './menu'
 
-export function TabBar(props: BottomTabBarProps) {
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles()
   return (
-    <View role="navigation" style={[styles.bar, { paddingBottom: props.insets.bottom }]}>
-      {useMenu(props).map(({ label, icon, current, badge, ...link }) => (
+    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {useMenu(state.routes[state.index]?.name).map(({ tab, href, label, icon, current, badge }) => (
         <Touchable
-          key={link.href}
-          {...link}
+          key={tab}
+          href={href}
+          // Another tab opens where it was left, and the current one goes back to its first screen.
+          onPress={current ? undefined : () => navigation.navigate(tab)}
           aria-current={current && 'page'}
           feedback="fade"
           style={styles.tab}

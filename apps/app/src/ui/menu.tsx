@@ -1,9 +1,9 @@
 import { t } from '@lingui/core/macro'
-import { useLinkTo } from '@react-navigation/native'
 import Check from 'lucide-react-native/icons/check'
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import { IconButton } from './button'
 import { type Glyph, Icon } from './icon'
+import { useFollowLink } from './links'
 import { Popover } from './popover'
 import { Text } from './text'
 import { makeStyles, radius } from './theme'
@@ -26,7 +26,7 @@ export interface MenuAction {
 
 /** The ⋯ menu of rare actions. False entries are skipped, and with none left it is not drawn. */
 export function ActionMenu({ actions, framed }: { actions: (MenuAction | false)[]; framed?: boolean }) {
-  const linkTo = useLinkTo()
+  const follow = useFollowLink()
   const shown = actions.filter((action) => action !== false)
   if (shown.length === 0) return null
   const title = t`More actions`
@@ -44,7 +44,7 @@ export function ActionMenu({ actions, framed }: { actions: (MenuAction | false)[
             {...action}
             onPress={() => {
               close()
-              if (href) linkTo(href)
+              if (href) follow(href)
               else onPress?.()
             }}
           />

@@ -1,11 +1,12 @@
 import { t } from '@lingui/core/macro'
-import { useLinkTo, useNavigation } from '@react-navigation/native'
+import { useNavigation } from '@react-navigation/native'
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import { type ReactNode, useEffect } from 'react'
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { IconButton } from './button'
 import { Row, Stack } from './layout'
+import { useFollowLink } from './links'
 import { Pending, type Reading } from './states'
 import { Text } from './text'
 import { makeStyles, useTheme } from './theme'
@@ -115,8 +116,8 @@ export function useTitle(title: string): void {
 /** Returns to the previous screen of this stack, or to `href` when the screen was opened by its address. */
 export function useGoBack(href: string): () => void {
   const navigation = useNavigation()
-  const linkTo = useLinkTo()
-  return () => (navigation.getState()?.index ? navigation.goBack() : linkTo(href))
+  const follow = useFollowLink()
+  return () => (navigation.getState()?.index ? navigation.goBack() : follow(href))
 }
 
 function Header({ title, subtitle, status, back, actions }: HeaderProps) {

@@ -1,4 +1,3 @@
-import { useLinkTo } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 import {
   type GestureResponderEvent,
@@ -7,6 +6,7 @@ import {
   type PressableProps,
   type ViewProps,
 } from 'react-native'
+import { useFollowLink } from './links'
 import { useTheme } from './theme'
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
@@ -21,13 +21,13 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 
 export function Touchable({ href, onPress, feedback = 'fill', style, ...props }: TouchableProps) {
   const { colors } = useTheme()
-  const linkTo = useLinkTo()
+  const follow = useFollowLink()
 
   function press(event: GestureResponderEvent) {
     if (href && opensElsewhere(event)) return
     event.preventDefault()
     if (onPress) onPress()
-    else if (href) linkTo(href)
+    else if (href) follow(href)
   }
 
   return (

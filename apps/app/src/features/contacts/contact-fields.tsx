@@ -44,7 +44,7 @@ export function MainFields({ control, company, emailLocked }: FieldsProps & { em
           readOnly={emailLocked}
           hint={emailLocked ? t`Only the team changes a buyer’s e-mail.` : undefined}
         />
-        <TextField control={control} name="phone" kind="phone" label={t`Phone`} />
+        <TextField control={control} name="phone" alsoChecks="email" kind="phone" label={t`Phone`} />
       </Columns>
       <Columns always>
         <TextField control={control} name="postcode" kind="code" label={t`Postcode`} />

@@ -1,6 +1,5 @@
 import { listNotifications, type Notification, readNotification } from '@crm/domain/inbox/contract'
 import { t } from '@lingui/core/macro'
-import { useLinkTo } from '@react-navigation/native'
 import Inbox from 'lucide-react-native/icons/inbox'
 import { useWrite } from '../../data/actions'
 import { dayAndTime } from '../../data/dates'
@@ -9,17 +8,18 @@ import { useList } from '../../data/queries'
 import { useLanguage } from '../../platform/language'
 import { Chip } from '../../ui/chip'
 import { Row, Stack } from '../../ui/layout'
+import { useFollowLink } from '../../ui/links'
 import { List } from '../../ui/list'
 import { Text } from '../../ui/text'
 
 export function NotificationList() {
   const list = useList(listNotifications, { query: { language: useLanguage() } })
   const markRead = useWrite(readNotification)
-  const linkTo = useLinkTo()
+  const follow = useFollowLink()
 
   function open(notification: Notification) {
     if (!notification.read) markRead.run({ params: { id: notification.id } })
-    linkTo(targetOf(notification))
+    follow(targetOf(notification))
   }
 
   return (

@@ -1,4 +1,4 @@
-import { type FieldValues, useController } from 'react-hook-form'
+import { type FieldValues, type Path, useController } from 'react-hook-form'
 import type { FieldProps } from './field'
 import { Input, type InputProps } from './input'
 
@@ -20,15 +20,18 @@ interface TextFieldProps<Values extends FieldValues>
   extends FieldProps<Values>, Pick<InputProps, 'autoFocus' | 'placeholder' | 'readOnly'> {
   /** Chooses the keypad, the corrections and what the device offers to fill in. */
   kind?: keyof typeof KINDS
+  /** A field whose error this one can clear. */
+  alsoChecks?: Path<Values>
 }
 
 export function TextField<Values extends FieldValues>({
   control,
   name,
   kind = 'text',
+  alsoChecks,
   ...input
 }: TextFieldProps<Values>) {
-  const { field, fieldState } = useController({ control, name })
+  const { field, fieldState } = useController({ control, name, rules: { deps: alsoChecks } })
   const value: string = field.value ?? ''
   return (
     <Input

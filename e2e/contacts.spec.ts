@@ -1,0 +1,61 @@
+import { addContact, expect, reservation, signIn, test } from './support/fixtures.ts'
+import { button, dialog, field, fromMenu, link, shown } from './support/screen.ts'
+
+test('acceptance check 12: deleting a contact who is linked to a sale is refused, with the reason', async ({
+  page,
+  org,
+}) => {
+  const contact = await addContact(org.admin)
+  await org.admin.post('/sales', reservation(await org.addUnit(await org.addProject()), contact))
+  await signIn(page, org.admin)
+  await page.goto('/contacts')
+  await link(page, /Hélène Lefèvre/).click()
+  await fromMenu(page, 'Delete contact')
+  await button(dialog(page), 'Delete').click()
+  await expect(dialog(page).getByRole('alert')).toHaveText(
+    'This contact is linked to a sale, so it cannot be deleted.',
+  )
+  expect((await org.admin.get('/contacts')).total).toBe(1)
+})
+
+test('the contact form explains what it needs, and keeps what was typed when the server does not answer', async ({
+  page,
+  org,
+}) => {
+  await signIn(page, org.admin)
+  await page.goto('/contacts')
+  await button(page, 'Add your first contact').click()
+  await field(page, 'Last name').fill('Cœur')
+  await page.keyboard.press('Enter')
+  await expect(page.getByRole('alert')).toHaveText('Give an e-mail or a phone number.')
+  await field(page, 'Phone').fill('06.39.98.00.01')
+  await expect(page.getByRole('alert')).toBeHidden()
+  await page.keyboard.press('Escape')
+  await button(page, 'Keep editing').click()
+
+  // The request arrives, and its answer is lost.
+  await page.route('**/api/contacts', (route) => route.fetch().then(() => route.abort()), { times: 1 })
+  await button(page, 'Save contact').click()
+  await expect(page.getByRole('alert')).toContainText('The server cannot be reached.')
+  await button(page, 'Save contact').click()
+  await expect(page.getByRole('heading', { name: 'Cœur' })).toBeVisible()
+  expect((await org.admin.get('/contacts')).items).toMatchObject([{ phone: '+33639980001' }])
+
+  await field(page, 'Notes').fill('Call back on Friday')
+  await button(page, 'Save note').click()
+  await expect(field(page, 'Notes')).toHaveValue('')
+  await expect(shown(page, 'Call back on Friday')).toBeVisible()
+})
+
+test('contacts are found without accents, among mine or all', async ({ page, org }) => {
+  await addContact(await org.addUser('staff'))
+  await addContact(org.admin, { firstName: 'Loïc', lastName: 'Cœur' })
+  await signIn(page, org.admin)
+  await page.goto('/contacts')
+  await page.getByRole('searchbox').fill('helene')
+  await expect(link(page, /Hélène/)).toBeVisible()
+  await expect(link(page, /Loïc/)).toBeHidden()
+  await page.getByRole('radio', { name: 'Mine' }).click()
+  await button(page, 'Clear filters').click()
+  await expect(link(page, /Loïc|Hélène/)).toHaveCount(2)
+})
