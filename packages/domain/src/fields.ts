@@ -2,7 +2,7 @@ import { z } from 'zod'
 import { MAX_CENTS } from './money.ts'
 
 /** Why a field is wrong. The app words each one in the reader's language. */
-export const fieldErrorCodes = [
+const fieldErrorCodes = [
   'required',
   'invalid',
   'too_short',

@@ -82,7 +82,7 @@ export function useRouteForm<R extends RouteWithBody>(route: R, options: FormOpt
 }
 
 /** Checks with a contract's schema, and keeps the values as typed: the server does the normalizing. */
-export function resolverOf<Values extends FieldValues>(schema: z.ZodType): Resolver<Values> {
+function resolverOf<Values extends FieldValues>(schema: z.ZodType): Resolver<Values> {
   return (values, _context, options) => {
     const { error } = schema.safeParse(values, parseOptions)
     if (!error) return { values, errors: {} }

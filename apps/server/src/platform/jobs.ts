@@ -15,8 +15,6 @@ export interface JobQueue {
   enqueue: <Data extends object>(tx: WorkTx, job: Job<Data>, data: Data, runAt?: Date) => Promise<void>
 }
 
-export type JobRunner = Awaited<ReturnType<typeof openJobs>>
-
 export async function openJobs(engine: Engine, jobs: Job[], log: Log) {
   const boss = new PgBoss(engine.bossOptions)
   boss.on('error', (error) => log.error({ err: error }, 'the job queue failed'))

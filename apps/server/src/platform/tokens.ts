@@ -12,8 +12,6 @@ interface Claims {
   role: Role
 }
 
-export type Tokens = Awaited<ReturnType<typeof createTokens>>
-
 export async function createTokens(secret: string) {
   const algorithm = { name: 'HMAC', hash: 'SHA-256' }
   const key = await webcrypto.subtle.importKey('raw', Buffer.from(secret), algorithm, false, [

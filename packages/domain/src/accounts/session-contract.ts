@@ -4,13 +4,13 @@ import { legalRules, organizationSettings } from '../organization/contract.ts'
 import { defineRoute } from '../route.ts'
 import { EVERYONE, roles } from './roles.ts'
 
-export const newPassword = z.string().min(8).max(200)
+const newPassword = z.string().min(8).max(200)
 const code = requiredText(100)
 
 /** A browser keeps its lasting credential in an HttpOnly cookie, so the answer leaves it out. */
 const browser = z.boolean().optional()
 
-export const me = z.object({
+const me = z.object({
   id,
   orgId: id,
   role: z.enum(roles),

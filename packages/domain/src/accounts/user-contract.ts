@@ -3,7 +3,7 @@ import { email, id, ids, named, requiredText, version } from '../fields.ts'
 import { defineRoute, pageOf, pageQuery } from '../route.ts'
 import { ADMINS, roles, SELLERS } from './roles.ts'
 
-export const user = z.object({
+const user = z.object({
   id,
   orgId: id,
   role: z.enum(roles),

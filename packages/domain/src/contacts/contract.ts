@@ -39,7 +39,7 @@ export const contactFields = z.object({
 })
 
 /** One name and an e-mail or a phone are enough. An edit is checked once merged with the contact. */
-export function checkContact(contact: z.output<typeof contactFields>, context: z.RefinementCtx): void {
+function checkContact(contact: z.output<typeof contactFields>, context: z.RefinementCtx): void {
   if (!contact.firstName && !contact.lastName && !contact.companyName) {
     context.addIssue({ code: 'custom', path: ['lastName'], message: 'required' })
   }
@@ -54,7 +54,7 @@ export const newContact = contactFields
   .extend({ notes: optional(text(MAX_NOTE_LENGTH)) })
   .superRefine(checkContact)
 
-export const contactSummary = z.object({
+const contactSummary = z.object({
   id,
   orgId: id,
   ownerId: id,
@@ -72,13 +72,13 @@ export const contactSummary = z.object({
 })
 export type ContactSummary = z.output<typeof contactSummary>
 
-export const note = z.object({ id, text: z.string(), authorName: z.string(), at: instant })
+const note = z.object({ id, text: z.string(), authorName: z.string(), at: instant })
 export type Note = z.output<typeof note>
 
 export const contactActions = ['edit', 'editEmail', 'delete', 'addNote'] as const
 export type ContactAction = (typeof contactActions)[number]
 
-export const contact = contactSummary.extend({
+const contact = contactSummary.extend({
   siren: z.string().nullable(),
   signatory: z.string().nullable(),
   address: z.string().nullable(),
@@ -95,7 +95,7 @@ export const contact = contactSummary.extend({
 })
 export type Contact = z.output<typeof contact>
 
-export const contactSorts = ['name', 'createdAt'] as const
+const contactSorts = ['name', 'createdAt'] as const
 export type ContactSort = (typeof contactSorts)[number]
 
 export const listContacts = defineRoute({

@@ -7,16 +7,16 @@ import { defineRoute, pageOf, pageQuery } from '../route.ts'
 export const audiences = ['team', 'partner', 'buyer', 'all'] as const
 export type Audience = (typeof audiences)[number]
 
-export const templateKinds = ['contract', 'notice'] as const
+const templateKinds = ['contract', 'notice'] as const
 export type TemplateKind = (typeof templateKinds)[number]
 
-export const documentKinds = [...templateKinds, 'upload'] as const
+const documentKinds = [...templateKinds, 'upload'] as const
 export type DocumentKind = (typeof documentKinds)[number]
 
-export const documentStatuses = ['generated', 'requested', 'received'] as const
+const documentStatuses = ['generated', 'requested', 'received'] as const
 export type DocumentStatus = (typeof documentStatuses)[number]
 
-export const saleDocument = z.object({
+const saleDocument = z.object({
   id,
   saleId: id,
   kind: z.enum(documentKinds),
@@ -84,7 +84,7 @@ export const getDocumentFile = defineRoute({
 
 export const MAX_TEMPLATE_LENGTH = 200_000
 
-export const template = z.object({
+const template = z.object({
   id,
   orgId: id,
   name: z.string(),

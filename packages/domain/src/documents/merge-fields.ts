@@ -67,12 +67,12 @@ export const mergeFields = {
   annexes: ['name'],
 } as const
 
-export const mergeLists = ['buyers', 'units', 'vatLines', 'annexes'] as const
+const mergeLists = ['buyers', 'units', 'vatLines', 'annexes'] as const
 
 type Group = keyof typeof mergeFields
 
 /** Text as it is printed, a yes or no for conditions, or null where nothing is known. */
-export type MergeValue = string | boolean | null
+type MergeValue = string | boolean | null
 export type MergeRecord<Name extends Group> = Record<(typeof mergeFields)[Name][number], MergeValue>
 
 export type MergeValues = {

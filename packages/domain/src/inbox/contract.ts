@@ -4,7 +4,7 @@ import { id, instant, language } from '../fields.ts'
 import { defineRoute, pageOf, pageQuery } from '../route.ts'
 import { notificationEvents, notificationParams, notificationTypes, targetTypes } from './events.ts'
 
-export const notification = z.object({
+const notification = z.object({
   id,
   userId: id,
   type: z.enum(notificationTypes),

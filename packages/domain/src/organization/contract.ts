@@ -17,7 +17,7 @@ export const organizationSettings = z.object({
   legalRules,
 })
 
-export const organization = organizationSettings.extend({ id, version: z.int(), createdAt: instant })
+const organization = organizationSettings.extend({ id, version: z.int(), createdAt: instant })
 export type Organization = z.output<typeof organization>
 
 export const getOrganization = defineRoute({

@@ -3,10 +3,10 @@ import { SELLERS, TEAM } from '../accounts/roles.ts'
 import { id, instant } from '../fields.ts'
 import { defineRoute, pageOf, pageQuery } from '../route.ts'
 
-export const registrationStatuses = ['accepted', 'refused', 'expired'] as const
+const registrationStatuses = ['accepted', 'refused', 'expired'] as const
 export type RegistrationStatus = (typeof registrationStatuses)[number]
 
-export const registration = z.object({
+const registration = z.object({
   id,
   contactId: id,
   projectId: id,

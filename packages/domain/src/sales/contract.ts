@@ -8,7 +8,7 @@ import { cancelReasons, financings, milestones, saleSteps } from './steps.ts'
 
 export const MAX_BUYERS = 8
 
-export const saleTerms = z.object({
+const saleTerms = z.object({
   buyerContactIds: ids(MAX_BUYERS).min(1),
   /** Free parkings and cellars to sell with the unit. Those attached to it come by themselves. */
   annexUnitIds: ids(20).optional(),
@@ -24,7 +24,7 @@ export const saleTerms = z.object({
 export const reservation = saleTerms.extend({ unitId: id })
 export type Reservation = z.output<typeof reservation>
 
-export const saleLine = z.object({
+const saleLine = z.object({
   unitId: id,
   lot: z.string(),
   type: z.enum(unitTypes),
@@ -36,7 +36,7 @@ export const saleLine = z.object({
 })
 export type SaleLine = z.output<typeof saleLine>
 
-export const saleSummary = z.object({
+const saleSummary = z.object({
   id,
   unitId: id,
   lot: z.string(),
@@ -66,7 +66,7 @@ export const saleSummary = z.object({
 })
 export type SaleSummary = z.output<typeof saleSummary>
 
-export const saleEvent = z.object({
+const saleEvent = z.object({
   id,
   saleId: id,
   fromStep: z.enum(saleSteps).nullable(),
@@ -96,7 +96,7 @@ export const saleActions = [
 ] as const
 export type SaleAction = (typeof saleActions)[number]
 
-export const saleBuyer = saleSummary.shape.buyers.element.extend({
+const saleBuyer = saleSummary.shape.buyers.element.extend({
   /** Given to readers who may see the contact. */
   email: z.string().nullable(),
   phone: z.string().nullable(),
@@ -106,7 +106,7 @@ export const saleBuyer = saleSummary.shape.buyers.element.extend({
 })
 export type SaleBuyer = z.output<typeof saleBuyer>
 
-export const sale = saleSummary.extend({
+const sale = saleSummary.extend({
   buyers: z.array(saleBuyer),
   userEmail: z.string(),
   partner: named.nullable(),
@@ -129,7 +129,7 @@ export const sale = saleSummary.extend({
 })
 export type Sale = z.output<typeof sale>
 
-export const quote = z.object({
+const quote = z.object({
   projectId: id,
   projectName: z.string(),
   /** The unit and its attached annexes, at the prices that the user's option froze if they hold one. */
@@ -190,7 +190,7 @@ export const submitSale = defineRoute({
   errors: termsErrors,
 })
 
-export const saleSorts = ['createdAt', 'netPrice', 'step'] as const
+const saleSorts = ['createdAt', 'netPrice', 'step'] as const
 export type SaleSort = (typeof saleSorts)[number]
 
 export const listSales = defineRoute({

@@ -3,11 +3,11 @@ import { ADMINS, SELLERS } from '../accounts/roles.ts'
 import { cents, id, ids, instant, text } from '../fields.ts'
 import { anyOf, defineRoute, pageOf, pageQuery } from '../route.ts'
 
-export const discountStatuses = ['pending', 'approved', 'refused', 'used'] as const
+const discountStatuses = ['pending', 'approved', 'refused', 'used'] as const
 export type DiscountStatus = (typeof discountStatuses)[number]
 
 /** An approval is for one unit, one buyer and one amount, and serves once. */
-export const discountRequest = z.object({
+const discountRequest = z.object({
   id,
   unitId: id,
   lot: z.string(),

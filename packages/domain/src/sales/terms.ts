@@ -4,7 +4,7 @@ import { DEPOSIT_ARTICLE, legalDepositCap } from '../french-law/deposit.ts'
 import { shareOf, splitVat, sum } from '../money.ts'
 import type { LegalRules } from '../organization/contract.ts'
 
-export const FREE_DISCOUNT_PERCENT = 10
+const FREE_DISCOUNT_PERCENT = 10
 const USUAL_DEPOSIT_PERCENT = 5
 
 export interface Terms {

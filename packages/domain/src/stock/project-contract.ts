@@ -5,7 +5,7 @@ import { day, id, instant, optional, requiredText, text, version } from '../fiel
 import { legalDetails } from '../french-law/contract-details.ts'
 import { defineRoute, pageOf, pageQuery } from '../route.ts'
 
-export const projectStatuses = ['launched', 'draft', 'delivered'] as const
+const projectStatuses = ['launched', 'draft', 'delivered'] as const
 export type ProjectStatus = (typeof projectStatuses)[number]
 
 export const projectFields = z.object({
@@ -24,7 +24,7 @@ export const projectFields = z.object({
 })
 
 /** Homes only: parkings and cellars are left out, and delivered counts under sold. */
-export const unitCounts = z.object({
+const unitCounts = z.object({
   available: z.int(),
   optioned: z.int(),
   reserved: z.int(),
@@ -32,7 +32,7 @@ export const unitCounts = z.object({
 })
 export type UnitCounts = z.output<typeof unitCounts>
 
-export const projectSummary = z.object({
+const projectSummary = z.object({
   id,
   orgId: id,
   name: z.string(),
@@ -46,12 +46,12 @@ export const projectSummary = z.object({
 })
 export type ProjectSummary = z.output<typeof projectSummary>
 
-export const annex = z.object({ id, name: z.string(), bytes: z.int() })
+const annex = z.object({ id, name: z.string(), bytes: z.int() })
 export type Annex = z.output<typeof annex>
 
-export const projectActions = ['edit', 'addUnit'] as const
+const projectActions = ['edit', 'addUnit'] as const
 
-export const project = projectSummary.extend({
+const project = projectSummary.extend({
   address: z.string().nullable(),
   postcode: z.string().nullable(),
   sellingCompany: z.string().nullable(),

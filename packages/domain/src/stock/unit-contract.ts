@@ -27,7 +27,7 @@ export const unitFields = z.object({
 })
 
 /** The rules that depend on the unit's type. An edit is checked against them once merged with the unit. */
-export function checkUnit(
+function checkUnit(
   unit: { type: UnitType; floor?: number | null; surfaceM2: number; price: number; homeId?: string | null },
   context: z.RefinementCtx,
 ): void {
@@ -42,7 +42,7 @@ export function checkUnit(
 
 export const newUnit = unitFields.superRefine(checkUnit)
 
-export const unitSummary = z.object({
+const unitSummary = z.object({
   id,
   projectId: id,
   projectName: z.string(),
@@ -64,7 +64,7 @@ export const unitSummary = z.object({
 })
 export type UnitSummary = z.output<typeof unitSummary>
 
-export const unitEventKinds = [
+const unitEventKinds = [
   'edited',
   'priceChanged',
   'planChanged',
@@ -79,7 +79,7 @@ export const unitEventKinds = [
 ] as const
 export type UnitEventKind = (typeof unitEventKinds)[number]
 
-export const unitEventDetails = z.object({
+const unitEventDetails = z.object({
   fromPrice: cents.optional(),
   toPrice: cents.optional(),
   fields: z.array(z.string()).optional(),
@@ -87,7 +87,7 @@ export const unitEventDetails = z.object({
 })
 export type UnitEventDetails = z.output<typeof unitEventDetails>
 
-export const unitEvent = unitEventDetails.extend({
+const unitEvent = unitEventDetails.extend({
   id,
   kind: z.enum(unitEventKinds),
   byName: z.string().nullable(),
@@ -101,7 +101,7 @@ export type UnitAction = (typeof unitActions)[number]
 
 const linkedLot = z.object({ id, lot: z.string(), type: z.enum(unitTypes), price: cents })
 
-export const unit = unitSummary.extend({
+const unit = unitSummary.extend({
   planContentType: z.string().nullable(),
   withheld: z.boolean(),
   home: linkedLot.nullable(),
@@ -118,7 +118,7 @@ export const unit = unitSummary.extend({
 })
 export type Unit = z.output<typeof unit>
 
-export const unitSorts = ['lot', 'type', 'floor', 'surfaceM2', 'price'] as const
+const unitSorts = ['lot', 'type', 'floor', 'surfaceM2', 'price'] as const
 export type UnitSort = (typeof unitSorts)[number]
 
 export const listUnits = defineRoute({

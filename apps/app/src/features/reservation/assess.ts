@@ -32,7 +32,6 @@ export interface Situation {
 }
 
 type Messages = Partial<Record<WizardField, string>>
-export type Assessment = ReturnType<typeof assess>
 
 /** What the entries so far amount to, by the rules that the server will apply again. */
 export function assess(values: WizardValues, { me, today, quote, requests, sale }: Situation) {

@@ -36,8 +36,6 @@ export function openInvitationCode(invitee: 'users' | 'contacts', now: Date) {
   return sql<string | null>`(select code from invitations where ${link} and expires_at > ${now})`
 }
 
-export type Invitation = Awaited<ReturnType<typeof findInvitation>>
-
 /** Locks the invitation, so that inside a transaction only one of two simultaneous uses finds it. */
 export async function findInvitation({ db, now }: Pick<Work, 'db' | 'now'>, typed: string) {
   const invitation = await db

@@ -1,6 +1,6 @@
 import { contactName } from '@crm/domain/contacts/names'
 import { formatPhone } from '@crm/domain/contacts/phone'
-import type { MergeRecord, MergeValues } from '@crm/domain/documents/merge-fields'
+import { mergeFields, type MergeRecord, type MergeValues } from '@crm/domain/documents/merge-fields'
 import type { Language } from '@crm/domain/fields'
 import { formats } from '@crm/domain/format'
 import { sum } from '@crm/domain/money'
@@ -19,31 +19,14 @@ export function mergeValuesOf(facts: SaleFacts, language: Language): MergeValues
   const [unit] = units
   if (!buyer || !unit) throw new Error('A sale has at least one buyer and one lot')
   const vatLines = vatBreakdown(facts.lines, terms.discount)
-  const {
-    name,
-    address,
-    postcode,
-    city,
-    sellingCompany,
-    notary,
-    escrowHolder,
-    completionGuarantor,
-    mediator,
-  } = project
 
   return {
     document: { date: format.longDay(facts.today), frenchLaw: facts.org.legalRules === 'france' },
     organization: { name: facts.org.name },
     project: {
-      name,
-      address,
-      postcode,
-      city,
-      sellingCompany,
-      notary,
-      escrowHolder,
-      completionGuarantor,
-      mediator,
+      ...(Object.fromEntries(
+        mergeFields.project.map((field) => [field, project[field]]),
+      ) as MergeRecord<'project'>),
       deliveryQuarter: format.quarter(project.deliveryQuarter).replace('trim.', 'trimestre'),
     },
     sale: {

@@ -274,5 +274,16 @@ export interface Tables {
     read: Generated<boolean>
     at: Date
   }
+  outbox: Entity & {
+    userId: string | null
+    contactId: string | null
+    documentId: string | null
+    recipient: string
+    subject: string
+    body: string
+    status: 'queued' | 'sent' | 'failed'
+    attempts: Generated<number>
+    createdAt: Date
+  }
   auditEntries: Entity & { byUserId: string; action: string; targetId: string; changes: object; at: Date }
 }

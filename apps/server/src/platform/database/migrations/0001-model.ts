@@ -528,6 +528,26 @@ create table notifications (
 create index on notifications (user_id, at, id);
 create index on notifications (user_id, at, id) where not read;
 
+create table outbox (
+  id uuid primary key,
+  org_id uuid not null references organizations,
+  user_id uuid,
+  contact_id uuid,
+  document_id uuid,
+  recipient text not null,
+  subject text not null,
+  body text not null,
+  status text not null check (status in ('queued', 'sent', 'failed')),
+  attempts int not null default 0,
+  created_at timestamptz not null,
+  foreign key (org_id, user_id) references users (org_id, id),
+  foreign key (org_id, contact_id) references contacts (org_id, id) on delete cascade,
+  foreign key (org_id, document_id) references documents (org_id, id),
+  check (num_nonnulls(user_id, contact_id) > 0)
+);
+create index on outbox (org_id, created_at, id);
+create index on outbox (contact_id) where contact_id is not null;
+
 create table audit_entries (
   id uuid primary key,
   org_id uuid not null,
