@@ -29,8 +29,8 @@ export default function ProjectScreen({ route: { params }, navigation }: ScreenP
     { value: 'details', label: t`Details` },
   ]
   const tab = tabs.find(({ value }) => value === params.tab)?.value ?? 'units'
-  const select = (selected?: string) => navigation.setParams({ selected })
-  const selection = useUnitSelection(tab === 'units' ? params.selected : undefined, select)
+  const closePanel = () => navigation.setParams({ selected: undefined })
+  const selection = useUnitSelection(tab === 'units' ? params.selected : undefined)
   const AddButton = wide ? Button : IconButton
 
   return (
@@ -47,7 +47,7 @@ export default function ProjectScreen({ route: { params }, navigation }: ScreenP
               <AddButton label={t`Add unit`} icon={Plus} href={paths.newUnit(project.id)} />
             )
           }
-          aside={selection.selectedId && <UnitPanel unitId={selection.selectedId} onClose={() => select()} />}
+          aside={selection.selectedId && <UnitPanel unitId={selection.selectedId} onClose={closePanel} />}
         >
           {wide && <CountsCard project={project} />}
           <Tabs

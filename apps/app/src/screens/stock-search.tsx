@@ -11,8 +11,8 @@ import type { ScreenProps } from './params'
 
 export default function StockSearchScreen({ route, navigation }: ScreenProps<'StockSearch'>) {
   const search = unitSearchOf()
-  const select = (selected?: string) => navigation.setParams({ selected })
-  const selection = useUnitSelection(route.params?.selected, select)
+  const closePanel = () => navigation.setParams({ selected: undefined })
+  const selection = useUnitSelection(route.params?.selected)
   const empty = {
     icon: House,
     title: t`No units yet`,
@@ -23,7 +23,7 @@ export default function StockSearchScreen({ route, navigation }: ScreenProps<'St
       title={t`Search the stock`}
       back={{ label: t`Stock`, href: paths.stock }}
       scroll={false}
-      aside={selection.selectedId && <UnitPanel unitId={selection.selectedId} onClose={() => select()} />}
+      aside={selection.selectedId && <UnitPanel unitId={selection.selectedId} onClose={closePanel} />}
     >
       <StockFilters search={search} />
       <UnitList search={search} empty={empty} {...selection} />

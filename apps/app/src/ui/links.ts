@@ -1,28 +1,28 @@
 import {
   CommonActions,
+  findFocusedRoute,
+  getActionFromState,
+  getStateFromPath,
+  LinkingContext,
   NavigationContainerRefContext,
   type NavigationState,
-  useLinkBuilder,
 } from '@react-navigation/native'
 import { use } from 'react'
 
-/** Where a link leads: React Navigation nests one of these in the `params` of each navigator on the way. */
-interface Destination {
-  screen?: string
-  params?: Destination
-}
-
 /** Opens an address on top of the current screen when its stack can, so that Back always returns here. */
 export function useFollowLink(): (href: string) => void {
+  // Not useLinkBuilder, which would draw every link again whenever the screen's address changes.
   const root = use(NavigationContainerRefContext)
-  const { buildAction } = useLinkBuilder()
+  const config = use(LinkingContext).options?.config
   return (href) => {
-    const action = buildAction(href)
-    let destination = ('payload' in action ? action.payload : {}) as Destination
-    while (destination.params?.screen) destination = destination.params
-    const { screen, params } = destination
-    const here = screen && focusedNavigator(root?.getRootState())?.routeNames.includes(screen)
-    root?.dispatch(here ? CommonActions.navigate(screen, params, { pop: true }) : action)
+    const state = getStateFromPath(href, config)
+    const screen = state && findFocusedRoute(state)
+    if (!root || !screen) throw new Error(`No screen has the address ${href}`)
+    const here = focusedNavigator(root.getRootState())?.routeNames.includes(screen.name)
+    const action = here
+      ? CommonActions.navigate(screen.name, screen.params, { pop: true })
+      : getActionFromState(state, config)
+    root.dispatch(action ?? CommonActions.reset(state))
   }
 }
 

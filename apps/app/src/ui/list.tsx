@@ -5,6 +5,7 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { Card } from './card'
 import { Stack } from './layout'
+import { useEdgeToEdge } from './scroll'
 import { EmptyState, type EmptyStateProps, Pending, type Reading } from './states'
 import { type Column, type Sorting, TableCells, TableHead } from './table'
 import { makeStyles, radius, useTheme } from './theme'
@@ -37,6 +38,7 @@ export function List<Item extends { id: string }, Sort>(props: ListProps<Item, S
   const { list, row, sorting, href, onSelect, selectedId, header } = props
   const { wide } = useTheme()
   const styles = useStyles()
+  const edges = useEdgeToEdge()
   const items = list.items ?? []
   const columns = wide ? props.columns?.filter((column) => column !== false) : undefined
 
@@ -72,9 +74,7 @@ export function List<Item extends { id: string }, Sort>(props: ListProps<Item, S
       estimatedItemSize={columns ? 43 : 62}
       onEndReached={list.loadMore}
       onEndReachedThreshold={2}
-      keyboardShouldPersistTaps="handled"
-      style={styles.list}
-      contentContainerStyle={styles.content}
+      {...edges}
       ListHeaderComponent={
         <>
           {header && (
@@ -109,9 +109,7 @@ export function ListState({ list, empty, onClearFilters }: ListStateProps) {
   )
 }
 
-const useStyles = makeStyles(({ colors, gutter }) => ({
-  list: { flex: 1, marginHorizontal: -gutter },
-  content: { paddingHorizontal: gutter, paddingBottom: 24 },
+const useStyles = makeStyles(({ colors }) => ({
   header: { paddingBottom: 12 },
   row: {
     paddingHorizontal: 16,

@@ -1,14 +1,16 @@
 import { arrangeUnits, type UnitGroup } from '@crm/domain/stock/arrange-units'
 import { listUnits, type UnitSummary } from '@crm/domain/stock/unit-contract'
+import { LegendList } from '@legendapp/list/react-native'
 import { t } from '@lingui/core/macro'
 import { observer } from 'mobx-react-lite'
+import { useMemo } from 'react'
 import { View } from 'react-native'
 import { useList } from '../../data/queries'
 import { Card } from '../../ui/card'
 import { Grid } from '../../ui/grid'
 import { Stack } from '../../ui/layout'
 import { ListState } from '../../ui/list'
-import { Scroll } from '../../ui/scroll'
+import { useEdgeToEdge } from '../../ui/scroll'
 import { Text } from '../../ui/text'
 import { makeStyles, useTheme } from '../../ui/theme'
 import { buildingLabel, floorLabel } from './labels'
@@ -24,26 +26,30 @@ export const BuildingView = observer(function BuildingView({
   ...selection
 }: UnitListProps & { projectId: string }) {
   const list = useList(listUnits, { query: { ...search.query, projectId } }, { whole: true })
-  const groups = arrangeUnits(list.items ?? [])
+  const groups = useMemo(() => arrangeUnits(list.items ?? []), [list.items])
+  const edges = useEdgeToEdge()
+  if (groups.length === 0)
+    return <ListState list={list} empty={empty} onClearFilters={search.filtered && search.clear} />
   return (
-    <Scroll>
-      {groups.length === 0 && (
-        <ListState list={list} empty={empty} onClearFilters={search.filtered && search.clear} />
-      )}
-      {groups.map((group) => (
-        <Group key={`${group.kind} ${group.building}`} group={group} {...selection} />
-      ))}
-    </Scroll>
+    <LegendList
+      {...edges}
+      data={groups}
+      extraData={selection}
+      keyExtractor={({ kind, building }) => `${kind} ${building}`}
+      renderItem={({ item }) => <Group group={item} {...selection} />}
+      recycleItems={false}
+      estimatedItemSize={600}
+    />
   )
 })
 
-function Group({ group, ...selection }: UnitSelection & { group: UnitGroup<UnitSummary> }) {
+function Group({ group, selectedId, onSelect }: UnitSelection & { group: UnitGroup<UnitSummary> }) {
   const { wide } = useTheme()
   const styles = useStyles()
   // Every floor takes the columns of the longest, so that tiles line up from one to the next.
   const longest = Math.max(...group.levels.map(({ units }) => units.length))
   return (
-    <Card title={groupTitle(group)}>
+    <Card title={groupTitle(group)} style={styles.group}>
       {group.levels.map(({ floor, units }) => (
         <View key={floor} style={styles.level}>
           {floor !== null && (
@@ -54,7 +60,7 @@ function Group({ group, ...selection }: UnitSelection & { group: UnitGroup<UnitS
           <Stack grow={wide}>
             <Grid gap={8} minWidth={128} maxWidth={220} maxColumns={Math.max(longest, 2)}>
               {units.map((unit) => (
-                <UnitTile key={unit.id} unit={unit} {...selection} />
+                <UnitTile key={unit.id} unit={unit} selected={unit.id === selectedId} onSelect={onSelect} />
               ))}
             </Grid>
           </Stack>
@@ -71,6 +77,7 @@ function groupTitle({ kind, building }: UnitGroup<UnitSummary>): string {
 }
 
 const useStyles = makeStyles(({ wide }) => ({
+  group: { marginBottom: 12 },
   level: { flexDirection: wide ? 'row' : 'column', gap: 4 },
   floor: wide ? { width: 56, paddingTop: 25 } : {},
 }))

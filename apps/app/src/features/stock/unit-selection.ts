@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native'
+import { useCallback } from 'react'
 import { useWindowDimensions } from 'react-native'
 
 const PANEL_FROM = 1280
@@ -8,10 +10,12 @@ export interface UnitSelection {
   onSelect?: (unit: { id: string }) => void
 }
 
-/** On a smaller desk or a tablet, the panel would crush the units beside it. */
-export function useUnitSelection(
-  selectedId: string | undefined,
-  select: (id: string) => void,
-): UnitSelection {
-  return useWindowDimensions().width >= PANEL_FROM ? { selectedId, onSelect: ({ id }) => select(id) } : {}
+/** Keeps the selection in the screen's address. On a smaller desk the panel would crush the units beside it. */
+export function useUnitSelection(selectedId: string | undefined): UnitSelection {
+  const navigation = useNavigation<{ setParams: (params: { selected: string }) => void }>()
+  const onSelect = useCallback(
+    ({ id }: { id: string }) => navigation.setParams({ selected: id }),
+    [navigation],
+  )
+  return useWindowDimensions().width >= PANEL_FROM ? { selectedId, onSelect } : {}
 }

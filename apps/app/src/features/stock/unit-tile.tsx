@@ -1,4 +1,5 @@
 import type { UnitSummary } from '@crm/domain/stock/unit-contract'
+import { memo } from 'react'
 import { View } from 'react-native'
 import { paths } from '../../data/paths'
 import { Row } from '../../ui/layout'
@@ -8,11 +9,16 @@ import { Touchable } from '../../ui/touchable'
 import { typeAndSurface, unitPriceLabel, unitStatusLabel, unitStatusTone } from './labels'
 import type { UnitSelection } from './unit-selection'
 
-export function UnitTile({ unit, selectedId, onSelect }: UnitSelection & { unit: UnitSummary }) {
+interface UnitTileProps extends Pick<UnitSelection, 'onSelect'> {
+  unit: UnitSummary
+  selected: boolean
+}
+
+/** Memoized, as a building has hundreds and selecting one changes two. */
+export const UnitTile = memo(function UnitTile({ unit, selected, onSelect }: UnitTileProps) {
   const styles = useStyles()
   const tone = unitStatusTone[unit.status]
   const backgroundColor = useTheme().colors.tones[tone].tint
-  const selected = unit.id === selectedId
   return (
     <Touchable
       href={paths.unit(unit.id)}
@@ -38,7 +44,7 @@ export function UnitTile({ unit, selectedId, onSelect }: UnitSelection & { unit:
       {selected && <View style={styles.outline} />}
     </Touchable>
   )
-}
+})
 
 const useStyles = makeStyles(({ colors }) => ({
   tile: { flexGrow: 1, paddingHorizontal: 10, paddingVertical: 6, borderRadius: radius.control },

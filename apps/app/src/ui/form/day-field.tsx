@@ -2,6 +2,7 @@ import type { Day } from '@crm/domain/calendar'
 import { useState } from 'react'
 import { type FieldValues, useController } from 'react-hook-form'
 import { View } from 'react-native'
+import { afterClick } from '../../platform/after-click'
 import { DayInput } from '../../platform/day-input'
 import { Field, type FieldProps } from './field'
 import { useInputStyles } from './input-styles'
@@ -34,7 +35,7 @@ export function DayField<Values extends FieldValues>({
           onFocus={() => setFocused(true)}
           onBlur={() => {
             setFocused(false)
-            field.onBlur()
+            afterClick(field.onBlur)
           }}
         />
       </View>

@@ -1,5 +1,6 @@
 import { type ComponentProps, use, useState } from 'react'
 import { TextInput, View } from 'react-native'
+import { afterClick } from '../../platform/after-click'
 import { Text } from '../text'
 import { useTheme } from '../theme'
 import { Field, type Labelled } from './field'
@@ -38,7 +39,7 @@ export function Input({ label, hint, error, suffix, onBlur, ...input }: InputPro
           onFocus={() => setFocused(true)}
           onBlur={() => {
             setFocused(false)
-            onBlur?.()
+            if (onBlur) afterClick(onBlur)
           }}
           style={[styles.input, input.multiline && styles.multiline]}
         />
