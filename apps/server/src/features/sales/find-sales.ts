@@ -5,7 +5,7 @@ import { saleSteps } from '@crm/domain/sales/steps'
 import { type Expression, sql, type SqlBool } from 'kysely'
 import type { Reader } from '../../access/actor.ts'
 import { paginate } from '../../platform/database/paginate.ts'
-import { hasEveryWord, isAnyOf, rankIn } from '../../platform/database/sql.ts'
+import { contains, isAnyOf, rankIn, wordsOf } from '../../platform/database/sql.ts'
 import { presentSummary, saleSummaries } from './summaries.ts'
 
 export function findSales(reader: Reader, query: Query<typeof listSales>) {
@@ -15,7 +15,7 @@ export function findSales(reader: Reader, query: Query<typeof listSales>) {
   if (query.contactId) found = found.where(boughtBy(query.contactId))
   if (query.owner === 'mine')
     found = found.where(sql<SqlBool>`${reader.actor.id} in (sales.user_id, sales.partner_id)`)
-  if (query.q) found = found.where(hasEveryWord(searchedText(reader), query.q))
+  for (const word of query.q ? wordsOf(query.q) : []) found = found.where(namesLotOrBuyer(reader, word))
   return paginate(reader, found, query, {
     by: [...sortKeys[query.sort], 'sales.id'],
     order: query.order,
@@ -33,11 +33,14 @@ function boughtBy(contactId: string) {
   return sql<SqlBool>`sales.id in (select sale_id from sale_buyers where contact_id = ${contactId})`
 }
 
-// Outside the team, a match on an e-mail or a phone would give away what the reader may not see.
-function searchedText({ actor }: Reader) {
-  const buyer = sql.ref(isTeam(actor) ? 'contacts.searchText' : 'contacts.sortName')
-  return sql`concat_ws(' ', units.lot_key, (
-    select string_agg(${buyer}, ' ') from sale_buyers join contacts on contacts.id = sale_buyers.contact_id
-    where sale_buyers.sale_id = sales.id
-  ))`
+function namesLotOrBuyer({ actor }: Reader, word: string) {
+  // Outside the team, a match on an e-mail or a phone would give away what the reader may not see.
+  const inName = isTeam(actor) ? sql`true` : contains(sql.ref('sortName'), word)
+  return sql<SqlBool>`sales.id in (
+    select sale_lines.sale_id from sale_lines join units on units.id = unit_id
+    where units.org_id = ${actor.orgId} and ${contains(sql.ref('lotKey'), word)}
+    union all
+    select sale_id from sale_buyers join contacts on contacts.id = contact_id
+    where contacts.org_id = ${actor.orgId} and ${contains(sql.ref('searchText'), word)} and ${inName}
+  )`
 }

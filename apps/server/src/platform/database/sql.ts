@@ -13,9 +13,15 @@ export function contains(text: Expression<unknown>, part: string) {
   return sql<SqlBool>`${text} like ${`%${part.replace(/[\\%_]/g, '\\$&')}%`}`
 }
 
+const MAX_WORDS = 10
+
+export function wordsOf(typed: string): string[] {
+  return fold(typed).split(/\s+/).slice(0, MAX_WORDS)
+}
+
 /** A folded column holds every word that was typed, in any order. */
 export function hasEveryWord(foldedText: Expression<unknown>, typed: string) {
-  const words = fold(typed).split(/\s+/).slice(0, 10)
+  const words = wordsOf(typed)
   return sql<SqlBool>`(${sql.join(
     words.map((word) => contains(foldedText, word)),
     sql` and `,

@@ -345,6 +345,7 @@ create index on sales (org_id, step, created_at, id);
 create index on sales (project_id, created_at, id);
 create index on sales (user_id, created_at, id);
 create index on sales (partner_id, created_at, id) where partner_id is not null;
+create index on sales (org_id, (price - discount), id);
 create index on sales (unit_id);
 
 create table sale_lines (
