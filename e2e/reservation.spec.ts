@@ -113,3 +113,23 @@ test('a unit that goes while the wizard is open says so, and leaving asks first'
   await button(page, 'Discard').click()
   await expect(page).toHaveURL(`/units/${unit.id}`)
 })
+
+test('a parking that goes while the wizard is open is never dropped silently', async ({ page, org }) => {
+  const { project, unit, contact } = await staffWithOption(page, org)
+  const parking = await org.addUnit(project, { lot: 'P14', type: 'parking', price: 20_000_00 })
+  await page.goto(`/units/${unit.id}/reserve`)
+  await goOn(page, 'price')
+  await button(page, 'Add a parking or cellar').click()
+  await page.getByRole('checkbox', { name: /P14/ }).click()
+  await goOn(page, 'financing', 'deposit')
+  await org.admin.post('/options', { unitId: parking.id, contactId: contact.id })
+
+  await button(page, 'Submit reservation').click()
+  await expect(field(page, 'Deposit')).toHaveValue('€15,000')
+  await button(page, 'Submit reservation').click()
+  await button(page, 'Go on without it').click()
+  await goOn(page, 'financing', 'deposit')
+  await button(page, 'Submit reservation').click()
+  await expect(page).toHaveURL(/\/sales\//)
+  expect((await org.admin.get('/sales')).items).toMatchObject([{ price: 300_000_00 }])
+})

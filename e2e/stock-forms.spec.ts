@@ -77,3 +77,22 @@ test('a stale edit is refused, and then keeps both people’s changes', async ({
   await expect(page).not.toHaveURL(/edit$/)
   expect(await org.admin.get(`/units/${unit.id}`)).toMatchObject({ building: 'B', price: 310_000_00 })
 })
+
+test('a form left open in another tab of the menu is not lost without a question', async ({
+  page,
+  org,
+  wide,
+}) => {
+  await signIn(page, org.admin)
+  await page.goto('/stock')
+  await link(page, 'Create a project').click()
+  await field(page, 'Name').fill('Typed')
+  await openTab(page, 'Contacts')
+  await openTab(page, 'Stock')
+  if (!wide) await openTab(page, 'Stock')
+  await button(page, 'Keep editing').click()
+  await expect(field(page, 'Name')).toHaveValue('Typed')
+  await openTab(page, 'Stock')
+  await button(page, 'Discard').click()
+  await expect(page).toHaveURL('/stock')
+})

@@ -15,6 +15,7 @@ export interface MenuEntry {
   href: string
   current: boolean
   badge?: number
+  onPress?: () => void
 }
 
 export function useMenu(currentTab: string | undefined) {

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro'
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
-import { getFocusedRouteNameFromRoute } from '@react-navigation/native'
+import { getFocusedRouteNameFromRoute, StackActions } from '@react-navigation/native'
 import Search from 'lucide-react-native/icons/search'
 import Settings from 'lucide-react-native/icons/settings'
 import UserCog from 'lucide-react-native/icons/user-cog'
@@ -26,7 +26,9 @@ export function Sidebar(props: BottomTabBarProps) {
   const me = useMe()
   const tab = props.state.routes[props.state.index]
   const screen = tab && getFocusedRouteNameFromRoute(tab)
-  const entries: MenuEntry[] = useMenu(tabOf(screen) ?? tab?.name).filter(({ href }) => href !== paths.more)
+  const entries: MenuEntry[] = useMenu(tabOf(screen) ?? tab?.name)
+    .filter(({ href }) => href !== paths.more)
+    .map((entry) => ({ ...entry, onPress: () => openFirstScreen(props, entry.tab) }))
   if (me.role === 'admin') {
     entries.push(
       { label: t`Users`, icon: UserCog, href: paths.users, current: screen === 'Users' },
@@ -63,12 +65,20 @@ export function Sidebar(props: BottomTabBarProps) {
   )
 }
 
-function Entry({ label, icon, href, current, badge }: MenuEntry) {
+// Following the tab's address would drop a form left open in it without asking. Popping asks.
+function openFirstScreen({ state, navigation }: BottomTabBarProps, tab: string): void {
+  const target = state.routes.find(({ name }) => name === tab)?.state?.key
+  navigation.navigate(tab)
+  if (target) navigation.dispatch({ ...StackActions.popToTop(), target })
+}
+
+function Entry({ label, icon, href, current, badge, onPress }: MenuEntry) {
   const styles = useStyles()
   const color = current ? 'accent' : 'muted'
   return (
     <Touchable
       href={href}
+      onPress={onPress}
       aria-current={current && 'page'}
       feedback={current ? 'fade' : 'fill'}
       style={[styles.entry, current && styles.current]}

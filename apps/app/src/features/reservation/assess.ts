@@ -60,6 +60,8 @@ export function assess(values: WizardValues, { me, today, quote, requests, sale 
   const broken: Messages = {}
   for (const problem of problems)
     broken[fieldOfProblem[problem.code] ?? 'plannedDeedOn'] = problemText(problem)
+  if (annexes.length < values.annexUnitIds.length)
+    broken.annexUnitIds = t`A parking or cellar that you chose has just been taken.`
   const netPrice = Math.max(0, price - terms.discount)
 
   return {

@@ -14,7 +14,7 @@ import type { Wizard } from './use-wizard'
 
 export function PriceStep({ wizard }: { wizard: Wizard }) {
   const { form, deal, quote, errorOf } = wizard
-  const { discount } = deal.body
+  const { discount, annexUnitIds } = deal.body
   return (
     <>
       <NumberField
@@ -27,6 +27,11 @@ export function PriceStep({ wizard }: { wizard: Wizard }) {
         error={errorOf('discount')}
       />
       <Approval wizard={wizard} />
+      {deal.broken.annexUnitIds !== undefined && (
+        <Notice tone="red" text={deal.broken.annexUnitIds}>
+          <Button label={t`Go on without it`} onPress={() => form.setValue('annexUnitIds', annexUnitIds)} />
+        </Notice>
+      )}
       {quote.freeAnnexes.length > 0 && <AnnexPicker wizard={wizard} />}
     </>
   )

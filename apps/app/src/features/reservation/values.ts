@@ -19,7 +19,7 @@ export type WizardField = keyof WizardValues
 /** The four steps, with the fields that each must get right. */
 export const wizardSteps = [
   { name: 'buyers', fields: ['buyers'] },
-  { name: 'price', fields: ['discount'] },
+  { name: 'price', fields: ['annexUnitIds', 'discount'] },
   { name: 'financing', fields: ['loanAmount'] },
   { name: 'deposit', fields: ['plannedDeedOn', 'deposit'] },
 ] as const satisfies { name: string; fields: WizardField[] }[]

@@ -1,9 +1,11 @@
 import type { Day } from '@crm/domain/calendar'
+import { day } from '@crm/domain/fields'
 import { useState } from 'react'
 import { type FieldValues, useController } from 'react-hook-form'
-import { View } from 'react-native'
+import { Platform, View } from 'react-native'
 import { afterClick } from '../../platform/after-click'
 import { DayInput } from '../../platform/day-input'
+import { currentFormats } from '../../platform/language'
 import { Field, type FieldProps } from './field'
 import { useInputStyles } from './input-styles'
 
@@ -22,8 +24,10 @@ export function DayField<Values extends FieldValues>({
   const { field, fieldState } = useController({ control, name })
   const [focused, setFocused] = useState(false)
   const message = fieldState.error?.message ?? error
+  // A browser orders day and month by its own language, which may not be the app's.
+  const chosen = Platform.OS === 'web' ? day.safeParse(field.value).data : undefined
   return (
-    <Field label={label} hint={hint} error={message}>
+    <Field label={label} hint={hint ?? (chosen && currentFormats().longDay(chosen))} error={message}>
       <View style={[styles.frame, focused && styles.focused, message !== undefined && styles.invalid]}>
         <DayInput
           label={label}

@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro'
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native'
 import { createContext, type ReactNode, useState } from 'react'
+import { useAskBeforeClosing } from '../../platform/closing'
 import { Button, type ButtonProps } from '../button'
 import { ConfirmDialog, Dialog } from '../dialog'
 import { Stack } from '../layout'
@@ -47,6 +48,7 @@ interface FormDialogProps {
 export function FormDialog({ title, form, submit, onClose, children }: FormDialogProps) {
   const { wide } = useTheme()
   const [asking, setAsking] = useState(false)
+  useAskBeforeClosing(form.unsaved)
   const footer = (
     <>
       {form.failure !== null && (
@@ -69,6 +71,7 @@ export function FormDialog({ title, form, submit, onClose, children }: FormDialo
 export function LeaveGuard({ unsaved }: { unsaved: boolean }) {
   const navigation = useNavigation()
   const [leaving, setLeaving] = useState<NavigationAction | null>(null)
+  useAskBeforeClosing(unsaved)
   usePreventRemove(unsaved, ({ data }) => setLeaving(data.action))
   return (
     leaving && (
