@@ -28,7 +28,7 @@ export function Sidebar(props: BottomTabBarProps) {
   const screen = tab && getFocusedRouteNameFromRoute(tab)
   const entries: MenuEntry[] = useMenu(tabOf(screen) ?? tab?.name)
     .filter(({ href }) => href !== paths.more)
-    .map((entry) => ({ ...entry, onPress: () => openFirstScreen(props, entry.tab) }))
+    .map((entry) => ({ ...entry, onPress: returnTo(props, entry.tab) }))
   if (me.role === 'admin') {
     entries.push(
       { label: t`Users`, icon: UserCog, href: paths.users, current: screen === 'Users' },
@@ -65,11 +65,14 @@ export function Sidebar(props: BottomTabBarProps) {
   )
 }
 
-// Following the tab's address would drop a form left open in it without asking. Popping asks.
-function openFirstScreen({ state, navigation }: BottomTabBarProps, tab: string): void {
+// Following another tab's address would drop a form left open in it without asking. Popping asks.
+function returnTo({ state, navigation }: BottomTabBarProps, tab: string): (() => void) | undefined {
   const target = state.routes.find(({ name }) => name === tab)?.state?.key
-  navigation.navigate(tab)
-  if (target) navigation.dispatch({ ...StackActions.popToTop(), target })
+  if (!target || state.routes[state.index]?.name === tab) return undefined
+  return () => {
+    navigation.navigate(tab)
+    navigation.dispatch({ ...StackActions.popToTop(), target })
+  }
 }
 
 function Entry({ label, icon, href, current, badge, onPress }: MenuEntry) {

@@ -22,7 +22,7 @@ The Seller is building {{ project.name }}{% if project.address %}, at {{ project
 
 ## 2. The property
 
-| Lot | Type | Building | Floor | Area | Price with VAT |
+| Lot | Type | Building | Floor | Area | With VAT |
 | --- | --- | --- | --- | ---: | ---: |
 {% for u in units -%}
 | {{ u.lot }} | {{ u.type }} | {{ u.building | default: "–" }} | {{ u.floor | default: "–" }} | {% if u.surfaceM2 == "0" %}–{% else %}{{ u.surfaceM2 }} m²{% endif %} | {{ u.price }} |
