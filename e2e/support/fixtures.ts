@@ -47,11 +47,12 @@ export const test = base.extend({
     await client().post('/test/clock', { daysAhead: 0 })
   },
 
-  async openPage({ browser }, provide) {
+  async openPage({ browser, pageErrors }, provide) {
     const contexts = []
     await provide(async (user?) => {
       const context = await browser.newContext()
       contexts.push(context)
+      context.on('weberror', (failure) => pageErrors.push(failure.error()))
       const page = await context.newPage()
       if (user) await signIn(page, user)
       return page
@@ -59,10 +60,14 @@ export const test = base.extend({
     await Promise.all(contexts.map((context) => context.close()))
   },
 
-  async context({ context }, provide) {
-    const errors = []
-    context.on('weberror', (failure) => errors.push(failure.error()))
+  async context({ context, pageErrors }, provide) {
+    context.on('weberror', (failure) => pageErrors.push(failure.error()))
     await provide(context)
+  },
+
+  async pageErrors({ browserName: _ }, provide) {
+    const errors = []
+    await provide(errors)
     expect(errors).toEqual([])
   },
 })
