@@ -59,3 +59,15 @@ test('contacts are found without accents, among mine or all', async ({ page, org
   await button(page, 'Clear filters').click()
   await expect(link(page, /Loïc|Hélène/)).toHaveCount(2)
 })
+
+test('a note that is being typed stays with its contact, also across a reload', async ({ page, org }) => {
+  const contact = await addContact(org.admin)
+  const other = await addContact(org.admin, { lastName: 'Cœur' })
+  await signIn(page, org.admin)
+  await page.goto(`/contacts/${contact.id}`)
+  await field(page, 'Notes').fill('Wants a terrace')
+  await page.goto(`/contacts/${other.id}`)
+  await expect(field(page, 'Notes')).toHaveValue('')
+  await page.goto(`/contacts/${contact.id}`)
+  await expect(field(page, 'Notes')).toHaveValue('Wants a terrace')
+})

@@ -96,3 +96,15 @@ test('a form left open in another tab of the menu is not lost without a question
   await button(page, 'Discard').click()
   await expect(page).toHaveURL('/stock')
 })
+
+test('a form opened by its address is not dropped by a visit to another tab', async ({ page, org, wide }) => {
+  await signIn(page, org.admin)
+  await page.goto(`/projects/${(await org.addProject()).id}/edit`)
+  await field(page, 'City').fill('Brest')
+  await openTab(page, 'Contacts')
+  await expect(shown(page, 'No contacts yet')).toBeVisible()
+  await openTab(page, 'Stock')
+  // A phone's tab opens where it was left; the sidebar leads to the tab's first screen.
+  if (wide) await button(page, 'Keep editing').click()
+  await expect(field(page, 'City')).toHaveValue('Brest')
+})

@@ -43,6 +43,7 @@ export const errorStatus = {
   deposit_over_net_price: 422,
   deposit_over_legal_cap: 422,
   loan_over_net_price: 422,
+  contract_already_signed: 422,
   step_not_allowed: 422,
   step_date_out_of_range: 422,
   step_needs_confirmation: 422,

@@ -97,6 +97,8 @@ export function problemText(problem: Problem): string {
     }
     case 'loan_over_net_price':
       return t`The loan cannot be more than the net price (${max}).`
+    case 'contract_already_signed':
+      return t`The contract is signed, so it can no longer be replaced.`
     case 'step_not_allowed':
       return t`This is not possible at the sale’s current step.`
     case 'step_date_out_of_range': {

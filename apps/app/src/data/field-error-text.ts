@@ -26,6 +26,8 @@ export function fieldErrorText({ code, limit = 0 }: FieldError): string {
       return t`Give an e-mail or a phone number.`
     case 'siren_invalid':
       return t`A SIREN has nine digits.`
+    case 'time_zone_invalid':
+      return t`Enter a zone like Europe/Paris or Indian/Reunion.`
     case 'date_in_past':
       return t`Choose today or a later day.`
     case 'repeated':

@@ -15,7 +15,6 @@ export interface MenuEntry {
   href: string
   current: boolean
   badge?: number
-  onPress?: () => void
 }
 
 export function useMenu(currentTab: string | undefined) {

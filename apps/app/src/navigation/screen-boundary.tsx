@@ -13,6 +13,11 @@ export class ScreenBoundary extends Component<{ children: ReactNode }, { crashed
 
   override render() {
     if (!this.state.crashed) return this.props.children
-    return <Pending failure={t`This screen could not be shown.`} retry={() => void reloadAppAsync()} />
+    return (
+      <Pending
+        failure={t`This screen could not be shown. Check your connection.`}
+        retry={() => void reloadAppAsync()}
+      />
+    )
   }
 }

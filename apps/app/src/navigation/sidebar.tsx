@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro'
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
-import { getFocusedRouteNameFromRoute, StackActions } from '@react-navigation/native'
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native'
 import Search from 'lucide-react-native/icons/search'
 import Settings from 'lucide-react-native/icons/settings'
 import UserCog from 'lucide-react-native/icons/user-cog'
@@ -26,9 +26,8 @@ export function Sidebar(props: BottomTabBarProps) {
   const me = useMe()
   const tab = props.state.routes[props.state.index]
   const screen = tab && getFocusedRouteNameFromRoute(tab)
-  const entries: MenuEntry[] = useMenu(tabOf(screen) ?? tab?.name)
-    .filter(({ href }) => href !== paths.more)
-    .map((entry) => ({ ...entry, onPress: returnTo(props, entry.tab) }))
+  const entries: MenuEntry[] = useMenu(tabOf(screen) ?? tab?.name).filter(({ href }) => href !== paths.more)
+
   if (me.role === 'admin') {
     entries.push(
       { label: t`Users`, icon: UserCog, href: paths.users, current: screen === 'Users' },
@@ -65,23 +64,13 @@ export function Sidebar(props: BottomTabBarProps) {
   )
 }
 
-// Following another tab's address would drop a form left open in it without asking. Popping asks.
-function returnTo({ state, navigation }: BottomTabBarProps, tab: string): (() => void) | undefined {
-  const target = state.routes.find(({ name }) => name === tab)?.state?.key
-  if (!target || state.routes[state.index]?.name === tab) return undefined
-  return () => {
-    navigation.navigate(tab)
-    navigation.dispatch({ ...StackActions.popToTop(), target })
-  }
-}
-
-function Entry({ label, icon, href, current, badge, onPress }: MenuEntry) {
+function Entry({ label, icon, href, current, badge }: MenuEntry) {
   const styles = useStyles()
   const color = current ? 'accent' : 'muted'
   return (
     <Touchable
       href={href}
-      onPress={onPress}
+
       aria-current={current && 'page'}
       feedback={current ? 'fade' : 'fill'}
       style={[styles.entry, current && styles.current]}

@@ -1,6 +1,6 @@
 import Storage from 'expo-sqlite/kv-store'
 
-/** Small settings of this device. Nothing personal goes here. */
+/** Small values that this device keeps, read without waiting. */
 export const preferences = {
   get: (key: string): string | null => Storage.getItemSync(key),
   set: (key: string, value: string): void => Storage.setItemSync(key, value),

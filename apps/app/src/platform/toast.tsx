@@ -4,11 +4,17 @@ import { Toaster } from 'sonner-native'
 
 export { toast } from 'sonner-native'
 
+const ABOVE_BUTTONS_AND_TABS = 136
+
 export function ToastProvider({ fontFamily, children }: { fontFamily: string; children: ReactNode }) {
   return (
     <GestureHandlerRootView>
       {children}
-      <Toaster toastOptions={{ titleStyle: { fontFamily } }} />
+      <Toaster
+        position="bottom-center"
+        offset={ABOVE_BUTTONS_AND_TABS}
+        toastOptions={{ titleStyle: { fontFamily } }}
+      />
     </GestureHandlerRootView>
   )
 }

@@ -11,7 +11,7 @@ import { signOut } from '../features/accounts/sign-out'
 import { Purchase } from '../features/portal/purchase'
 import { useLanguage } from '../platform/language'
 import { Button } from '../ui/button'
-import { FilterBar, Toggle } from '../ui/filters'
+import { Toggle } from '../ui/filters'
 import { Row, Stack } from '../ui/layout'
 import { ListState } from '../ui/list'
 import { ActionMenu } from '../ui/menu'
@@ -22,7 +22,7 @@ import type { ScreenProps } from './params'
 
 export default function PortalScreen({ route, navigation }: ScreenProps<'Portal'>) {
   useLanguage()
-  useTitle(t`Your new home`)
+
   const styles = useStyles()
   const { organization } = useMe()
   const list = useList(listSales, {}, { whole: true })
@@ -31,6 +31,8 @@ export default function PortalScreen({ route, navigation }: ScreenProps<'Portal'
     sales.find(({ id }) => id === route.params?.saleId) ??
     sales.find(({ step }) => step !== 'cancelled') ??
     sales[0]
+  const title = shown?.step === 'cancelled' ? t`Your reservation` : t`Your new home`
+  useTitle(title)
   const empty = {
     icon: House,
     title: t`Nothing to show yet`,
@@ -43,22 +45,22 @@ export default function PortalScreen({ route, navigation }: ScreenProps<'Portal'
         <Row>
           <Stack grow>
             <Text color="muted">{organization.name}</Text>
-            <Text heading={1} size="title">{t`Your new home`}</Text>
+            <Text heading={1} size="title">
+              {title}
+            </Text>
           </Stack>
           <ActionMenu actions={[{ label: t`Add a purchase with a code`, href: paths.invitation() }]} />
         </Row>
         {shown && sales.length > 1 && (
-          <FilterBar>
-            <Toggle
-              label={t`Purchase`}
-              choices={sales.map(({ id, lot, projectName }) => ({
-                value: id,
-                label: `${lot} · ${projectName}`,
-              }))}
-              value={shown.id}
-              onChange={(saleId) => navigation.setParams({ saleId })}
-            />
-          </FilterBar>
+          <Toggle
+            label={t`Purchase`}
+            choices={sales.map(({ id, lot, projectName }) => ({
+              value: id,
+              label: `${lot} · ${projectName}`,
+            }))}
+            value={shown.id}
+            onChange={(saleId) => navigation.setParams({ saleId })}
+          />
         )}
         {shown ? <Purchase key={shown.id} saleId={shown.id} /> : <ListState list={list} empty={empty} />}
         <Row spread wrap>

@@ -118,7 +118,7 @@ interface ToggleProps<Value> {
 export function Toggle<Value>({ label, choices, value, onChange }: ToggleProps<Value>) {
   const styles = useStyles()
   return (
-    <Row role="radiogroup" aria-label={label}>
+    <Row wrap role="radiogroup" aria-label={label}>
       {choices.map((choice) => (
         <Touchable
           key={String(choice.value)}

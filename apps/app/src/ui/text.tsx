@@ -37,8 +37,8 @@ function isTone(color: string, tones: Record<Tone, unknown>): color is Tone {
 }
 
 const useStyles = makeStyles(({ fontSize }) => ({
-  regular: { fontFamily: fonts.regular, fontVariant: ['tabular-nums'], flexShrink: 1 },
-  strong: { fontFamily: fonts.strong, fontVariant: ['tabular-nums'], flexShrink: 1 },
+  regular: { fontFamily: fonts.regular, fontVariant: ['tabular-nums'], flexShrink: 1, maxWidth: '100%' },
+  strong: { fontFamily: fonts.strong, fontVariant: ['tabular-nums'], flexShrink: 1, maxWidth: '100%' },
   small: { fontSize: 13, lineHeight: 18 },
   body: { fontSize, lineHeight: fontSize + 6 },
   large: { fontSize: 20, lineHeight: 26 },

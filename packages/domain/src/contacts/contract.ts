@@ -48,7 +48,7 @@ function checkContact(contact: z.output<typeof contactFields>, context: z.Refine
   }
 }
 
-const MAX_NOTE_LENGTH = 5000
+export const MAX_NOTE_LENGTH = 5000
 
 export const newContact = contactFields
   .extend({ notes: optional(text(MAX_NOTE_LENGTH)) })

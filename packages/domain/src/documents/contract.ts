@@ -58,6 +58,7 @@ export const generateDocument = defineRoute({
     'template_invalid',
     'deposit_over_legal_cap',
     'sale_changed',
+    'contract_already_signed',
     'step_not_allowed',
   ],
 })

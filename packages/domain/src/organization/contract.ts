@@ -12,7 +12,7 @@ export const organizationSettings = z.object({
   name: requiredText(120),
   optionDays: z.int().min(1).max(90),
   registrationDays: z.int().min(1).max(730),
-  timeZone: z.string().max(60).refine(isTimeZone, 'invalid'),
+  timeZone: z.string().max(60).refine(isTimeZone, 'time_zone_invalid'),
   language,
   legalRules,
 })

@@ -92,6 +92,7 @@ export const saleActions = [
   'cancel',
   'inviteBuyer',
   'generateDocument',
+  'replaceContract',
   'uploadDocument',
 ] as const
 export type SaleAction = (typeof saleActions)[number]
@@ -139,6 +140,7 @@ const quote = z.object({
   /** The contact of the user's option, who must be among the buyers. */
   optionContact: named.nullable(),
   plannedDeedOn: day,
+  deliveryQuarter: z.string(),
   missingLegalDetails: z.array(z.enum(legalDetails)),
 })
 export type Quote = z.output<typeof quote>

@@ -27,6 +27,8 @@ export function actionsOnSale(person: Person, { step, userId, approvedOn }: Sale
     cancel: (team && underWay) || (admin && sold),
     inviteBuyer: team && approvedOn !== null,
     generateDocument: team,
+    // Buyers see the current version only, and it must stay the one that they signed.
+    replaceContract: team && (pending || step === 'approved'),
     uploadDocument: true,
   })
 }

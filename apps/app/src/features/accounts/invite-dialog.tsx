@@ -30,7 +30,7 @@ export function InviteDialog({ onClose }: { onClose: () => void }) {
         onClose={onClose}
         footer={<Button label={t`Done`} onPress={onClose} />}
       >
-        <Text>{t`Send this link to ${name}. It works once, for 14 days.`}</Text>
+        <Text>{t`Send ${name} the link or the code. It works once, for 14 days.`}</Text>
         <InvitationCode code={invited.invitationCode} />
       </Dialog>
     )

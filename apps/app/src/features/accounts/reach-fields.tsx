@@ -1,8 +1,10 @@
 import type { Role } from '@crm/domain/accounts/roles'
-import { listProjects } from '@crm/domain/stock/project-contract'
+import { editProject, listProjects } from '@crm/domain/stock/project-contract'
 import { t } from '@lingui/core/macro'
 import { type Control, type FieldValues, type Path, useController } from 'react-hook-form'
+import { useWrite } from '../../data/actions'
 import { useList } from '../../data/queries'
+import { Button } from '../../ui/button'
 import { Tick } from '../../ui/form/choice-field'
 import { Field } from '../../ui/form/field'
 import { NumberField } from '../../ui/form/number-field'
@@ -24,6 +26,7 @@ export function ReachFields<Values extends FieldValues>({
   quota,
 }: ReachFieldsProps<Values>) {
   const list = useList(listProjects, {}, { whole: true })
+  const launch = useWrite(editProject)
   const { field } = useController({ control, name: projects })
   if (role !== 'staff' && role !== 'partner') return null
   const everyProject = role === 'staff' && !field.value
@@ -54,6 +57,17 @@ export function ReachFields<Values extends FieldValues>({
                 }
               />
             ))}
+          {role === 'partner' &&
+            list.items
+              ?.filter(({ id, status }) => status === 'draft' && chosen.includes(id))
+              .map(({ id, name }) => (
+                <Button
+                  key={id}
+                  label={t`Launch ${name} now`}
+                  pending={launch.pending}
+                  onPress={() => launch.run({ params: { id }, body: { status: 'launched' } })}
+                />
+              ))}
         </Stack>
       </Field>
       {role === 'partner' && (

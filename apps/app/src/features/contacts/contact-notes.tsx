@@ -1,32 +1,36 @@
-import { addNote, type Contact } from '@crm/domain/contacts/contract'
+import { addNote, type Contact, MAX_NOTE_LENGTH } from '@crm/domain/contacts/contract'
 import { t } from '@lingui/core/macro'
+import { observer } from 'mobx-react-lite'
+import { useWrite } from '../../data/actions'
 import { dayAndTime } from '../../data/dates'
-import { useRouteForm } from '../../data/forms'
+import { fieldErrorText } from '../../data/field-error-text'
+import { draftAt } from '../../data/unsent'
 import { Button } from '../../ui/button'
-import { Form } from '../../ui/form/form'
-import { TextField } from '../../ui/form/text-field'
+import { Input } from '../../ui/form/input'
 import { Row, Stack } from '../../ui/layout'
 import { Text } from '../../ui/text'
 
-export function ContactNotes({ contact }: { contact: Contact }) {
-  const form = useRouteForm(addNote, {
-    params: { id: contact.id },
-    defaultValues: { text: '' },
-    onDone: (): void => form.reset(),
-  })
+export const ContactNotes = observer(function ContactNotes({ contact }: { contact: Contact }) {
+  const [draft, setDraft] = draftAt(`note:${contact.id}`)
+  const add = useWrite(addNote)
+  const tooLong = draft.length > MAX_NOTE_LENGTH
+  const save = () => add.run({ params: { id: contact.id }, body: { text: draft } }, () => setDraft(''))
   return (
-    <Form form={form}>
+    <Stack gap={16}>
       <Stack gap={8}>
-        <TextField
-          control={form.control}
-          name="text"
-          kind="paragraph"
+        <Input
+          multiline
           label={t`Notes`}
           placeholder={t`Add a note`}
+          value={draft}
+          onChangeText={setDraft}
+          error={
+            tooLong ? fieldErrorText({ field: 'text', code: 'too_long', limit: MAX_NOTE_LENGTH }) : undefined
+          }
         />
-        {form.unsaved && (
+        {draft.trim() !== '' && (
           <Row>
-            <Button label={t`Save note`} pending={form.pending} onPress={form.submit} />
+            <Button label={t`Save note`} disabled={tooLong} pending={add.pending} onPress={save} />
           </Row>
         )}
       </Stack>
@@ -36,6 +40,6 @@ export function ContactNotes({ contact }: { contact: Contact }) {
           <Text size="small" color="muted">{`${authorName} · ${dayAndTime(at)}`}</Text>
         </Stack>
       ))}
-    </Form>
+    </Stack>
   )
-}
+})

@@ -19,7 +19,9 @@ export function GenerateDialog({ sale, onClose }: { sale: Sale; onClose: () => v
       onClose()
     },
   })
-  const usable = templates.items?.filter(({ kind }) => kind !== 'contract' || sale.step !== 'cancelled')
+  const usable = templates.items?.filter(
+    ({ kind }) => kind !== 'contract' || sale.actions.includes('replaceContract'),
+  )
   const chosen = usable?.find(({ id }) => id === form.watch('templateId'))
   const choices = usable?.map(({ id, name, kind }) => ({
     value: id,

@@ -24,7 +24,7 @@ export function SaleDocuments({ sale }: { sale: Sale }) {
   const current = list.items.filter(({ superseded }) => !superseded)
   const canGenerate = sale.actions.includes('generateDocument')
   const draft = current.find((document) => document.draft)
-  const canFinalize = canGenerate && sale.step !== 'cancelled' && sale.missingLegalDetails.length === 0
+  const canFinalize = sale.actions.includes('replaceContract') && sale.missingLegalDetails.length === 0
 
   return (
     <Stack gap={8}>

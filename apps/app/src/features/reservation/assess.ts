@@ -13,6 +13,7 @@ import type { WizardField, WizardValues } from './values'
 
 export const fieldOfProblem: Partial<Record<ErrorCode, WizardField>> = {
   option_contact_not_buyer: 'buyers',
+  text_not_printable: 'buyers',
   client_held_by_another_partner: 'buyers',
   discount_over_price: 'discount',
   discount_needs_approval: 'discount',

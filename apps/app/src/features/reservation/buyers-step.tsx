@@ -8,8 +8,10 @@ import { Avatar } from '../../ui/avatar'
 import { Button, IconButton } from '../../ui/button'
 import { Card, Divided } from '../../ui/card'
 import { Item } from '../../ui/item'
+import { Row } from '../../ui/layout'
 import { Notice } from '../../ui/notice'
 import { ContactPicker } from '../contacts/contact-picker'
+import { EditContactButton } from '../contacts/edit-contact-button'
 import { RegistrationWarning } from '../contacts/registration-warning'
 import type { Wizard } from './use-wizard'
 
@@ -21,6 +23,9 @@ export function BuyersStep({ wizard: { form, values, quote, errorOf } }: { wizar
     form.setValue('buyers', changed, { shouldTouch: true })
     setAdding(false)
   }
+
+  const rename = ({ id, name }: Named) =>
+    change(buyers.map((buyer) => (buyer.id === id ? { id, name } : buyer)))
 
   return (
     <>
@@ -43,7 +48,12 @@ export function BuyersStep({ wizard: { form, values, quote, errorOf } }: { wizar
                   title={name}
                   detail={holdsOption ? t`From the option` : undefined}
                   leading={<Avatar name={name} />}
-                  trailing={!holdsOption && remove}
+                  trailing={
+                    <Row gap={0}>
+                      <EditContactButton contact={{ id, name }} onSaved={rename} />
+                      {!holdsOption && remove}
+                    </Row>
+                  }
                 />
               )
             })}

@@ -1,3 +1,4 @@
+import { lastDayOfQuarter } from '@crm/domain/calendar'
 import { t } from '@lingui/core/macro'
 import FileText from 'lucide-react-native/icons/file-text'
 import { currentFormats } from '../../platform/language'
@@ -5,12 +6,14 @@ import { Button } from '../../ui/button'
 import { DayField } from '../../ui/form/day-field'
 import { NumberField } from '../../ui/form/number-field'
 import { Columns } from '../../ui/layout'
+import { Notice } from '../../ui/notice'
 import { MissingDetails } from '../stock/missing-details'
 import type { Wizard } from './use-wizard'
 
 export function DepositStep({ wizard }: { wizard: Wizard }) {
   const { form, deal, quote, me, today, errorOf } = wizard
   const max = currentFormats().money(deal.depositRange.max)
+  const delivery = currentFormats().quarter(quote.deliveryQuarter)
   const hint =
     me.organization.legalRules === 'france'
       ? t`The legal maximum for this date is ${max}.`
@@ -34,6 +37,9 @@ export function DepositStep({ wizard }: { wizard: Wizard }) {
           error={errorOf('deposit')}
         />
       </Columns>
+      {deal.body.plannedDeedOn > lastDayOfQuarter(quote.deliveryQuarter) && (
+        <Notice tone="amber" text={t`This deed date is after the project’s delivery, ${delivery}.`} />
+      )}
       <Button
         icon={FileText}
         label={t`Preview contract`}

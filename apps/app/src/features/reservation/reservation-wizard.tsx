@@ -4,6 +4,7 @@ import { currentFormats } from '../../platform/language'
 import { Button } from '../../ui/button'
 import { Card } from '../../ui/card'
 import { Form, LeaveGuard } from '../../ui/form/form'
+import { Notice } from '../../ui/notice'
 import { Text } from '../../ui/text'
 import { useTheme } from '../../ui/theme'
 import { PriceSummary } from '../sales/price-summary'
@@ -71,6 +72,9 @@ export function ReservationWizard({
       <Text heading={2} size="title">
         {title}
       </Text>
+      {sale?.correctionNote ? (
+        <Notice tone="amber" title={t`Sent back for correction`} text={sale.correctionNote} />
+      ) : null}
       <Form form={{ submit: wizard.next, failure: wizard.failure ?? obstacle }}>
         <Step wizard={wizard} />
       </Form>

@@ -22,7 +22,7 @@ export function useWizard(unitId: string, situation: Situation, onSubmitted: (sa
   const values = form.watch()
   const deal = assess(values, situation)
   useOffer(form, 'deposit', deal.depositRange.usual)
-  useOffer(form, 'loanAmount', Math.max(0, deal.netPrice - deal.depositRange.usual))
+  useOffer(form, 'loanAmount', Math.floor(Math.max(0, deal.netPrice - deal.depositRange.usual) / 100) * 100)
 
   const [index, setIndex] = useState(0)
   const [tried, setTried] = useState(false)

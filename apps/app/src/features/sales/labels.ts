@@ -1,6 +1,6 @@
 import { buyerNames } from '@crm/domain/contacts/names'
 import type { Sale, SaleSummary } from '@crm/domain/sales/contract'
-import type { CancelReason, SaleStep } from '@crm/domain/sales/steps'
+import type { CancelReason, Milestone, SaleStep } from '@crm/domain/sales/steps'
 import { t } from '@lingui/core/macro'
 import { currentFormats } from '../../platform/language'
 import type { Tone } from '../../ui/theme'
@@ -16,6 +16,16 @@ export function stepLabel(step: SaleStep): string {
     delivered: t({ message: 'Delivered', context: 'sale step' }),
     cancelled: t`Cancelled`,
   }[step]
+}
+
+/** A step that is still to come must not read as done. */
+export function comingStepLabel(step: Milestone): string {
+  const nouns: Partial<Record<Milestone, string>> = {
+    approved: t`Approval`,
+    signed: t`Signature`,
+    delivered: t`Handover`,
+  }
+  return nouns[step] ?? stepLabel(step)
 }
 
 export const stepTone: Record<SaleStep, Tone> = {

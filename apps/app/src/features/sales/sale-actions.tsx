@@ -29,9 +29,10 @@ export function useSaleActions(sale: Sale) {
     label: t`Correct reservation`,
     href: paths.correctSale(sale.unitId, sale.id),
   }
-  const main = advance || (sale.needsCorrection && correct)
+  const main = (sale.needsCorrection && correct) || advance
   const rare = [
     correct !== main && correct,
+    advance !== main && advance,
     can('sendBack') && { label: t`Send back for correction`, onPress: () => setOpen('sendBack') },
     can('advance') &&
       nextStep === 'loanOffer' && {

@@ -10,7 +10,7 @@ import { ProgressTrack } from '../../ui/progress-track'
 import { Tabs } from '../../ui/tabs'
 import { makeStyles, useTheme } from '../../ui/theme'
 import { SaleDocuments } from '../documents/sale-documents'
-import { stepLabel } from './labels'
+import { comingStepLabel, stepLabel } from './labels'
 import { PriceSummary } from './price-summary'
 import { SaleHistory } from './sale-history'
 import { SaleNotices } from './sale-notices'
@@ -25,7 +25,10 @@ export function SaleDetail({ sale }: { sale: Sale }) {
     <>
       <SaleNotices sale={sale} />
       <Card>
-        <ProgressTrack across={wide} stops={stopsOf(sale, stepLabel)} />
+        <ProgressTrack
+          across={wide}
+          stops={stopsOf(sale, (step, done) => (done ? stepLabel(step) : comingStepLabel(step)))}
+        />
       </Card>
       <View style={styles.columns}>
         <Card gap={4} style={styles.main}>

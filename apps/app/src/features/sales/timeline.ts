@@ -7,9 +7,12 @@ import type { Stop } from '../../ui/progress-track'
 import { lateness } from './due'
 
 /** A sale's milestones, each with the day on which it happened, is due or is planned. */
-export function stopsOf(sale: Sale, label: (step: Milestone) => string): (Stop & { step: Milestone })[] {
+export function stopsOf(
+  sale: Sale,
+  label: (step: Milestone, done: boolean) => string,
+): (Stop & { step: Milestone })[] {
   return sale.timeline.map(({ step, on }) => {
-    const stop = { step, label: label(step) }
+    const stop = { step, label: label(step, on !== null) }
     if (on) return { ...stop, state: 'done', note: shortDay(on) }
     if (step !== sale.nextStep)
       return { ...stop, state: 'later', note: sale.nextStep ? plannedFor(sale, step) : undefined }

@@ -48,7 +48,11 @@ export function NumberInput({ kind, value, onChange, onBlur, error, ...input }: 
     if (value !== null) onBlur?.()
   }
 
-  const unreadable = kind === 'money' ? t`Enter an amount like 245,000 or 245,000.50.` : t`Enter a number.`
+  const unreadable = {
+    money: t`Enter an amount like 245,000 or 245,000.50.`,
+    decimal: t`Enter a number with two decimals at most.`,
+    integer: t`Enter a whole number.`,
+  }[kind]
   return (
     <Input
       inputMode={inputMode}

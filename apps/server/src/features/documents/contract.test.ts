@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest'
 import { file } from '../../../test/client.ts'
 import { addContact, reservation } from '../../../test/organization.ts'
-import { newSalesOffice, refusal } from '../../../test/sales-office.ts'
+import { moveSale, newSalesOffice, refusal } from '../../../test/sales-office.ts'
 import { LEGAL_DETAILS, pagesOf, pdfSaying } from '../../../test/samples.ts'
 
 async function contractOf(user, sale) {
@@ -100,4 +100,18 @@ test('a name stays plain text, and one that cannot be printed leaves no sale beh
   const lastName = '**x** | {{ sale.price }} <b> &amp; \\'
   const sale = await submit({ buyerContactIds: [(await addContact(staff, { lastName })).id] })
   expect((await contractOf(staff, sale)).text).toContain(lastName)
+})
+
+test('a contract can be replaced until it is signed, and a letter at any step', async () => {
+  const { admin, staff, submit } = await newSalesOffice()
+  const sale = await moveSale(admin, await submit(), 'approved')
+  const generate = (templateId) => staff.try.post(`/sales/${sale.id}/documents`, { templateId })
+  const { templateId } = await contractOf(staff, sale)
+  const signed = (await generate(templateId)).body
+  await moveSale(staff, sale, 'signed')
+
+  expect(await refusal(generate(templateId))).toMatchObject({ code: 'contract_already_signed' })
+  expect(await contractOf(staff, sale)).toMatchObject({ id: signed.id, version: 2, superseded: false })
+  const letter = await admin.post('/templates', { name: 'Letter', kind: 'notice', body: 'Hello' })
+  expect((await generate(letter.id)).status).toBe(201)
 })

@@ -1,6 +1,7 @@
 import type * as routes from '@crm/domain/documents/contract'
 import { notFound, refuse } from '@crm/domain/errors'
 import type { Body } from '@crm/domain/route'
+import { actionsOnSale } from '@crm/domain/sales/policy'
 import { depositProblem } from '@crm/domain/sales/terms'
 import type { Context, Reader, Tx } from '../../access/actor.ts'
 import { visibleTemplates } from '../../access/scopes.ts'
@@ -54,7 +55,9 @@ async function factsFor(reader: Reader, sale: SaleRecord, templateId: string): P
 
 // The organization may have adopted the French rules since. The cap runs from the day these terms were submitted.
 async function refuseUnlawfulContract({ db, actor }: Reader, sale: SaleRecord): Promise<void> {
-  if (sale.step === 'cancelled') refuse({ code: 'step_not_allowed' })
+  if (!actionsOnSale(actor, sale).includes('replaceContract')) {
+    refuse({ code: sale.step === 'cancelled' ? 'step_not_allowed' : 'contract_already_signed' })
+  }
   const { effectiveOn } = await db
     .selectFrom('saleRevisions')
     .select('effectiveOn')

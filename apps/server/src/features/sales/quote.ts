@@ -19,13 +19,14 @@ export async function getQuote(reader: Reader, unitId: string, saleId?: string):
   const annexes = await freeAnnexes(reader, unit, corrected)
   const project = await reader.db
     .selectFrom('projects')
-    .select('name')
+    .select(['name', 'deliveryQuarter'])
     .where('id', '=', projectId)
     .executeTakeFirstOrThrow()
 
   return {
     projectId,
     projectName: project.name,
+    deliveryQuarter: project.deliveryQuarter,
     lines: lots.map(presentLine),
     // An annex that the user optioned for another client is not on offer to this one.
     freeAnnexes: annexes.filter(({ option }) => !option || option.contactId === contactId).map(presentLine),

@@ -1,0 +1,42 @@
+import { observable, reaction, runInAction } from 'mobx'
+import { preferences } from '../platform/preferences'
+import { session } from './session'
+
+/** What a user has written on this device and the server does not have. It outlives their session. */
+interface Unsent {
+  /** By the place where each is being typed. */
+  drafts: Record<string, string>
+}
+
+const NOTHING: Unsent = { drafts: {} }
+const keyOf = (userId: string) => `unsent:${userId}`
+const current = observable.box(NOTHING, { deep: false })
+
+reaction(stored, (theirs) => current.set(theirs), { fireImmediately: true })
+
+export function unsent(): Unsent {
+  return current.get()
+}
+
+/** Starts from what is stored, which another tab may have changed. */
+export function changeUnsent(change: (before: Unsent) => Partial<Unsent>): void {
+  if (!session.user) return
+  const before = stored()
+  const after = { ...before, ...change(before) }
+  preferences.set(keyOf(session.user.id), JSON.stringify(after))
+  runInAction(() => current.set(after))
+}
+
+/** A text that stays when its screen is left, for an `observer` component. */
+export function draftAt(place: string) {
+  const write = (text: string) =>
+    changeUnsent(({ drafts: { [place]: _, ...others } }) => ({
+      drafts: text === '' ? others : { ...others, [place]: text },
+    }))
+  return [unsent().drafts[place] ?? '', write] as const
+}
+
+function stored(): Unsent {
+  const text = session.user && preferences.get(keyOf(session.user.id))
+  return text ? (JSON.parse(text) as Unsent) : NOTHING
+}
