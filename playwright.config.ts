@@ -15,6 +15,8 @@ export default defineConfig({
     locale: 'en-GB',
     timezoneId: 'Europe/Paris',
     actionTimeout: 10_000,
+    // A worker would hide requests from the tests that intercept them. The offline tests turn it on.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
     launchOptions: { executablePath, args: ['--disable-quic'] },
   },

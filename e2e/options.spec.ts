@@ -1,5 +1,5 @@
 import { addContact, expect, signIn, test } from './support/fixtures.ts'
-import { button, countTaps, shown } from './support/screen.ts'
+import { button, countTaps, link, shown } from './support/screen.ts'
 
 async function fillOption(page, unit, comment) {
   await page.goto(`/units/${unit.id}`)
@@ -14,7 +14,14 @@ async function optionedUnit(org, holder) {
   return { unit, option }
 }
 
-test('an option for an existing contact takes three taps, and ends in seven days', async ({ page, org }) => {
+test('acceptance check 2: an option takes three taps, ends in seven days, and reaches the admin’s open Inbox', async ({
+  page,
+  org,
+  openPage,
+}) => {
+  const admin = await openPage(org.admin)
+  await admin.goto('/inbox')
+  await expect(shown(admin, 'Nothing new')).toBeVisible()
   const staff = await org.addUser('staff')
   const unit = await org.addUnit(await org.addProject())
   await addContact(staff)
@@ -30,6 +37,8 @@ test('an option for an existing contact takes three taps, and ends in seven days
   await expect(page.getByRole('link', { name: /Option for Hélène Lefèvre/ })).toContainText('in 7 days')
   await expect(shown(page, 'Optioned')).toBeVisible()
   expect(await taps()).toBe(3)
+  await expect(link(admin, /placed an option on lot A1/)).toContainText('New')
+  await expect(link(admin.getByRole('navigation'), /^Inbox/)).toContainText('1')
 })
 
 test('acceptance check 3: of two options confirmed at once, exactly one succeeds', async ({
@@ -75,13 +84,15 @@ test('acceptance check 6: once the clock has passed an option, the job frees its
   expect((await org.admin.get(`/options/${option.id}`)).status).toBe('expired')
 })
 
-test('a partner at their quota is told so, and keeps what they typed', async ({ page, org }) => {
+test('acceptance check 4: a partner at their quota of 2 is refused a third, and keeps what they typed', async ({
+  page,
+  org,
+}) => {
   const project = await org.addProject()
-  const partner = await org.addUser('partner', { projectIds: [project.id], optionQuota: 1 })
-  await partner.post('/options', {
-    unitId: (await org.addUnit(project)).id,
-    contactId: (await addContact(partner)).id,
-  })
+  const partner = await org.addUser('partner', { projectIds: [project.id], optionQuota: 2 })
+  const contactId = (await addContact(partner)).id
+  for (const _ of [1, 2])
+    await partner.post('/options', { unitId: (await org.addUnit(project)).id, contactId })
   await signIn(page, partner)
   await fillOption(page, await org.addUnit(project), 'Visits on Saturday')
   await button(page, 'Confirm option').click()

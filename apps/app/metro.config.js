@@ -14,7 +14,8 @@ config.resolver.resolveRequest = (context, name, platform) =>
 // While developing, the app finds the API at its own address, as it does in production.
 const toApi = createProxyMiddleware({
   target: `http://127.0.0.1:${process.env.PORT ?? 4000}`,
-  pathFilter: '/api/',
+  pathFilter: ['/api/', '/socket/'],
+  ws: true,
 })
 config.server.enhanceMiddleware = (metro) => (request, response, next) =>
   toApi(request, response, () => metro(request, response, next))

@@ -14,7 +14,7 @@ const DATA_DIR = mkdtempSync(join(tmpdir(), 'crm-browser-'))
 const DATABASE_URL = TEST_DATABASE_URL && (await createDatabase(TEST_DATABASE_URL))
 
 let aheadMs = 0
-const { http, runtime, close } = await openApp(
+const { http, runtime, listen, close } = await openApp(
   readSettings({ DATA_DIR, DATABASE_URL, WEB_DIR }),
   () => new Date(Date.now() + aheadMs),
 )
@@ -26,7 +26,7 @@ http.post('/api/test/clock', async ({ body: { daysAhead, expire } }) => {
   return {}
 })
 
-process.send(await http.listen({ host: '127.0.0.1', port: 0 }))
+process.send(await listen('127.0.0.1', 0))
 await once(process, 'disconnect')
 await close()
 rmSync(DATA_DIR, { recursive: true, force: true })

@@ -21,7 +21,9 @@ export async function buildWebIfStale(node) {
   // Built aside, so that a failure never replaces a build that works.
   const built = join(CACHE, 'web')
   const code = await run(node, ['expo', 'export', '--platform', 'web', '--output-dir', built], { cwd: APP })
-  if (code !== 0) throw new Error('The web app could not be built.')
+  if (code !== 0 || (await run(node, [node, join(APP, 'scripts', 'service-worker.mjs'), built])) !== 0) {
+    throw new Error('The web app could not be built.')
+  }
   for (const file of filesIn(built)) if (/\.(js|css|html|ttf|svg)$/.test(file)) precompress(file)
   fs.writeFileSync(join(built, STAMP), sources)
   fs.rmSync(DIST, { recursive: true, force: true })

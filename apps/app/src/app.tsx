@@ -3,16 +3,16 @@ import { SourceSans3_600SemiBold } from '@expo-google-fonts/source-sans-3/600Sem
 import { QueryClientProvider } from '@tanstack/react-query'
 import { useFonts } from 'expo-font'
 import { StatusBar } from 'expo-status-bar'
+import { useEffect } from 'react'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
+import { startBackgroundWork } from './background'
 import { cache } from './data/cache'
-import { session } from './data/session'
 import { Navigation } from './navigation/navigation'
 import { ToastProvider } from './platform/toast'
 import { fonts, ThemeProvider, useDeviceTheme } from './ui/theme'
 
-void session.start()
-
 export function App() {
+  useEffect(() => startBackgroundWork(), [])
   const theme = useDeviceTheme()
   const [fontsLoaded, fontError] = useFonts({ SourceSans3_400Regular, SourceSans3_600SemiBold })
   if (!fontsLoaded && !fontError) return null

@@ -1,8 +1,14 @@
+import type { AddressInfo } from 'node:net'
 import { fileURLToPath } from 'node:url'
 import { accountEndpoints } from './features/accounts/routes.ts'
 import { contactEndpoints } from './features/contacts/routes.ts'
 import { documentEndpoints } from './features/documents/routes.ts'
+import { templateEndpoints } from './features/documents/template-routes.ts'
+import { pushJob, pushReceiptsJob } from './features/inbox/push.ts'
 import { inboxEndpoints } from './features/inbox/routes.ts'
+import { mailJob } from './features/mail/deliver-mail.ts'
+import { mailEndpoints } from './features/mail/routes.ts'
+import { messageEndpoints } from './features/messages/routes.ts'
 import { optionEndJob } from './features/options/expire-options.ts'
 import { optionEndpoints } from './features/options/routes.ts'
 import { registrationEndpoints } from './features/registrations/routes.ts'
@@ -15,6 +21,8 @@ import type { Job } from './platform/jobs.ts'
 import { type Clock, openRuntime } from './platform/runtime.ts'
 import type { Settings } from './platform/settings.ts'
 import { expiryJob } from './workflows/expiry.ts'
+import { portfolioEndpoints } from './workflows/portfolio.ts'
+import { searchEndpoint } from './workflows/search.ts'
 import { setUpEndpoint } from './workflows/set-up.ts'
 import { unitEndpoints } from './workflows/units.ts'
 
@@ -29,10 +37,15 @@ export const endpoints: Endpoint[] = [
   ...optionEndpoints,
   ...saleEndpoints,
   ...documentEndpoints,
+  ...templateEndpoints,
+  ...messageEndpoints,
   ...inboxEndpoints,
+  ...mailEndpoints,
+  ...portfolioEndpoints,
+  searchEndpoint,
 ]
 
-const jobs: Job[] = [expiryJob, optionEndJob]
+const jobs: Job[] = [expiryJob, optionEndJob, mailJob, pushJob, pushReceiptsJob]
 
 const WEB_ROOT = fileURLToPath(new URL('../../app/dist', import.meta.url))
 
@@ -45,6 +58,11 @@ export async function openApp(settings: Settings, clock: Clock, moreEndpoints: E
   return {
     runtime,
     http,
+    /** Gives the address at which people open the app. */
+    async listen(host: string, port: number): Promise<string> {
+      await http.listen({ host, port })
+      return runtime.listensOn(host, (http.server.address() as AddressInfo).port)
+    },
     async close() {
       await http.close()
       await runtime.close()

@@ -1,5 +1,6 @@
 import { program } from 'commander'
 import { createOrg } from './commands/create-org.ts'
+import { resetPassword } from './commands/reset-password.ts'
 import { serve, serveDemo } from './commands/serve.ts'
 import { StartupError } from './platform/startup-error.ts'
 
@@ -18,6 +19,12 @@ program
   .option('--reset', 'make the sample data again')
   .action(serveDemo)
 program.command('create-org').description('print a set-up link for one more organization').action(createOrg)
+
+program
+  .command('reset-password')
+  .description('print a link with which a user chooses a new password')
+  .argument('<email>')
+  .action(resetPassword)
 
 try {
   await program.parseAsync()

@@ -1,5 +1,7 @@
 import { acceptInvitation, addContact, newOrganization, reservation } from './organization.ts'
 
+export const LEGAL_RULES = ['france', 'none']
+
 /** An organization ready to sell: a project, a €300,000 unit, and a salesperson with a contact. */
 export async function newSalesOffice(settings = {}) {
   const organization = await newOrganization(settings)

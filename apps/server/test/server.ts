@@ -1,5 +1,6 @@
 import { cpSync, mkdtempSync } from 'node:fs'
 import { join } from 'node:path'
+import { sql } from 'kysely'
 import { inject } from 'vitest'
 import { openApp } from '../src/app.ts'
 import { readSettings } from '../src/platform/settings.ts'
@@ -25,7 +26,7 @@ let started
 
 /** One real server for each worker, on loopback. Tests keep apart by each making its own organization. */
 export function testServer() {
-  return (started ??= start())
+  return (started ??= startServer())
 }
 
 export async function runExpiryJob() {
@@ -43,8 +44,20 @@ export async function freshEnvironment() {
   return { DATA_DIR, DATABASE_URL: await createDatabase(postgresUrl) }
 }
 
-async function start() {
-  const app = await openApp(readSettings(await freshEnvironment()), clock.now)
-  const url = await app.http.listen({ host: '127.0.0.1', port: 0 })
-  return { ...app, url, db: app.runtime.newWork().db }
+/** A server apart from the worker's, for other settings. Close it. */
+export async function startServer(variables = {}) {
+  const environment = { ...(!('DATA_DIR' in variables) && (await freshEnvironment())), ...variables }
+  const app = await openApp(readSettings(environment), clock.now)
+  await app.listen('127.0.0.1', 0)
+  // Not what `listen` gives, which is PUBLIC_URL when that is set.
+  const url = app.http.listeningOrigin
+  return { ...app, url, environment, db: app.runtime.newWork().db }
+}
+
+/** Runs what is waiting in a job's queue, due or not, and gives the seconds that each was told to wait. */
+export async function runQueued({ runtime, db }, job) {
+  const { rows } = await sql`delete from pgboss.job where name = ${job.name}
+    returning data, round(extract(epoch from start_after - created_on)) as delay`.execute(db)
+  for (const { data } of rows) await job.run(runtime.newWork(), data)
+  return rows.map(({ delay }) => delay)
 }

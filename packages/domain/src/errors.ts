@@ -23,6 +23,8 @@ export const errorStatus = {
   option_ended: 409,
   sale_changed: 409,
   stale_version: 409,
+  template_is_default: 409,
+  request_changed: 409,
   unit_has_history: 409,
   unit_held: 409,
   unit_just_taken: 409,
@@ -31,6 +33,10 @@ export const errorStatus = {
   code_invalid: 422,
   idempotency_key_reused: 422,
   last_admin: 422,
+  password_wrong: 422,
+  user_not_active: 422,
+  colleague_lacks_projects: 422,
+  mail_not_set_up: 422,
   file_missing: 422,
   file_type_not_accepted: 422,
   file_unreadable: 422,
@@ -63,6 +69,7 @@ interface ErrorDetails {
   choose_organization: { organizations: { id: string; name: string }[] }
   file_type_not_accepted: { accepted: string[] }
   quota_reached: { quota: number }
+  colleague_lacks_projects: { projects: string[] }
   discount_over_price: { max: number }
   discount_needs_approval: { max: number }
   deposit_over_net_price: { max: number }

@@ -93,3 +93,5 @@ export const MAX_UPLOAD_BYTES = 25 * 1024 * 1024
 
 export const PDF = 'application/pdf'
 export const PDF_OR_PICTURE = [PDF, 'image/png', 'image/jpeg', 'image/webp']
+
+export const PLAIN_TEXT = 'text/plain'

@@ -22,6 +22,8 @@ export interface Route {
   output?: z.ZodType | 'file'
   /** Answers 201 and honours `Idempotency-Key`. */
   creates?: true
+  /** Answers with an `ETag`, and with 304 when `If-None-Match` still holds. */
+  etag?: true
   /** The refusals particular to this route. */
   errors?: readonly ErrorCode[]
 }

@@ -17,3 +17,18 @@ export function fold(text: string): string {
     .replace(/\p{Mark}/gu, '')
     .replace(/[œæßøłđı’]/g, (letter) => PLAIN_SPELLING[letter] ?? letter)
 }
+
+const MAX_WORDS = 10
+
+export function wordsOf(typed: string): string[] {
+  return fold(typed).trim().split(/\s+/).slice(0, MAX_WORDS)
+}
+
+/** People type a lot as the screens show it: `Lot A33`. */
+export function withoutTheWordLot(typed: string): string {
+  return typed.replace(/^lot\s+/i, '')
+}
+
+export function projectSearchText({ name, city }: { name: string; city: string }): string {
+  return fold(`${name} ${city}`)
+}

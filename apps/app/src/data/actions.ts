@@ -1,12 +1,13 @@
 import type { Route } from '@crm/domain/route'
 import { useMutation } from '@tanstack/react-query'
-import { getRandomBytes } from 'expo-crypto'
-import { useRef } from 'react'
+import { useRef, useState } from 'react'
 import { openFile, saveFile } from '../platform/files'
 import { toast } from '../platform/toast'
+import { api } from './api'
 import { cache } from './cache'
 import { errorText } from './error-text'
-import { api } from './session'
+import { newId } from './ids'
+import { snapshotsFollowOwnWrite } from './offline/sync'
 import { type RouteInput, type RouteResult, Unreachable } from './transport'
 
 /**
@@ -15,24 +16,31 @@ import { type RouteInput, type RouteResult, Unreachable } from './transport'
  */
 export function useWrite<R extends Route>(route: R) {
   const unanswered = useRef<{ request: string; key: string }>(undefined)
+  const [sent, setSent] = useState<number>()
   const { mutateAsync: send, isPending: pending } = useMutation({
     mutationFn(input: RouteInput<R>) {
       // Trying the same thing again after no answer reuses the key, so that it is never done twice.
       const request = JSON.stringify(input)
-      if (unanswered.current?.request !== request) unanswered.current = { request, key: newKey() }
-      return api(route, { ...input, idempotencyKey: route.creates && unanswered.current.key })
+      if (unanswered.current?.request !== request) unanswered.current = { request, key: newId() }
+      setSent(undefined)
+      return api(route, {
+        ...input,
+        onProgress: setSent,
+        idempotencyKey: route.creates && unanswered.current.key,
+      })
     },
     onSettled(_result, error) {
       if (error instanceof Unreachable) return
       unanswered.current = undefined
       void cache.invalidateQueries()
+      snapshotsFollowOwnWrite()
     },
   })
 
   function run(input: RouteInput<R>, onDone?: (result: RouteResult<R>) => void): void {
     send(input).then(onDone, showFailure)
   }
-  return { send, run, pending }
+  return { send, run, pending, progress: pending ? sent : undefined }
 }
 
 /** Opens a route's file for reading, or saves it. */
@@ -51,9 +59,4 @@ export function useFile<R extends Route & { output: 'file' }>(route: R) {
 
 export function showFailure(error: unknown): void {
   toast.error(errorText(error))
-}
-
-// Not randomUUID, which browsers withhold from a page served over plain HTTP on a local network.
-function newKey(): string {
-  return getRandomBytes(16).join('-')
 }

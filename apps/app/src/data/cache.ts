@@ -1,5 +1,6 @@
 import { focusManager, QueryClient } from '@tanstack/react-query'
 import { AppState } from 'react-native'
+import { isOffline } from '../platform/connectivity'
 import { Unreachable } from './transport'
 
 /** What the signed-in user has read. It is shown at once, checked again, and wiped when the user changes. */
@@ -7,10 +8,10 @@ export const cache = new QueryClient({
   defaultOptions: {
     queries: {
       networkMode: 'always',
-      refetchOnReconnect: true,
+      refetchOnReconnect: 'always',
       staleTime: 2000,
       gcTime: 30 * 60_000,
-      retry: (failures, error) => error instanceof Unreachable && failures < 1,
+      retry: (failures, error) => error instanceof Unreachable && !isOffline() && failures < 1,
     },
     mutations: { networkMode: 'always' },
   },

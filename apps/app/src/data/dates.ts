@@ -21,6 +21,12 @@ export function shortDay(day: Day): string {
   return write(new Date(day), { day: 'numeric', month: 'short', year, timeZone: 'UTC' })
 }
 
+/** `Until 8 Jan` */
+export function until(moment: string): string {
+  const day = shortDay(dayOfMoment(moment))
+  return t`Until ${day}`
+}
+
 /** `6 Jan, 14:20` */
 export function dayAndTime(moment: string | Date): string {
   return `${shortDay(dayOfMoment(moment))}, ${time(moment)}`
@@ -48,7 +54,7 @@ export function relativeDay(day: Day): string {
     : plural(days, { one: 'yesterday', other: '# days ago' })
 }
 
-function time(moment: string | Date): string {
+export function time(moment: string | Date): string {
   return write(new Date(moment), { hour: '2-digit', minute: '2-digit', timeZone: timeZone() })
 }
 

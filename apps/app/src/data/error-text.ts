@@ -1,12 +1,17 @@
 import { type Problem, Refusal } from '@crm/domain/errors'
+import { PLAIN_TEXT } from '@crm/domain/fields'
 import { t } from '@lingui/core/macro'
+import { isOffline } from '../platform/connectivity'
 import { currentFormats } from '../platform/language'
 import { fieldErrorText } from './field-error-text'
+import { mergeFieldLabel } from './merge-field-text'
 import { Unreachable } from './transport'
 
 export function errorText(error: unknown): string {
   if (error instanceof Unreachable)
-    return t`The server cannot be reached. Check your connection and try again.`
+    return isOffline()
+      ? t`This needs a connection.`
+      : t`The server cannot be reached. Check your connection and try again.`
   return problemText(error instanceof Refusal ? error.problem : { code: 'internal_error' })
 }
 
@@ -66,9 +71,25 @@ export function problemText(problem: Problem): string {
       return t`This code is wrong, already used or expired. Ask for a new one.`
     case 'last_admin':
       return t`The last admin cannot be deactivated.`
+    case 'password_wrong':
+      return t`This is not your current password.`
+    case 'user_not_active':
+      return t`This user is deactivated, or has not joined yet.`
+    case 'colleague_lacks_projects': {
+      const projects = format.list(problem.projects)
+      return t`This colleague does not work on ${projects}. Give them access first.`
+    }
+    case 'mail_not_set_up':
+      return t`This server is not set up to send mail.`
+    case 'request_changed':
+      return t`This request has just been answered or changed.`
+    case 'template_is_default':
+      return t`Reservations use this contract. Make another one the default first.`
     case 'file_missing':
       return t`This file is empty.`
     case 'file_type_not_accepted':
+      if (problem.accepted.includes(PLAIN_TEXT))
+        return t`Choose a plain text file. In Word, save the document as “Plain text (.txt)”.`
       return problem.accepted.length === 1
         ? t`Choose a PDF.`
         : t`Choose a PDF, or a PNG, JPEG or WebP picture.`
@@ -104,6 +125,7 @@ export function problemText(problem: Problem): string {
     case 'step_date_out_of_range': {
       const earliest = format.longDay(problem.earliest)
       const latest = format.longDay(problem.latest)
+      if (earliest === latest) return t`This can only be dated ${latest}.`
       return t`Choose a day between ${earliest} and ${latest}.`
     }
     case 'step_needs_confirmation':
@@ -111,14 +133,25 @@ export function problemText(problem: Problem): string {
     case 'sale_not_approved':
       return t`The reservation must be approved first.`
     case 'merge_fields_missing': {
-      const fields = problem.fields.join(', ')
+      const fields = problem.fields
+        .map((field) => `${field} (${mergeFieldLabel(field).toLowerCase()})`)
+        .join(', ')
       return t`The document cannot be generated. Missing: ${fields}`
     }
     case 'template_invalid':
-      return t`This template has an error. Ask an admin to correct it.`
+      return templateProblemText(problem)
     case 'text_not_printable': {
       const characters = problem.characters.join(' ')
       return t`These characters cannot be printed: ${characters}. Write the text in Latin letters.`
     }
   }
+}
+
+function templateProblemText({ reason, line, fields: unknown }: Problem<'template_invalid'>): string {
+  const fields = unknown.join(', ')
+  if (reason === 'unknownFields') return t`These fields do not exist: ${fields}`
+  if (reason === 'tooHeavy') return t`This template takes too long to fill in, or makes too long a document.`
+  return line === null
+    ? t`A tag or a filter of this template is wrong.`
+    : t`A tag or a filter is wrong on line ${line}.`
 }

@@ -1,7 +1,15 @@
+import { links } from '@crm/domain/links'
+
+export const APP_SCHEME = 'newhomesales://'
+
 /** The address of every screen. `navigation/linking.ts` maps them to screens. */
 export const paths = {
   signIn: '/sign-in',
-  invitation: (code = '') => `/invitation${code && `?code=${code}`}`,
+  connect: '/connect',
+  invitation: (code?: string) => (code ? links.invitation(code) : '/invitation'),
+  forgotPassword: '/forgot-password',
+  resetPassword: (code?: string) => (code ? links.passwordReset(code) : '/reset-password'),
+  search: '/search',
   stock: '/stock',
   stockSearch: '/stock/search',
   newProject: '/projects/new',
@@ -15,12 +23,23 @@ export const paths = {
   contacts: '/contacts',
   contact: (id: string) => `/contacts/${id}`,
   sales: '/sales',
-  sale: (id: string) => `/sales/${id}`,
+  options: '/sales?tab=options',
+  sale: (id: string, tab?: SaleTab) => `/sales/${id}${tab ? `?tab=${tab}` : ''}`,
   inbox: '/inbox',
   more: '/more',
   users: '/users',
   settings: '/settings',
+  templates: '/templates',
+  newTemplate: '/templates/new',
+  template: (id: string) => `/templates/${id}`,
+  outbox: '/outbox',
   portal: '/portal',
+  portalInbox: '/portal/inbox',
+  purchase: links.purchase,
 }
 
 export type ProjectTab = 'units' | 'sales' | 'details'
+
+export const saleTabs = ['documents', 'discussion', 'history'] as const
+export type SaleTab = (typeof saleTabs)[number]
+export type DealsTab = 'sales' | 'options' | 'registrations'

@@ -1,7 +1,7 @@
 import type { Route } from '@crm/domain/route'
 import { useQuery } from '@tanstack/react-query'
 import { addressOf } from '../platform/files'
-import { api } from './session'
+import { api } from './api'
 import type { RouteInput } from './transport'
 
 type FileRoute = Route & { output: 'file' }

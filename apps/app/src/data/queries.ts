@@ -4,30 +4,34 @@ import { useIsFocused } from '@react-navigation/native'
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query'
 import { useEffect, useId, useMemo } from 'react'
 import { errorText } from './error-text'
-import { api } from './session'
+import { readOrRecall } from './offline/read'
 import type { RouteInput, RouteResult } from './transport'
 
 interface Options {
   enabled?: boolean
-  /** Asks again at this interval, in milliseconds, while the screen is in view. */
-  every?: number
 }
 
-/** Reads a route. A screen that comes back into view shows what it had and reads again; `fresh` waits instead. */
+/** Reads a route. A screen that comes back into view shows what it had and reads again; `fresh` waits instead. With `keepsLast`, the last answer stays up while the input changes. */
 export function useRead<R extends Route>(
   route: R,
   input: RouteInput<R>,
-  { enabled, every, fresh }: Options & { fresh?: boolean } = {},
+  { enabled, fresh, keepsLast }: Options & { fresh?: boolean; keepsLast?: boolean } = {},
 ) {
   const visit = useId()
-  const { data, error, refetch } = useQuery({
+  const { data, error, refetch, isPlaceholderData } = useQuery({
+    placeholderData: keepsLast ? keepPreviousData : undefined,
     queryKey: [route.path, input, fresh && visit],
-    queryFn: () => api(route, input),
+    queryFn: () => readOrRecall(route, input),
     subscribed: useIsFocused(),
-    refetchInterval: every,
+
     enabled,
   })
-  return { data: withdrawn(error) ? undefined : data, error, ...failure(error, refetch) }
+  return {
+    data: withdrawn(error) ? undefined : data,
+    outdated: isPlaceholderData,
+    error,
+    ...failure(error, refetch),
+  }
 }
 
 type ItemOf<R extends Route> = RouteResult<R> extends Page<infer Item> ? Item : never
@@ -36,20 +40,20 @@ type ItemOf<R extends Route> = RouteResult<R> extends Page<infer Item> ? Item : 
 export function useList<R extends Route>(
   route: R,
   input: RouteInput<R>,
-  { enabled, every, whole = false }: Options & { whole?: boolean } = {},
+  { enabled, whole = false }: Options & { whole?: boolean } = {},
 ) {
   const { data, error, refetch, hasNextPage, isFetching, isPlaceholderData, fetchNextPage } =
     useInfiniteQuery({
       queryKey: [route.path, input, { whole }],
       async queryFn({ pageParam: cursor }) {
         const query = { limit: whole ? MAX_PAGE_SIZE : undefined, ...(input.query as object), cursor }
-        return (await api(route, { ...input, query } as RouteInput<R>)) as Page<ItemOf<R>>
+        return (await readOrRecall(route, { ...input, query } as RouteInput<R>)) as Page<ItemOf<R>>
       },
       initialPageParam: null as string | null,
       getNextPageParam: (page) => page.nextCursor,
       placeholderData: keepPreviousData,
       subscribed: useIsFocused(),
-      refetchInterval: every,
+
       enabled,
     })
   const canLoadMore = hasNextPage && !isFetching
@@ -65,6 +69,7 @@ export function useList<R extends Route>(
     totalCapped: data?.pages[0]?.totalCapped ?? false,
     /** The rows shown are still those of the previous filter. */
     outdated: isPlaceholderData,
+    hasMore: hasNextPage,
     loadMore: () => void (canLoadMore && fetchNextPage()),
     ...failure(error, refetch),
   }

@@ -1,34 +1,47 @@
-import { type Me, refreshSession, type Session, signOut } from '@crm/domain/accounts/session-contract'
-import { getHealth } from '@crm/domain/organization/contract'
-import type { Route } from '@crm/domain/route'
-import { makeAutoObservable, observableRef, runInAction } from 'mobx'
-import { credential } from '../platform/credential'
+import { type Me, refreshSession, type Session } from '@crm/domain/accounts/session-contract'
+import { getHealth, type Health } from '@crm/domain/organization/contract'
+import { makeAutoObservable, observableRef, reaction, runInAction } from 'mobx'
+import { credential, sessionNotes } from '../platform/credential'
 import { forgetDownloads } from '../platform/files'
+import { serverAddress } from '../platform/server-address'
 import { cache } from './cache'
-import { isRefusal, type RouteInput, type RouteResult, send } from './transport'
+import { checkConnection } from './connection'
+import { isRefusal, send } from './transport'
+
+const LAST_SESSION = 'last-session'
+/** On a network that neither answers nor fails, the app opens offline after this long. */
+const PATIENCE_MS = 2500
 
 class SessionStore {
   status: 'starting' | 'unreachable' | 'ready' = 'starting'
   user: Me | null = null
+  /** What the server is set up for. Null until a phone has been told its server. */
+  server: Health | null = null
   /** The last session ended by itself, not by choice. */
   expired = false
-  demo = false
   token: string | undefined = undefined
   renewal: Promise<void> | undefined = undefined
 
   constructor() {
-    makeAutoObservable(this, { user: observableRef, token: false, renewal: false }, { autoBind: true })
+    makeAutoObservable(
+      this,
+      { user: observableRef, server: observableRef, token: false, renewal: false },
+      { autoBind: true },
+    )
   }
 
   async start(): Promise<void> {
-    const health = await Promise.all([send(getHealth, {}), this.renew()]).then(
-      ([answer]) => answer,
-      () => undefined,
-    )
-    runInAction(() => {
-      this.status = health ? 'ready' : 'unreachable'
-      this.demo = health?.demo ?? false
-    })
+    if (serverAddress() === '') return this.becomeReady(null)
+    const impatience = setTimeout(this.resumeOffline, PATIENCE_MS)
+    try {
+      const [server] = await Promise.all([send(getHealth, {}), this.renew()])
+      this.becomeReady(server)
+    } catch {
+      this.resumeOffline()
+      runInAction(() => this.status === 'starting' && (this.status = 'unreachable'))
+    } finally {
+      clearTimeout(impatience)
+    }
   }
 
   /** Takes the answer of any route that signs someone in. */
@@ -36,11 +49,14 @@ class SessionStore {
     if (refreshToken) await credential.write(refreshToken)
     this.token = token
     this.setUser(user)
+    if (this.status === 'unreachable') this.becomeReady(await send(getHealth, {}))
   }
 
-  async signOut(): Promise<void> {
-    await api(signOut, {})
-    await this.close()
+  async close(): Promise<void> {
+    sessionNotes.remove(LAST_SESSION)
+    await credential.forget()
+    this.token = undefined
+    this.setUser(null)
   }
 
   setUser(user: Me | null): void {
@@ -48,13 +64,34 @@ class SessionStore {
       cache.clear()
       forgetDownloads()
     }
-    this.user = user
+    if (JSON.stringify(user) !== JSON.stringify(this.user)) this.user = user
     this.expired = false
+    this.remember()
   }
 
   /** Requests that meet an expired token together share one renewal. */
   renew(): Promise<void> {
     return (this.renewal ??= this.requestToken().finally(() => (this.renewal = undefined)))
+  }
+
+  private becomeReady(server: Health | null): void {
+    this.server = server
+    this.status = 'ready'
+    this.remember()
+  }
+
+  private remember(): void {
+    const { user, server } = this
+    if (user && server) sessionNotes.set(LAST_SESSION, JSON.stringify({ user, server }))
+  }
+
+  private resumeOffline(): void {
+    const last = sessionNotes.get(LAST_SESSION)
+    if (this.status === 'ready' || last === null) return
+    const { user, server } = JSON.parse(last) as { user: Me; server: Health }
+    this.user ??= user
+    this.becomeReady(server)
+    void checkConnection()
   }
 
   private async requestToken(): Promise<void> {
@@ -69,26 +106,23 @@ class SessionStore {
       runInAction(() => (this.expired = expired))
     }
   }
-
-  private async close(): Promise<void> {
-    await credential.forget()
-    this.token = undefined
-    this.setUser(null)
-  }
 }
 
 export const session = new SessionStore()
 
-/** Calls a route as the signed-in user, renewing the token when it has run out. */
-export async function api<R extends Route>(route: R, input: RouteInput<R>): Promise<RouteResult<R>> {
-  const caller = session.user?.id
-  try {
-    return await send(route, input, session.token)
-  } catch (error) {
-    if (!isRefusal(error, 'signed_out')) throw error
-    await session.renew()
-    // Another tab may have signed someone else in, and this request is not theirs.
-    if (!session.user || session.user.id !== caller) throw error
-    return send(route, input, session.token)
+/** Runs `start` for each user who signs in, and what it gives back when they go. */
+export function whileSignedIn(start: (user: Me) => () => void): () => void {
+  let stop: (() => void) | undefined
+  const stopWatching = reaction(
+    () => (session.status === 'ready' ? session.user?.id : undefined),
+    (userId) => {
+      stop?.()
+      stop = userId && session.user ? start(session.user) : undefined
+    },
+    { fireImmediately: true },
+  )
+  return () => {
+    stopWatching()
+    stop?.()
   }
 }

@@ -2,13 +2,26 @@ import { observable, reaction, runInAction } from 'mobx'
 import { preferences } from '../platform/preferences'
 import { session } from './session'
 
+export interface QueuedNote {
+  id: string
+  contactId: string
+  contactName: string
+  text: string
+  /** The server turned it down, so it stays until its author has seen that. */
+  refused?: true
+}
+
 /** What a user has written on this device and the server does not have. It outlives their session. */
 interface Unsent {
   /** By the place where each is being typed. */
   drafts: Record<string, string>
+  /** Reservations that wait for the answer to a discount request, by its id. */
+  deals: Record<string, unknown>
+  /** Oldest first. */
+  notes: QueuedNote[]
 }
 
-const NOTHING: Unsent = { drafts: {} }
+const NOTHING: Unsent = { drafts: {}, deals: {}, notes: [] }
 const keyOf = (userId: string) => `unsent:${userId}`
 const current = observable.box(NOTHING, { deep: false })
 
@@ -25,6 +38,10 @@ export function changeUnsent(change: (before: Unsent) => Partial<Unsent>): void 
   const after = { ...before, ...change(before) }
   preferences.set(keyOf(session.user.id), JSON.stringify(after))
   runInAction(() => current.set(after))
+}
+
+export function discardUnsent(userId: string): void {
+  preferences.remove(keyOf(userId))
 }
 
 /** A text that stays when its screen is left, for an `observer` component. */

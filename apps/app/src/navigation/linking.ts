@@ -4,7 +4,7 @@ import {
   type LinkingOptions,
   type ParamListBase,
 } from '@react-navigation/native'
-import { serverAddress } from '../platform/server-address'
+import { APP_SCHEME } from '../data/paths'
 import { fullScreens, type ScreenName, screens, tabOf, tabs } from './screens'
 
 const pathsOf = (names: readonly ScreenName[]) =>
@@ -20,14 +20,16 @@ const config = {
 } as LinkingOptions<ParamListBase>['config']
 
 export const linking: LinkingOptions<ParamListBase> = {
-  prefixes: ['newhomesales://', serverAddress],
+  prefixes: [APP_SCHEME],
   config,
-  // A screen has one address, whichever tab it was opened in.
-  getPathFromState(state) {
-    const screen = findFocusedRoute(state)
-    const tab = tabOf(screen?.name)
-    if (!screen || !tab) return getPathFromState(state, config)
-    const inItsTab = { routes: [{ name: tab, state: { routes: [screen] } }] }
-    return getPathFromState({ routes: [{ name: 'Home', state: inItsTab }] }, config)
-  },
+  getPathFromState: addressOf,
+}
+
+/** A screen has one address, whichever tab it was opened in. */
+export function addressOf(state: Parameters<typeof getPathFromState>[0]): string {
+  const screen = findFocusedRoute(state)
+  const tab = tabOf(screen?.name)
+  if (!screen || !tab) return getPathFromState(state, config)
+  const inItsTab = { routes: [{ name: tab, state: { routes: [screen] } }] }
+  return getPathFromState({ routes: [{ name: 'Home', state: inItsTab }] }, config)
 }

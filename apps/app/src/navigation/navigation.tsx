@@ -1,13 +1,21 @@
-import { t } from '@lingui/core/macro'
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native'
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native'
 import { observer } from 'mobx-react-lite'
+import { useState } from 'react'
 import { MeContext } from '../data/me'
 import { session } from '../data/session'
+import { UnderOfflineBanner } from '../features/offline/offline-banner'
 import { useLanguage } from '../platform/language'
-import { Pending } from '../ui/states'
+import { chooseServer, serverAddress } from '../platform/server-address'
 import { useTheme } from '../ui/theme'
+import { Arrivals } from './arrivals'
 import { Home } from './home'
-import { linking } from './linking'
+import { notePlace } from './last-place'
+import { addressOf, linking } from './linking'
 import { Stack, stackOptions, stackScreen } from './stack'
 
 const PRODUCT = 'New Home Sales'
@@ -15,38 +23,52 @@ const PRODUCT = 'New Home Sales'
 export const Navigation = observer(function Navigation() {
   const { colors, dark } = useTheme()
   const { status, user } = session
+  const root = useNavigationContainerRef()
+  const [ready, setReady] = useState(false)
   useLanguage()
   if (status === 'starting') return null
-
   const base = dark ? DarkTheme : DefaultTheme
   const suffix = user?.organization.name ?? PRODUCT
+
+  function moved() {
+    const state = root.getRootState()
+    if (state) notePlace(addressOf(state))
+    setReady(true)
+  }
+
   return (
     <MeContext value={user}>
-      <NavigationContainer
-        linking={linking}
-        theme={{ ...base, colors: { ...base.colors, background: colors.page } }}
-        documentTitle={{ formatter: (options) => [options?.title, suffix].filter(Boolean).join(' · ') }}
-      >
-        {status === 'unreachable' ? (
-          <Pending failure={t`Sign-in unavailable, retry`} retry={() => void session.start()} />
-        ) : (
-          // An address that needs a session is kept through sign-in.
-          <Stack.Navigator screenOptions={stackOptions} UNSTABLE_routeNamesChangeBehavior="lastUnhandled">
+      <UnderOfflineBanner>
+        <NavigationContainer
+          ref={root}
+          linking={linking}
+          theme={{ ...base, colors: { ...base.colors, background: colors.page } }}
+          documentTitle={{ formatter: (options) => [options?.title, suffix].filter(Boolean).join(' · ') }}
+          onReady={moved}
+          onStateChange={moved}
+        >
+          {/* An address that needs a session is kept through sign-in. */}
+          <Stack.Navigator
+            screenOptions={stackOptions}
+            initialRouteName={serverAddress() === '' ? 'Connect' : undefined}
+            UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+          >
             <Stack.Group navigationKey={user?.id ?? 'nobody'}>
-              {!user && stackScreen('SignIn')}
-              {user?.role === 'client' && stackScreen('Portal')}
+              {!user && (['SignIn', 'ForgotPassword'] as const).map(stackScreen)}
+              {user?.role === 'client' && (['Portal', 'PortalInbox'] as const).map(stackScreen)}
               {user && user.role !== 'client' && (
                 <>
                   <Stack.Screen name="Home" component={Home} />
                   {stackScreen('Reserve')}
                 </>
               )}
-              {stackScreen('SetUp')}
-              {stackScreen('Invitation')}
+              {(['SetUp', 'Invitation', 'ResetPassword'] as const).map(stackScreen)}
+              {chooseServer && stackScreen('Connect')}
             </Stack.Group>
           </Stack.Navigator>
-        )}
-      </NavigationContainer>
+          {ready && user && <Arrivals key={user.id} user={user} />}
+        </NavigationContainer>
+      </UnderOfflineBanner>
     </MeContext>
   )
 })

@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro'
 import { reloadAppAsync } from 'expo'
 import { Component, type ReactNode } from 'react'
+import { reportError } from '../data/monitoring'
 import { Pending } from '../ui/states'
 
 /** Keeps the menu alive when a screen crashes or its code cannot be fetched. */
@@ -9,6 +10,10 @@ export class ScreenBoundary extends Component<{ children: ReactNode }, { crashed
 
   static getDerivedStateFromError() {
     return { crashed: true }
+  }
+
+  override componentDidCatch(error: Error) {
+    reportError(error)
   }
 
   override render() {

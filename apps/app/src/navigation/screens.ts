@@ -8,11 +8,16 @@ type Registry = { [Name in ScreenName]: { path: string; component: ComponentType
 /** Every screen with its address. Each is fetched when it is first opened. */
 export const screens: Registry = {
   SignIn: { path: 'sign-in', component: lazy(() => import('../screens/sign-in')) },
+  Connect: { path: 'connect', component: lazy(() => import('../screens/connect')) },
+  ForgotPassword: { path: 'forgot-password', component: lazy(() => import('../screens/forgot-password')) },
+  ResetPassword: { path: 'reset-password', component: lazy(() => import('../screens/reset-password')) },
   SetUp: { path: 'setup', component: lazy(() => import('../screens/set-up')) },
   Invitation: { path: 'invitation', component: lazy(() => import('../screens/invitation')) },
   Portal: { path: 'portal', component: lazy(() => import('../screens/portal')) },
+  PortalInbox: { path: 'portal/inbox', component: lazy(() => import('../screens/inbox')) },
   Reserve: { path: 'units/:unitId/reserve', component: lazy(() => import('../screens/reserve')) },
   Stock: { path: 'stock', component: lazy(() => import('../screens/stock')) },
+  Search: { path: 'search', component: lazy(() => import('../screens/search')) },
   StockSearch: { path: 'stock/search', component: lazy(() => import('../screens/stock-search')) },
   NewProject: { path: 'projects/new', component: lazy(() => import('../screens/new-project')) },
   Project: { path: 'projects/:projectId', component: lazy(() => import('../screens/project')) },
@@ -27,24 +32,42 @@ export const screens: Registry = {
   Inbox: { path: 'inbox', component: lazy(() => import('../screens/inbox')) },
   More: { path: 'more', component: lazy(() => import('../screens/more')) },
   Users: { path: 'users', component: lazy(() => import('../screens/users')) },
+  Templates: { path: 'templates', component: lazy(() => import('../screens/templates')) },
+  NewTemplate: { path: 'templates/new', component: lazy(() => import('../screens/new-template')) },
+  Template: { path: 'templates/:templateId', component: lazy(() => import('../screens/template')) },
+  Outbox: { path: 'outbox', component: lazy(() => import('../screens/outbox')) },
   Settings: { path: 'settings', component: lazy(() => import('../screens/settings')) },
 }
 
 /** The screens that belong to each tab, its first screen first. The others can be opened in any tab. */
 export const tabs = {
-  StockTab: ['Stock', 'StockSearch', 'NewProject', 'Project', 'EditProject', 'NewUnit', 'Unit', 'EditUnit'],
+  StockTab: [
+    'Stock',
+    'Search',
+    'StockSearch',
+    'NewProject',
+    'Project',
+    'EditProject',
+    'NewUnit',
+    'Unit',
+    'EditUnit',
+  ],
   ContactsTab: ['Contacts', 'Contact'],
   SalesTab: ['Sales', 'Sale'],
   InboxTab: ['Inbox'],
-  MoreTab: ['More', 'Users', 'Settings'],
+  MoreTab: ['More', 'Users', 'Templates', 'NewTemplate', 'Template', 'Outbox', 'Settings'],
 } as const satisfies Record<string, ScreenName[]>
 
 /** The screens that cover the tabs, or have none. */
 export const fullScreens = [
   'SignIn',
+  'Connect',
+  'ForgotPassword',
+  'ResetPassword',
   'SetUp',
   'Invitation',
   'Portal',
+  'PortalInbox',
   'Reserve',
 ] as const satisfies ScreenName[]
 

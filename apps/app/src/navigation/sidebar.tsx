@@ -2,10 +2,9 @@ import { t } from '@lingui/core/macro'
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native'
 import Search from 'lucide-react-native/icons/search'
-import Settings from 'lucide-react-native/icons/settings'
-import UserCog from 'lucide-react-native/icons/user-cog'
 import { useMe } from '../data/me'
 import { paths } from '../data/paths'
+import { adminLinks } from '../features/accounts/admin-links'
 import { roleLabel } from '../features/accounts/labels'
 import { isSearchKey, useShortcut } from '../platform/keyboard'
 import { Avatar } from '../ui/avatar'
@@ -30,8 +29,7 @@ export function Sidebar(props: BottomTabBarProps) {
 
   if (me.role === 'admin') {
     entries.push(
-      { label: t`Users`, icon: UserCog, href: paths.users, current: screen === 'Users' },
-      { label: t`Settings`, icon: Settings, href: paths.settings, current: screen === 'Settings' },
+      ...adminLinks().map(({ screens, ...entry }) => ({ ...entry, current: screens.includes(screen ?? '') })),
     )
   }
 
@@ -87,9 +85,9 @@ function Entry({ label, icon, href, current, badge }: MenuEntry) {
 function SearchLink() {
   const styles = useStyles()
   const follow = useFollowLink()
-  useShortcut(isSearchKey, () => follow(paths.stockSearch))
+  useShortcut(isSearchKey, () => follow(paths.search))
   return (
-    <Touchable href={paths.stockSearch} style={useInputStyles().frame}>
+    <Touchable href={paths.search} style={useInputStyles().frame}>
       <Icon glyph={Search} color="muted" size={16} />
       <Text color="muted" style={styles.label}>{t`Search`}</Text>
       <Text size="small" color="muted">

@@ -10,7 +10,15 @@ export const stackOptions = { headerShown: false }
 export function stackScreen(name: ScreenName) {
   // The registry has already matched each component with its own parameters.
   const component = screens[name].component as ComponentType<object>
-  return <Stack.Screen key={name} name={name} component={component} layout={layout} getId={recordOf} />
+  return (
+    <Stack.Screen
+      key={name}
+      name={name}
+      component={component}
+      layout={layout}
+      getId={name === 'Portal' ? undefined : recordOf}
+    />
+  )
 }
 
 /** Another record gets a screen of its own, with nothing left over from the last. */

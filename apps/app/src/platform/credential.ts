@@ -1,4 +1,5 @@
 import * as SecureStore from 'expo-secure-store'
+import { preferences } from './preferences'
 
 const KEY = 'refresh-token'
 
@@ -9,3 +10,6 @@ export const credential = {
   write: (refreshToken: string): Promise<void> => SecureStore.setItemAsync(KEY, refreshToken),
   forget: (): Promise<void> => SecureStore.deleteItemAsync(KEY),
 }
+
+/** Where to note who is signed in, so that the app can open with no network. */
+export const sessionNotes = preferences

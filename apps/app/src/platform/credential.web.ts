@@ -8,3 +8,11 @@ export const credential = {
   write: async (refreshToken: string): Promise<void> => sessionStorage.setItem(KEY, refreshToken),
   forget: async (): Promise<void> => sessionStorage.removeItem(KEY),
 }
+
+const storageOfSession = () => (sessionStorage.getItem(KEY) === null ? localStorage : sessionStorage)
+
+export const sessionNotes = {
+  get: (key: string): string | null => storageOfSession().getItem(key),
+  set: (key: string, value: string): void => storageOfSession().setItem(key, value),
+  remove: (key: string): void => storageOfSession().removeItem(key),
+}

@@ -6,6 +6,8 @@ import { shareAsync } from 'expo-sharing'
 export interface PickedFile {
   name: string
   bytes: number
+  /** As the device guesses it from the name. The server goes by the content. */
+  contentType?: string
   content: Blob
 }
 
@@ -19,7 +21,7 @@ export async function pickFile(contentTypes: string[]): Promise<PickedFile | nul
   const [asset] = (await getDocumentAsync({ type: contentTypes })).assets ?? []
   if (!asset) return null
   const file = new File(asset.uri)
-  return { name: asset.name, bytes: file.size, content: file }
+  return { name: asset.name, bytes: file.size, contentType: asset.mimeType, content: file }
 }
 
 const downloads = () => new Directory(Paths.cache, 'downloads')

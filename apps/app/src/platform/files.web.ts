@@ -5,7 +5,9 @@ const addresses = new Set<string>()
 
 export async function pickFile(contentTypes: string[]): Promise<PickedFile | null> {
   const [asset] = (await getDocumentAsync({ type: contentTypes, base64: false })).assets ?? []
-  return asset?.file ? { name: asset.name, bytes: asset.file.size, content: asset.file } : null
+  return asset?.file
+    ? { name: asset.name, bytes: asset.file.size, contentType: asset.file.type, content: asset.file }
+    : null
 }
 
 export async function openFile(fetchFile: () => Promise<FetchedFile>): Promise<void> {

@@ -1,1 +1,5 @@
-export const serverAddress: string = location.origin
+export function serverAddress(): string {
+  return location.origin
+}
+
+export const chooseServer = null

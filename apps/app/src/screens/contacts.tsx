@@ -1,8 +1,10 @@
 import { t } from '@lingui/core/macro'
 import Plus from 'lucide-react-native/icons/plus'
 import { useState } from 'react'
+import { AddressBookButton } from '../features/contacts/address-book-button'
 import { ContactDialog } from '../features/contacts/contact-dialog'
 import { ContactList } from '../features/contacts/contact-list'
+import { ContactNotices } from '../features/contacts/contact-notices'
 import { ContactPanel } from '../features/contacts/contact-panel'
 import { Button } from '../ui/button'
 import { Screen } from '../ui/screen'
@@ -25,11 +27,13 @@ export default function ContactsScreen({ route, navigation }: ScreenProps<'Conta
     <Screen
       title={t`Contacts`}
       scroll={false}
+      actions={<AddressBookButton />}
       buttons={
         <Button kind="primary" grow icon={Plus} label={t`Add contact`} onPress={() => setAdding(true)} />
       }
       aside={selectedId && <ContactPanel key={selectedId} contactId={selectedId} onClose={() => select()} />}
     >
+      <ContactNotices />
       <ContactList selectedId={selectedId} onSelect={show} onAdd={() => setAdding(true)} />
       {adding && <ContactDialog onSaved={show} onClose={() => setAdding(false)} />}
     </Screen>

@@ -5,6 +5,8 @@ import { session } from '../data/session'
 import { isRefusal } from '../data/transport'
 import { AcceptInvitation } from '../features/accounts/accept-invitation'
 import { CodeForm } from '../features/accounts/code-form'
+import { OpenInAppButton } from '../features/accounts/open-in-app-button'
+import { useGoHome } from '../features/accounts/use-go-home'
 import { WelcomeFrame } from '../features/accounts/welcome-frame'
 import { useLanguage } from '../platform/language'
 import { Button } from '../ui/button'
@@ -18,14 +20,7 @@ export default function InvitationScreen({ route, navigation }: ScreenProps<'Inv
   const read = useRead(readInvitation, { body: { code } }, { enabled: code !== '' })
   const { data: invitation } = read
 
-  // The first screen of the stack is the home of whoever is signed in, or Sign in.
-  const leave = () =>
-    navigation.reset({
-      routes: navigation
-        .getState()
-        .routeNames.slice(0, 1)
-        .map((name) => ({ name })),
-    })
+  const leave = useGoHome()
   const back = (
     <Button kind="quiet" label={session.user ? t`Back to my account` : t`Back to sign in`} onPress={leave} />
   )
@@ -38,6 +33,7 @@ export default function InvitationScreen({ route, navigation }: ScreenProps<'Inv
     return (
       <WelcomeFrame title={t`Welcome, ${name}`} subtitle={subtitle}>
         <AcceptInvitation code={code} invitation={invitation} onLinked={leave} />
+        <OpenInAppButton code={code} />
         {session.user && back}
       </WelcomeFrame>
     )

@@ -1,14 +1,19 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
-import type { ProjectTab } from '../data/paths'
+import type { DealsTab, ProjectTab, SaleTab } from '../data/paths'
 
 /** What each screen takes from its address. A `selected` id is the row whose panel is open at a desk. */
 export type ScreenParams = {
   SignIn: undefined
+  Connect: { server?: string; code?: string } | undefined
+  ForgotPassword: undefined
+  ResetPassword: { code?: string } | undefined
   SetUp: { code?: string } | undefined
   Invitation: { code?: string } | undefined
   Portal: { saleId?: string } | undefined
+  PortalInbox: undefined
   Reserve: { unitId: string; saleId?: string }
   Stock: undefined
+  Search: undefined
   StockSearch: { selected?: string } | undefined
   NewProject: undefined
   Project: { projectId: string; tab?: ProjectTab; selected?: string }
@@ -18,11 +23,15 @@ export type ScreenParams = {
   EditUnit: { unitId: string }
   Contacts: { selected?: string } | undefined
   Contact: { contactId: string }
-  Sales: undefined
-  Sale: { saleId: string }
+  Sales: { tab?: DealsTab } | undefined
+  Sale: { saleId: string; tab?: SaleTab }
   Inbox: undefined
   More: undefined
   Users: undefined
+  Templates: undefined
+  NewTemplate: undefined
+  Template: { templateId: string }
+  Outbox: undefined
   Settings: undefined
 }
 

@@ -1,16 +1,19 @@
 import { listSales } from '@crm/domain/sales/contract'
 import { t } from '@lingui/core/macro'
 import House from 'lucide-react-native/icons/house'
-import { ScrollView } from 'react-native'
+import { useState } from 'react'
+import { KeyboardAvoidingView, ScrollView } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 import { useMe } from '../data/me'
 import { paths } from '../data/paths'
 import { useList } from '../data/queries'
+import { AccountSettings } from '../features/accounts/account-settings'
 import { LanguageToggle } from '../features/accounts/language-toggle'
-import { signOut } from '../features/accounts/sign-out'
+import { SignOutButton } from '../features/accounts/sign-out-button'
+import { InboxButton } from '../features/inbox/inbox-button'
 import { Purchase } from '../features/portal/purchase'
 import { useLanguage } from '../platform/language'
-import { Button } from '../ui/button'
+import { Dialog } from '../ui/dialog'
 import { Toggle } from '../ui/filters'
 import { Row, Stack } from '../ui/layout'
 import { ListState } from '../ui/list'
@@ -25,6 +28,7 @@ export default function PortalScreen({ route, navigation }: ScreenProps<'Portal'
 
   const styles = useStyles()
   const { organization } = useMe()
+  const [accountOpen, setAccountOpen] = useState(false)
   const list = useList(listSales, {}, { whole: true })
   const sales = list.items ?? []
   const shown =
@@ -36,38 +40,51 @@ export default function PortalScreen({ route, navigation }: ScreenProps<'Portal'
   const empty = {
     icon: House,
     title: t`Nothing to show yet`,
-    text: t`Your purchase appears here once its reservation is approved.`,
+    text: t`No approved purchase is linked to this account. Your contact can tell you more.`,
   }
 
   return (
     <SafeAreaView style={styles.page}>
-      <ScrollView role="main" contentContainerStyle={styles.content}>
-        <Row>
-          <Stack grow>
-            <Text color="muted">{organization.name}</Text>
-            <Text heading={1} size="title">
-              {title}
-            </Text>
-          </Stack>
-          <ActionMenu actions={[{ label: t`Add a purchase with a code`, href: paths.invitation() }]} />
-        </Row>
-        {shown && sales.length > 1 && (
-          <Toggle
-            label={t`Purchase`}
-            choices={sales.map(({ id, lot, projectName }) => ({
-              value: id,
-              label: `${lot} · ${projectName}`,
-            }))}
-            value={shown.id}
-            onChange={(saleId) => navigation.setParams({ saleId })}
-          />
-        )}
-        {shown ? <Purchase key={shown.id} saleId={shown.id} /> : <ListState list={list} empty={empty} />}
-        <Row spread wrap>
-          <LanguageToggle />
-          <Button label={t`Sign out`} onPress={signOut} />
-        </Row>
-      </ScrollView>
+      <KeyboardAvoidingView behavior="padding" style={styles.page}>
+        <ScrollView role="main" keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <Row>
+            <Stack grow>
+              <Text color="muted">{organization.name}</Text>
+              <Text heading={1} size="title">
+                {title}
+              </Text>
+            </Stack>
+            <InboxButton />
+            <ActionMenu
+              actions={[
+                { label: t`My account`, onPress: () => setAccountOpen(true) },
+                { label: t`Add a purchase with a code`, href: paths.invitation() },
+              ]}
+            />
+          </Row>
+          {shown && sales.length > 1 && (
+            <Toggle
+              label={t`Purchase`}
+              choices={sales.map(({ id, lot, projectName, step }) => ({
+                value: id,
+                label: `${lot} · ${step === 'cancelled' ? t`Cancelled` : projectName}`,
+              }))}
+              value={shown.id}
+              onChange={(saleId) => navigation.setParams({ saleId })}
+            />
+          )}
+          {shown ? <Purchase key={shown.id} saleId={shown.id} /> : <ListState list={list} empty={empty} />}
+          <Row spread wrap>
+            <LanguageToggle />
+            <SignOutButton />
+          </Row>
+          {accountOpen && (
+            <Dialog title={t`My account`} onClose={() => setAccountOpen(false)}>
+              <AccountSettings />
+            </Dialog>
+          )}
+        </ScrollView>
+      </KeyboardAvoidingView>
     </SafeAreaView>
   )
 }

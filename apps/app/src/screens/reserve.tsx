@@ -14,8 +14,6 @@ import { useGoBack } from '../ui/screen'
 import { Pending } from '../ui/states'
 import type { ScreenProps } from './params'
 
-const ANSWER_CHECK_MS = 5000
-
 export default function ReserveScreen({ route, navigation }: ScreenProps<'Reserve'>) {
   const { unitId, saleId } = route.params
   const me = useMe()
@@ -26,11 +24,7 @@ export default function ReserveScreen({ route, navigation }: ScreenProps<'Reserv
     { params: { id: saleId ?? '' } },
     { fresh: true, enabled: saleId !== undefined },
   )
-  const requests = useRead(
-    listDiscountRequests,
-    { query: { unitId } },
-    { fresh: true, every: ANSWER_CHECK_MS },
-  )
+  const requests = useRead(listDiscountRequests, { query: { unitId } }, { fresh: true })
   const close = useGoBack(saleId ? paths.sale(saleId) : paths.unit(unitId))
 
   function showSale({ id }: Sale) {

@@ -1,6 +1,7 @@
 import { getSale, type Sale } from '@crm/domain/sales/contract'
 import { t } from '@lingui/core/macro'
-import { paths } from '../data/paths'
+import type { ReactNode } from 'react'
+import { paths, saleTabs } from '../data/paths'
 import { useRead } from '../data/queries'
 import { buyersLabel, lotsLabel } from '../features/sales/labels'
 import { useSaleActions } from '../features/sales/sale-actions'
@@ -9,17 +10,30 @@ import { StepChip } from '../features/sales/step-chip'
 import { LoadedScreen, Screen } from '../ui/screen'
 import type { ScreenProps } from './params'
 
-export default function SaleScreen({ route }: ScreenProps<'Sale'>) {
+export default function SaleScreen({ route, navigation }: ScreenProps<'Sale'>) {
+  const tab = saleTabs.find((known) => known === route.params.tab) ?? 'documents'
   const read = useRead(getSale, { params: { id: route.params.saleId } })
   const back = { label: t`Sales`, href: paths.sales }
   return (
     <LoadedScreen read={read} back={back}>
-      {(sale) => <LoadedSale sale={sale} back={back} />}
+      {(sale) => (
+        <LoadedSale sale={sale} back={back}>
+          <SaleDetail sale={sale} tab={tab} onTab={(next) => navigation.setParams({ tab: next })} />
+        </LoadedSale>
+      )}
     </LoadedScreen>
   )
 }
 
-function LoadedSale({ sale, back }: { sale: Sale; back: { label: string; href: string } }) {
+function LoadedSale({
+  sale,
+  back,
+  children,
+}: {
+  sale: Sale
+  children: ReactNode
+  back: { label: string; href: string }
+}) {
   const { button, menu, dialog } = useSaleActions(sale)
   return (
     <Screen
@@ -30,7 +44,7 @@ function LoadedSale({ sale, back }: { sale: Sale; back: { label: string; href: s
       buttons={button}
       actions={menu}
     >
-      <SaleDetail sale={sale} />
+      {children}
       {dialog}
     </Screen>
   )

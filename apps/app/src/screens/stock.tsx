@@ -2,9 +2,11 @@ import { listProjects } from '@crm/domain/stock/project-contract'
 import { t } from '@lingui/core/macro'
 import Plus from 'lucide-react-native/icons/plus'
 import Search from 'lucide-react-native/icons/search'
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal'
 import { useMe } from '../data/me'
 import { paths } from '../data/paths'
 import { useList } from '../data/queries'
+import { QuotaNotice } from '../features/options/quota-notice'
 import { noProjects } from '../features/stock/no-projects'
 import { ProjectCard } from '../features/stock/project-card'
 import { Button, IconButton } from '../ui/button'
@@ -20,16 +22,22 @@ export default function StockScreen() {
   const list = useList(listProjects, {}, { whole: true })
   const projects = list.items ?? []
   const newProject = role === 'admin' && { label: t`New project`, icon: Plus, href: paths.newProject }
+  const byCriteria = { label: t`Search the stock`, icon: SlidersHorizontal, href: paths.stockSearch }
   const actions = wide ? (
-    newProject && <Button {...newProject} />
+    <Row>
+      <Button {...byCriteria} />
+      {newProject && <Button {...newProject} />}
+    </Row>
   ) : (
     <Row gap={0} style={{ marginRight: -10 }}>
       {newProject && <IconButton {...newProject} />}
-      <IconButton label={t`Search`} icon={Search} href={paths.stockSearch} />
+      <IconButton {...byCriteria} />
+      <IconButton label={t`Search`} icon={Search} href={paths.search} />
     </Row>
   )
   return (
     <Screen title={t`Stock`} actions={projects.length > 0 && actions}>
+      <QuotaNotice linked />
       {projects.length === 0 ? (
         <ListState list={list} empty={noProjects(role)} />
       ) : (

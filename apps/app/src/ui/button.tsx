@@ -1,4 +1,5 @@
-import { ActivityIndicator } from 'react-native'
+import { ActivityIndicator, View } from 'react-native'
+import { useOffline } from '../platform/connectivity'
 import { type Glyph, Icon } from './icon'
 import { Text, useTextColor } from './text'
 import { makeStyles, radius } from './theme'
@@ -12,6 +13,10 @@ export interface ButtonProps extends Pressing {
   kind?: 'primary' | 'secondary' | 'quiet' | 'danger'
   icon?: Glyph
   pending?: boolean
+  /** How much of an upload has gone, from 0 to 1. */
+  progress?: number
+  /** It changes data, so it is disabled while the offline banner shows. */
+  writes?: boolean
   grow?: boolean
 }
 
@@ -22,11 +27,13 @@ export function Button({
   kind = 'secondary',
   icon,
   pending,
+  progress,
+  writes,
   grow,
-  disabled,
   onPress,
   ...pressing
 }: ButtonProps) {
+  const disabled = (useOffline() && writes) || pressing.disabled
   const styles = useStyles()
   const color = LABEL_COLOR[kind]
   const spinnerColor = useTextColor(color)
@@ -48,6 +55,14 @@ export function Button({
       <Text strong color={color} align="center">
         {label}
       </Text>
+      {progress !== undefined && (
+        <View
+          role="progressbar"
+          aria-label={label}
+          aria-valuenow={Math.round(progress * 100)}
+          style={[styles.progress, { width: `${progress * 100}%`, backgroundColor: spinnerColor }]}
+        />
+      )}
     </Touchable>
   )
 }
@@ -91,4 +106,5 @@ const useStyles = makeStyles(({ colors, target }) => ({
   danger: { backgroundColor: colors.tones.red.solid },
   grow: { flexGrow: 1, flexShrink: 1 },
   disabled: { opacity: 0.4 },
+  progress: { position: 'absolute', left: 0, bottom: 0, height: 4, borderRadius: radius.pill },
 }))

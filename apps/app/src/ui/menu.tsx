@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro'
 import Check from 'lucide-react-native/icons/check'
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
+import { useOffline } from '../platform/connectivity'
 import { IconButton } from './button'
 import { type Glyph, Icon } from './icon'
 import { useFollowLink } from './links'
@@ -20,6 +21,8 @@ export interface MenuAction {
   label: string
   icon?: Glyph
   danger?: boolean
+  /** It changes data, so it is disabled while the offline banner shows. */
+  writes?: boolean
   href?: string
   onPress?: () => void
 }
@@ -59,11 +62,12 @@ interface MenuItemProps extends Omit<MenuAction, 'href'> {
   checked?: boolean
 }
 
-export function MenuItem({ label, icon, danger, role = 'button', checked, onPress }: MenuItemProps) {
+export function MenuItem({ label, icon, danger, writes, role = 'button', checked, onPress }: MenuItemProps) {
   const styles = useStyles()
-  const color = danger ? 'red' : 'text'
+  const disabled = useOffline() && writes
+  const color = disabled ? 'muted' : danger ? 'red' : 'text'
   return (
-    <Touchable role={role} aria-checked={checked} onPress={onPress} style={styles.item}>
+    <Touchable role={role} aria-checked={checked} disabled={disabled} onPress={onPress} style={styles.item}>
       {icon && <Icon glyph={icon} color={color} />}
       <Text color={color} strong={checked} style={styles.label}>
         {label}

@@ -5,6 +5,7 @@ import { type ReactNode, useEffect } from 'react'
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { IconButton } from './button'
+import { Footer } from './footer'
 import { Row, Stack } from './layout'
 import { useFollowLink } from './links'
 import { Pending, type Reading } from './states'
@@ -81,7 +82,7 @@ export function Screen({
         ) : (
           <View style={[styles.filled, narrow && styles.narrow]}>{children}</View>
         )}
-        {!wide && buttons && <Row style={styles.footer}>{buttons}</Row>}
+        {!wide && buttons && <Footer>{buttons}</Footer>}
       </KeyboardAvoidingView>
       {wide && aside && (
         <View role="complementary" style={styles.aside}>
@@ -165,12 +166,6 @@ const useStyles = makeStyles(({ colors, gutter, wide }) => ({
   title: { rowGap: 0 },
   content: { paddingHorizontal: gutter, paddingBottom: 24, gap: wide ? 16 : 12 },
   filled: { flex: 1, paddingHorizontal: gutter, gap: 12 },
-  footer: {
-    paddingHorizontal: gutter,
-    paddingVertical: 12,
-    backgroundColor: colors.card,
-    borderTopWidth: 1,
-    borderColor: colors.border,
-  },
+
   aside: { width: 350, backgroundColor: colors.card, borderLeftWidth: 1, borderColor: colors.border },
 }))

@@ -1,8 +1,10 @@
 import type { Person } from '@crm/domain/accounts/roles'
 import { type Day, dayOf } from '@crm/domain/calendar'
 import type { Language } from '@crm/domain/fields'
+import type { Subject } from '@crm/domain/live/channel'
 import { sql } from 'kysely'
 import type { Row } from '../platform/database/tables.ts'
+import type { Readers } from '../platform/signals.ts'
 import type { InTransaction, Work } from '../platform/work.ts'
 
 export interface Actor extends Person {
@@ -11,6 +13,7 @@ export interface Actor extends Person {
   name: string
   email: string
   language: Language | null
+  pushEnabled: boolean
   /** The projects within reach, or null for all. A partner's leave out drafts. */
   projectIds: string[] | null
   org: Pick<
@@ -46,7 +49,15 @@ export async function loadActor(
     .where('sessions.id', '=', sessionId)
     .where('sessions.expiresAt', '>', now)
     .where('users.active', '=', true)
-    .select(['users.id', 'users.orgId', 'users.role', 'users.name', 'users.email', 'users.language'])
+    .select([
+      'users.id',
+      'users.orgId',
+      'users.role',
+      'users.name',
+      'users.email',
+      'users.language',
+      'users.pushEnabled',
+    ])
     .select(['sessions.id as sessionId', reachableProjects.as('projectIds'), organization.as('org')])
     .executeTakeFirst()
 }
@@ -60,3 +71,8 @@ const organization = sql<Actor['org']>`json_build_object(
   'name', organizations.name, 'timeZone', time_zone, 'language', organizations.language,
   'legalRules', legal_rules, 'optionDays', option_days, 'registrationDays', registration_days
 )`
+
+/** Has these readers' open screens read a subject again. */
+export function announceChange(tx: Tx, subject: Subject, readers: Readers): void {
+  tx.signal({ kind: 'changed', orgId: tx.actor.orgId, subject, ...readers })
+}

@@ -124,6 +124,31 @@ export function visibleDocuments(reader: Reader) {
     )
 }
 
+export function visibleMessages(reader: Reader) {
+  const { db, actor } = reader
+  const ofVisibleSale = visibleSales(reader)
+    .select('sales.id')
+    .where(sql<SqlBool>`sales.id = messages.sale_id`)
+  const sharedWith = (audience: string) => sql<SqlBool>`messages.audience in (${audience}, 'all')`
+  return db
+    .selectFrom('messages')
+    .where(({ exists }) => exists(ofVisibleSale))
+    .where(
+      scope(actor, 'messages', {
+        admin: ALL,
+        staff: ALL,
+        partner: sharedWith('partner'),
+        client: sharedWith('buyer'),
+      }),
+    )
+}
+
+export function visibleOutbox({ db, actor }: Reader) {
+  return db
+    .selectFrom('outbox')
+    .where(scope(actor, 'outbox', { admin: ALL, staff: NONE, partner: NONE, client: NONE }))
+}
+
 export function visibleTemplates({ db, actor }: Reader) {
   const staff = sql<SqlBool>`(templates.project_id is null or ${inProjects(actor, 'templates.projectId')})`
   return db

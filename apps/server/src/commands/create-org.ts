@@ -1,14 +1,10 @@
-import { openRuntime, systemClock } from '../platform/runtime.ts'
-import { readSettings } from '../platform/settings.ts'
-import { addressOf, setUpLink } from './addresses.ts'
+import { setUpLink } from '../features/accounts/setup-codes.ts'
+import { withRuntime } from './with-runtime.ts'
 
-export async function createOrg(): Promise<void> {
-  const settings = readSettings(process.env)
-  const runtime = await openRuntime(settings, systemClock, [])
-  try {
-    const link = await setUpLink(runtime, addressOf(settings))
-    console.log(`With the server running, open this link to create the organization. It works once:\n${link}`)
-  } finally {
-    await runtime.close()
-  }
+export function createOrg(): Promise<void> {
+  return withRuntime(async (work) => {
+    console.log(
+      `With the server running, open this link to create the organization. It works once:\n${await setUpLink(work)}`,
+    )
+  })
 }

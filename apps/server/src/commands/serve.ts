@@ -1,11 +1,10 @@
-import type { AddressInfo } from 'node:net'
 import { renderUnicodeCompact } from 'uqr'
 import { type App, openApp } from '../app.ts'
-import { hasOrganization } from '../features/accounts/setup-codes.ts'
+import { hasOrganization, setUpLink } from '../features/accounts/setup-codes.ts'
+import { EVERY_INTERFACE } from '../platform/address.ts'
 import { systemClock } from '../platform/runtime.ts'
 import { readSettings } from '../platform/settings.ts'
 import { StartupError } from '../platform/startup-error.ts'
-import { addressOf, EVERY_INTERFACE, setUpLink } from './addresses.ts'
 
 interface Options {
   lan?: boolean
@@ -30,10 +29,10 @@ export async function serveDemo({ reset, ...options }: Options & { reset?: boole
 }
 
 async function listen(app: App, { lan }: Options): Promise<void> {
-  const { runtime, http } = app
+  const { runtime } = app
   const host = lan ? EVERY_INTERFACE : runtime.settings.host
   try {
-    await http.listen({ host, port: runtime.settings.port })
+    await app.listen(host, runtime.settings.port)
   } catch (cause) {
     await app.close()
     const reason = cause instanceof Error ? cause.message : String(cause)
@@ -42,10 +41,10 @@ async function listen(app: App, { lan }: Options): Promise<void> {
   await runtime.startJobs()
   closeWhenAsked(app)
 
-  const { port } = http.server.address() as AddressInfo
-  const address = addressOf({ ...runtime.settings, host, port })
+  const work = runtime.newWork()
+  const { address } = work
   console.log(`${runtime.settings.demo ? 'The demo' : 'New Home Sales CRM'} is running at ${address}`)
-  const link = (await hasOrganization(runtime.newWork())) ? undefined : await setUpLink(runtime, address)
+  const link = (await hasOrganization(work)) ? undefined : await setUpLink(work)
   if (link) console.log(`Open this link to create your organization. It works once:\n${link}`)
   if (lan) console.log(renderUnicodeCompact(link ?? address))
 }

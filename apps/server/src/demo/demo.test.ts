@@ -36,8 +36,12 @@ test.skipIf(postgresUrl)(
     expect((await admin.get('/contacts?q=paul guerin')).items).toMatchObject([{ phone: null }])
     const [purchase] = (await buyer.get('/sales')).items
     expect((await buyer.get(`/sales/${purchase.id}/documents`)).items).toMatchObject([
+      { status: 'requested' },
+      { status: 'received', accepted: false },
+      { accepted: true },
       { kind: 'contract', draft: false },
     ])
+    expect((await buyer.get(`/sales/${purchase.id}/messages`)).total).toBe(2)
 
     const [unit] = (await a.get('/units?status=available&minPrice=30000000&maxPrice=30000000')).items
     const claire = async (partner) => (await partner.get('/contacts?q=claire fontaine')).items[0].id

@@ -4,5 +4,6 @@ import { direct } from './endpoint.ts'
 
 export const healthEndpoint = direct(getHealth, async ({ runtime }) => {
   await sql`select 1`.execute(runtime.newWork().db)
-  return { status: 'ok' as const, demo: runtime.settings.demo }
+  const { demo, smtpUrl, expoPush, sentryDsn = null } = runtime.settings
+  return { status: 'ok' as const, demo, sendsMail: smtpUrl !== undefined, sendsPush: expoPush, sentryDsn }
 })

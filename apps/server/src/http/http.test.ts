@@ -1,3 +1,5 @@
+import { errorStatus } from '@crm/domain/errors'
+import { Validator } from '@seriousme/openapi-schema-validator'
 import { expect, test } from 'vitest'
 import { client } from '../../test/client.ts'
 import { newOrganization } from '../../test/organization.ts'
@@ -62,8 +64,17 @@ test('an idempotency key repeats its record for a day, for one user and one requ
   expect((await admin.get('/contacts')).total).toBe(3)
 })
 
-test('the OpenAPI document lists every route', async () => {
-  const { openapi, paths } = await client().get('/openapi.json')
+test('the OpenAPI document is valid, and lists every route with its errors', async () => {
+  const document = await client().get('/openapi.json')
+  expect(await new Validator().validate(structuredClone(document))).toEqual({ valid: true })
+  const { openapi, paths } = document
+  for (const { route } of endpoints) {
+    const { responses } = paths[`/api${route.path.replace(':id', '{id}')}`][route.method.toLowerCase()]
+    for (const code of route.errors ?? [])
+      expect(
+        responses[errorStatus[code]].content['application/problem+json'].schema.properties.code.enum,
+      ).toContain(code)
+  }
   const listed = Object.entries(paths).flatMap(([path, methods]) =>
     Object.keys(methods).map((method) => `${method} ${path}`),
   )

@@ -55,7 +55,12 @@ function describe(route: Route): FastifySchema {
     security: signedIn ? [{ token: [] }] : [],
     ...(route.upload && { consumes: ['multipart/form-data'], body: z.object({ file: z.file() }) }),
     ...(route.creates && signedIn && { headers: z.object({ 'Idempotency-Key': z.string().optional() }) }),
-    response: { [successStatus(route)]: success(route), ...problems(route) },
+    ...(route.etag && { headers: z.object({ 'If-None-Match': z.string().optional() }) }),
+    response: {
+      [successStatus(route)]: success(route),
+      ...(route.etag && { 304: z.undefined().describe('Not modified') }),
+      ...problems(route),
+    },
   }
 }
 
@@ -66,7 +71,7 @@ function success({ output }: Route) {
 }
 
 function problems(route: Route) {
-  const codes: ErrorCode[] = [...(route.errors ?? [])]
+  const codes: ErrorCode[] = [...(route.errors ?? []), 'internal_error']
   if (route.access !== 'public') codes.push('signed_out', 'not_allowed', 'not_found')
   if (route.body || route.query) codes.push('malformed_request', 'invalid_fields')
   if (route.body || route.upload) codes.push('too_large')

@@ -1,18 +1,16 @@
 import { STATUS_CODES } from 'node:http'
 import { errorStatus, type Problem, Refusal } from '@crm/domain/errors'
-import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify'
+import type { FastifyError } from 'fastify'
+import type { Exchange } from './endpoint.ts'
 
 export const MAX_JSON_BYTES = 1024 * 1024
 
 /** Answers any error as an RFC 9457 problem. */
-export function sendProblem(
-  error: FastifyError | Refusal,
-  request: FastifyRequest,
-  reply: FastifyReply,
-): void {
+export function sendProblem({ runtime, request, reply }: Exchange, error: FastifyError | Refusal): void {
   const problem = toProblem(error)
   const status = errorStatus[problem.code]
-  if (status >= 500) request.log.error({ err: error, route: request.routeOptions.url }, 'a request failed')
+  if (status >= 500)
+    runtime.monitor.report(error, `${request.method} ${request.routeOptions.url}`, request.actor?.role)
   void reply
     .status(status)
     .type('application/problem+json')

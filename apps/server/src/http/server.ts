@@ -4,13 +4,17 @@ import multipart from '@fastify/multipart'
 import { create as contentDisposition } from 'content-disposition'
 import fastify, {
   type FastifyBaseLogger,
+  type FastifyError,
   type FastifyInstance,
   type FastifyReply,
+  type FastifyRequest,
   LogController,
 } from 'fastify'
 import type { Download } from '../platform/files.ts'
 import type { Runtime } from '../platform/runtime.ts'
+import { sha256 } from '../platform/secrets.ts'
 import { authenticate } from './authenticate.ts'
+import { serveChannel } from './channel/serve-channel.ts'
 import type { Endpoint } from './endpoint.ts'
 import { requestSchema, serveOpenApi, successStatus } from './openapi.ts'
 import { MAX_JSON_BYTES, sendProblem } from './problems.ts'
@@ -25,15 +29,18 @@ export async function createHttpServer(runtime: Runtime, endpoints: Endpoint[], 
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_JSON_BYTES,
     frameworkErrors: (_error, request, reply) =>
-      sendProblem(new Refusal({ code: 'not_found' }), request, reply),
+      sendProblem({ runtime, request, reply }, new Refusal({ code: 'not_found' })),
   })
   app.decorateRequest('actor', null)
   app.setValidatorCompiler(validatorCompiler)
-  app.setErrorHandler(sendProblem)
+  app.setErrorHandler<FastifyError>((error, request, reply) =>
+    sendProblem({ runtime, request, reply }, error),
+  )
   acceptEmptyJson(app)
   await app.register(cookie)
   await app.register(multipart)
   await serveOpenApi(app)
+  await serveChannel(app, runtime)
   await serveWebApp(app, webRoot)
   for (const endpoint of endpoints) mount(app, runtime, endpoint)
   return app
@@ -54,9 +61,19 @@ function mount(app: FastifyInstance, runtime: Runtime, { route, answer }: Endpoi
     async handler(request, reply) {
       const result = await answer({ runtime, request, reply })
       if (route.output === 'file') return sendDownload(reply, result as Download)
+      if (route.etag) return sendUnlessKnown(request, reply, result)
       return reply.status(successStatus(route)).send(result)
     },
   })
+}
+
+function sendUnlessKnown(request: FastifyRequest, reply: FastifyReply, result: unknown) {
+  const json = JSON.stringify(result)
+  const etag = `"${sha256(json).slice(0, 32)}"`
+  reply.header('etag', etag)
+  // A proxy that compresses the answer makes its tag a weak one, with a prefix.
+  const known = request.headers['if-none-match']?.includes(etag)
+  return known ? reply.status(304).send() : reply.type('application/json').send(json)
 }
 
 function sendDownload(reply: FastifyReply, { name, contentType, content }: Download) {

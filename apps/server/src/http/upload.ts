@@ -1,4 +1,4 @@
-import { refuse } from '@crm/domain/errors'
+import { Refusal, refuse } from '@crm/domain/errors'
 import { MAX_UPLOAD_BYTES } from '@crm/domain/fields'
 import type { FastifyRequest } from 'fastify'
 import type { Upload } from '../platform/files.ts'
@@ -8,6 +8,7 @@ const FORM_OVERHEAD_BYTES = 64 * 1024
 export async function readUpload(request: FastifyRequest): Promise<Upload> {
   if (Number(request.headers['content-length']) > MAX_UPLOAD_BYTES + FORM_OVERHEAD_BYTES) refuseAsTooLarge()
   const upload = await readFirstFile(request).catch((error: unknown) => {
+    if (error instanceof Refusal) throw error
     if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) refuseAsTooLarge()
     // Whatever else the parser throws is about the form that was sent.
     return undefined
@@ -19,7 +20,10 @@ async function readFirstFile(request: FastifyRequest): Promise<Upload | undefine
   const part = await request.file({
     limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 10, fieldSize: 1024 },
   })
-  return part?.fieldname === 'file' ? { name: part.filename, content: await part.toBuffer() } : undefined
+  if (part?.fieldname !== 'file') return undefined
+  const content = await part.toBuffer()
+  // The parser misses a limit that falls between two chunks, and would hand over a file cut short.
+  return part.file.truncated ? refuseAsTooLarge() : { name: part.filename, content }
 }
 
 function refuseAsTooLarge(): never {

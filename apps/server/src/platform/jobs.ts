@@ -1,6 +1,6 @@
 import { fromKysely, PgBoss } from 'pg-boss'
 import type { Engine } from './database/engine.ts'
-import type { Log } from './log.ts'
+import type { Monitor } from './monitoring.ts'
 import type { Work, WorkTx } from './work.ts'
 
 export interface Job<Data extends object = object> {
@@ -15,9 +15,11 @@ export interface JobQueue {
   enqueue: <Data extends object>(tx: WorkTx, job: Job<Data>, data: Data, runAt?: Date) => Promise<void>
 }
 
-export async function openJobs(engine: Engine, jobs: Job[], log: Log) {
+const RETRIES = { retryLimit: 3, retryDelay: 10, retryBackoff: true }
+
+export async function openJobs(engine: Engine, jobs: Job[], monitor: Monitor) {
   const boss = new PgBoss(engine.bossOptions)
-  boss.on('error', (error) => log.error({ err: error }, 'the job queue failed'))
+  boss.on('error', (error) => monitor.report(error, 'job queue'))
   await boss.start()
   // Sending to a queue that pg-boss has not met makes it query outside the caller's transaction.
   for (const { name } of jobs) await boss.createQueue(name)
@@ -26,7 +28,7 @@ export async function openJobs(engine: Engine, jobs: Job[], log: Log) {
     async enqueue(tx, job, data, runAt = tx.now) {
       // pg-boss keeps the database's time, so it is given a delay rather than one of our dates.
       const startAfter = Math.max(0, Math.ceil((runAt.getTime() - tx.now.getTime()) / 1000))
-      await boss.send(job.name, data, { db: fromKysely(tx.db), startAfter })
+      await boss.send(job.name, data, { db: fromKysely(tx.db), startAfter, ...RETRIES })
     },
   }
 
@@ -36,7 +38,7 @@ export async function openJobs(engine: Engine, jobs: Job[], log: Log) {
         try {
           for (const { data } of batch) await job.run(newWork(), data)
         } catch (error) {
-          log.error({ err: error, job: job.name }, 'a job failed')
+          monitor.report(error, `job ${job.name}`)
           // pg-boss stores what is thrown, and a database error can quote a row.
           throw new Error('The job failed: see the server’s log')
         }

@@ -1,12 +1,18 @@
 import { mkdirSync } from 'node:fs'
 import { join } from 'node:path'
 import { sql } from 'kysely'
+import { addressOf } from './address.ts'
 import { openDatabase } from './database/database.ts'
+import type { Listener } from './database/engine.ts'
 import { diskFileStore } from './file-store.ts'
 import { type Job, openJobs } from './jobs.ts'
 import { createLog } from './log.ts'
+import { openMailer } from './mailer.ts'
+import { openMonitor } from './monitoring.ts'
+import { openPushService } from './push-service.ts'
 import { loadSecret } from './secrets.ts'
 import type { Settings } from './settings.ts'
+import { SIGNAL_CHANNEL } from './signals.ts'
 import { StartupError } from './startup-error.ts'
 import { createTokens } from './tokens.ts'
 import type { Work } from './work.ts'
@@ -23,19 +29,34 @@ export async function openRuntime(settings: Settings, clock: Clock, jobs: Job[])
   const { db, engine, close: closeDatabase } = await openDatabase(settings, log)
   const files = diskFileStore(join(settings.dataDir, 'files'))
   const tokens = await createTokens(await loadSecret(db, 'token-key'))
-  const runner = await openJobs(engine, [...jobs, ...upkeepJobs(engine.upkeep)], log)
-  const newWork = (): Work => ({ db, now: clock(), files, jobs: runner.queue })
+  const monitor = await openMonitor(settings.sentryDsn, log)
+  const runner = await openJobs(engine, [...jobs, ...upkeepJobs(engine.upkeep)], monitor)
+  const services = {
+    db,
+    files,
+    jobs: runner.queue,
+    report: monitor.report,
+    mailer: await openMailer(settings),
+    pushService: await openPushService(settings),
+  }
+  let address = addressOf(settings)
+  const newWork = (): Work => ({ ...services, address, now: clock() })
 
   return {
     settings,
     log,
+    monitor,
     clock,
     tokens,
     newWork,
+    hearSignals: (listener: Listener) => engine.listen(SIGNAL_CHANNEL, listener),
+    /** The port may be known only once the server listens. */
+    listensOn: (host: string, port: number) => (address = addressOf({ ...settings, host, port })),
     startJobs: () => runner.startWorking(newWork),
     async close() {
       await runner.close()
       await closeDatabase()
+      await monitor.close()
     },
   }
 }

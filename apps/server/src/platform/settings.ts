@@ -21,6 +21,13 @@ const environment = z.object({
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host/database')
     .optional(),
+  SMTP_URL: url(/^smtps?$/, 'smtps://user:password@mail.example.com').optional(),
+  MAIL_FROM: z.email('must be an e-mail address').optional(),
+  EXPO_PUSH: z.stringbool('must be true or false').default(false),
+  EXPO_ACCESS_TOKEN: z.string().optional(),
+  SENTRY_DSN: url(/^https?$/, 'https://key@sentry.example.com/1')
+    .pipe(z.string().regex(/^https?:\/\/\w+@.+\/\d+$/, 'must look like https://key@sentry.example.com/1'))
+    .optional(),
   WEB_DIR: z.string().optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('warn'),
 })
@@ -39,6 +46,11 @@ export function readSettings(variables: Record<string, string | undefined>) {
     publicUrl: data.PUBLIC_URL,
     dataDir: resolve(data.DATA_DIR),
     databaseUrl: data.DATABASE_URL,
+    smtpUrl: data.SMTP_URL,
+    mailFrom: data.MAIL_FROM,
+    expoPush: data.EXPO_PUSH,
+    expoAccessToken: data.EXPO_ACCESS_TOKEN,
+    sentryDsn: data.SENTRY_DSN,
     webRoot: data.WEB_DIR && resolve(data.WEB_DIR),
     logLevel: data.LOG_LEVEL,
     /** Only the `demo` command turns this on: no variable can. */

@@ -3,6 +3,7 @@ import { expireOptions } from '../features/options/expire-options.ts'
 import { expireRegistrations } from '../features/registrations/expire-registrations.ts'
 import { forgetOldIdempotencyKeys } from '../http/idempotency.ts'
 import type { Job } from '../platform/jobs.ts'
+import { transact } from '../platform/work.ts'
 
 /** Reads and writes already treat what has lapsed as over. This records it, and tells those concerned. */
 export const expiryJob: Job = {
@@ -10,7 +11,7 @@ export const expiryJob: Job = {
   cron: '*/15 * * * *',
   async run(work) {
     await expireOptions(work)
-    await expireRegistrations(work)
+    await transact(work, (tx) => expireRegistrations(tx))
     await forgetEndedSessions(work)
     await forgetOldIdempotencyKeys(work)
   },

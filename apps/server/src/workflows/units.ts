@@ -6,10 +6,9 @@ import { visibleSales } from '../access/scopes.ts'
 import { findOption } from '../features/options/queries.ts'
 import { createUnit } from '../features/stock/create-unit.ts'
 import { editUnit } from '../features/stock/edit-unit.ts'
-import { setPlan } from '../features/stock/plans.ts'
+import { setPlan, storePlan } from '../features/stock/plans.ts'
 import { getUnitRecord } from '../features/stock/unit-queries.ts'
 import { read, write } from '../http/endpoint.ts'
-import { storeUpload } from '../platform/files.ts'
 
 /** The routes that answer with a whole unit, which shows its option or sale and so sits above both. */
 export const unitEndpoints = [
@@ -23,7 +22,7 @@ export const unitEndpoints = [
     present: getUnit,
   }),
   write(routes.setPlan, {
-    prepare: (context, { file }) => storeUpload(context, context.actor.orgId, file),
+    prepare: (context, { file }) => storePlan(context, file),
     change: (tx, { params }, file) => setPlan(tx, params.id, file),
     present: getUnit,
   }),

@@ -71,6 +71,54 @@ export const expectations = [
       return { body: { code: (await moveSale(admin, sale, 'approved')).buyers[0].invitationCode } }
     },
   ],
+  [
+    'POST /auth/change-password',
+    done(EVERYONE),
+    () => ({ body: { currentPassword: PASSWORD, password: PASSWORD } }),
+  ],
+  ['POST /auth/forgot-password', all(204), ({ users }) => ({ body: { email: users.staff.email } })],
+  [
+    'POST /auth/reset-password',
+    all(200),
+    async ({ users, addUser }) => {
+      const { resetCode } = await users.admin.post(`/users/${(await addUser('client')).id}/password-reset`)
+      return { body: { code: resetCode, password: PASSWORD } }
+    },
+  ],
+  ['POST /users/:id/password-reset', OWN_ADMIN, ({ users }) => ({ of: users.staff })],
+  [
+    'DELETE /users/:id/invitation',
+    done(OWN_ADMIN),
+    async ({ users }) => ({ of: await users.admin.post('/users', newUser()) }),
+  ],
+  ['GET /users/:id/portfolio', OWN_ADMIN, ({ users }) => ({ of: users.partner })],
+  [
+    'POST /users/:id/hand-over',
+    OWN_ADMIN,
+    ({ users }) => ({ of: users.deactivated, body: { userId: users.staff.id } }),
+  ],
+  ['GET /me/quota', '403 403 403 200 200 403 403 403 401 401'],
+  ['POST /devices', done(EVERYONE), () => ({ body: { token: 'ExponentPushToken[phone]' } })],
+  ['GET /outbox', ADMINS, () => ({ query: 'limit=200' })],
+  // This server has no SMTP.
+  [
+    'POST /outbox/:id/resend',
+    OWN_ADMIN.replace('200', '422'),
+    async ({ users }) => ({ of: (await users.admin.get('/outbox')).items[0] }),
+  ],
+  ...['surname', '0639987777', 'private.buyer', 'withheld', 'unlaunched'].map((q) => [
+    `GET /search for ${q}`,
+    SELLERS,
+    () => ({ query: `q=${q}` }),
+  ]),
+  ['GET /projects/:id/snapshot', OF_PROJECT, ({ project }) => ({ of: project })],
+  [
+    'GET /projects/:id/snapshot of a draft',
+    '200 200 404 404 404 403 403 404 401 401',
+    ({ draft }) => ({ of: draft }),
+  ],
+  ['GET /contacts/snapshot', SELLERS],
+  ['POST /contacts/duplicates', SELLERS, () => ({ body: { email: 'private.buyer@example.com' } })],
   ['GET /me', EVERYONE],
   ['PATCH /me', EVERYONE, () => ({ body: { language: 'en' } })],
   ['GET /organization', SELLERS],
@@ -229,7 +277,41 @@ export const expectations = [
     '200 200 404 404 404 200 404 404 401 401',
     ({ buyerUpload }) => ({ of: buyerUpload }),
   ],
+  ['GET /sales/:id/contract-changes', TEAM_OF_PROJECT, ({ sale }) => ({ of: sale })],
+  ['GET /sales/:id/messages', OF_SALE, ({ sale }) => ({ of: sale })],
+  ['POST /sales/:id/messages', created(OF_SALE), ({ sale }) => ({ of: sale, body: { text: 'Hello' } })],
+  [
+    'POST /sales/:id/requests',
+    created(TEAM_OF_PROJECT),
+    ({ sale }) => ({ of: sale, body: { name: 'Payslip', dueOn: '2027-02-01' } }),
+  ],
+  [
+    'POST /documents/:id/file',
+    '201 201 404 403 403 201 404 404 401 401',
+    async ({ newRequest }) => ({ of: await newRequest(), body: file('scan.png', png()) }),
+  ],
+  [
+    'POST /documents/:id/review',
+    TEAM_OF_PROJECT,
+    async ({ newRequest, users }) => ({
+      of: await users.buyer.post(`/documents/${(await newRequest()).id}/file`, file('scan.png', png())),
+      body: { accepted: true },
+    }),
+  ],
+  ['POST /documents/:id/reminder', TEAM_OF_PROJECT, async ({ newRequest }) => ({ of: await newRequest() })],
+  ['DELETE /documents/:id', done(TEAM_OF_PROJECT), async ({ newRequest }) => ({ of: await newRequest() })],
   ['GET /templates', '200 200 200 403 403 403 403 200 401 401'],
+  ['GET /templates/:id', TEAM_OF_PROJECT, ({ template }) => ({ of: template })],
+  ['PATCH /templates/:id', OWN_ADMIN, ({ template }) => ({ of: template, body: { name: 'Renamed' } })],
+  [
+    'DELETE /templates/:id',
+    done(OWN_ADMIN),
+    async ({ users }) => ({
+      of: await users.admin.post('/templates', { name: 'Old', kind: 'notice', body: 'Old' }),
+    }),
+  ],
+  ['POST /templates/preview', ADMINS, () => ({ body: { name: 'New', body: '{{ buyer.name }}' } })],
+  ['POST /templates/text', ADMINS, () => ({ body: file('letter.txt', 'Hello') })],
   [
     'POST /templates',
     created(OWN_ADMIN),

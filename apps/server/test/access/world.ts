@@ -34,6 +34,10 @@ const planted = {
   'Private-step-note': TEAM,
   'Team-only-upload': TEAM,
   'Buyer-identity-paper': [...TEAM, 'buyer'],
+  'Team-only-message': TEAM,
+  'Message-with-partner': DEAL,
+  'Message-from-buyer': [...TEAM, 'buyer'],
+  'Requested-paper': [...TEAM, 'buyer'],
   WITHHELD1: TEAM,
   'Unlaunched project': TEAM,
   'Private-template-text': TEAM,
@@ -89,6 +93,13 @@ export async function buildWorld() {
   const upload = async (user, text) =>
     user.post(`/sales/${sale.id}/uploads`, file(`${text}.pdf`, await pdfSaying(text)))
 
+  const newRequest = () =>
+    staff.post(`/sales/${sale.id}/requests`, { name: 'Requested-paper', dueOn: '2027-02-01' })
+  await newRequest()
+  await staff.post(`/sales/${sale.id}/messages`, { text: 'Team-only-message' })
+  await partner.post(`/sales/${sale.id}/messages`, { text: 'Message-with-partner' })
+  await buyer.post(`/sales/${sale.id}/messages`, { text: 'Message-from-buyer' })
+
   const otherSale = await staff.post(
     '/sales',
     reservation(await newUnit(), await addContact(staff, { lastName: 'Otherbuyersurname' })),
@@ -135,5 +146,7 @@ export async function buildWorld() {
     newOption,
     newSale,
     newDiscountRequest,
+    newRequest,
+    addUser,
   }
 }

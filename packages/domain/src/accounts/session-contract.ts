@@ -4,11 +4,11 @@ import { legalRules, organizationSettings } from '../organization/contract.ts'
 import { defineRoute } from '../route.ts'
 import { EVERYONE, roles } from './roles.ts'
 
-const newPassword = z.string().min(8).max(200)
-const code = requiredText(100)
+export const newPassword = z.string().min(8).max(200)
+export const code = requiredText(100)
 
 /** A browser keeps its lasting credential in an HttpOnly cookie, so the answer leaves it out. */
-const browser = z.boolean().optional()
+export const browser = z.boolean().optional()
 
 const me = z.object({
   id,
@@ -17,6 +17,7 @@ const me = z.object({
   name: z.string(),
   email: z.string(),
   language: language.nullable(),
+  pushEnabled: z.boolean(),
   organization: z.object({ name: z.string(), timeZone: z.string(), legalRules, optionDays: z.int() }),
 })
 export type Me = z.output<typeof me>
@@ -120,8 +121,8 @@ export const getMe = defineRoute({
 export const editMe = defineRoute({
   method: 'PATCH',
   path: '/me',
-  summary: 'Choose the signed-in user’s language',
+  summary: 'Choose the signed-in user’s language, and whether their devices show notifications',
   access: EVERYONE,
-  body: z.object({ language }),
+  body: z.object({ language, pushEnabled: z.boolean() }).partial(),
   output: me,
 })

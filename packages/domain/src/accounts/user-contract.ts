@@ -18,6 +18,8 @@ const user = z.object({
   /** False until the user has accepted their invitation. */
   joined: z.boolean(),
   invitationCode: z.string().nullable(),
+  /** The latest mail to this user could not be delivered. */
+  mailFailed: z.boolean(),
   version: z.int(),
 })
 export type User = z.output<typeof user>
@@ -60,10 +62,35 @@ export const editUser = defineRoute({
 export const renewInvitation = defineRoute({
   method: 'POST',
   path: '/users/:id/invitation',
-  summary: 'Replace a user’s invitation code with a new one',
+  summary: 'Replace a user’s invitation code with a new one, and mail it',
   access: ADMINS,
   output: user,
-  errors: ['account_already_in_use'],
+  errors: ['account_already_in_use', 'user_not_active'],
+})
+
+export const revokeInvitation = defineRoute({
+  method: 'DELETE',
+  path: '/users/:id/invitation',
+  summary: 'Make a user’s invitation code stop working',
+  access: ADMINS,
+})
+
+export const getPortfolio = defineRoute({
+  method: 'GET',
+  path: '/users/:id/portfolio',
+  summary: 'Count the contacts, running options and sales that a user is in charge of',
+  access: ADMINS,
+  output: z.object({ contacts: z.int(), options: z.int(), sales: z.int() }),
+})
+
+export const handOverPortfolio = defineRoute({
+  method: 'POST',
+  path: '/users/:id/hand-over',
+  summary: 'Hand a user’s contacts, options and sales to a member of the team, all or nothing',
+  access: ADMINS,
+  body: z.object({ userId: id, deactivate: z.boolean().optional() }),
+  output: user,
+  errors: ['colleague_lacks_projects', 'last_admin', 'stale_version'],
 })
 
 export const listProjectTeam = defineRoute({

@@ -54,7 +54,7 @@ export const newContact = contactFields
   .extend({ notes: optional(text(MAX_NOTE_LENGTH)) })
   .superRefine(checkContact)
 
-const contactSummary = z.object({
+export const contactSummary = z.object({
   id,
   orgId: id,
   ownerId: id,
@@ -78,7 +78,7 @@ export type Note = z.output<typeof note>
 export const contactActions = ['edit', 'editEmail', 'delete', 'addNote'] as const
 export type ContactAction = (typeof contactActions)[number]
 
-const contact = contactSummary.extend({
+export const contact = contactSummary.extend({
   siren: z.string().nullable(),
   signatory: z.string().nullable(),
   address: z.string().nullable(),
@@ -150,9 +150,31 @@ export const deleteContact = defineRoute({
 export const addNote = defineRoute({
   method: 'POST',
   path: '/contacts/:id/notes',
-  summary: 'Append a note to a contact',
+  summary:
+    'Append a note to a contact. With an `id` of the caller’s own, a repeat adds nothing, however late',
   access: SELLERS,
-  body: z.object({ text: requiredText(MAX_NOTE_LENGTH) }),
+  body: z.object({ text: requiredText(MAX_NOTE_LENGTH), id: id.optional() }),
   output: note,
   creates: true,
+})
+
+export const findDuplicates = defineRoute({
+  method: 'POST',
+  path: '/contacts/duplicates',
+  summary: 'Find, among the contacts that the user sees, up to five with this e-mail, phone or name',
+  access: SELLERS,
+  // It is asked while a form is being filled in, so nothing has to be valid yet.
+  body: z
+    .object({
+      firstName: text(100),
+      lastName: text(100),
+      companyName: text(200),
+      email: text(254),
+      phone: text(40),
+      exceptId: id,
+    })
+    .partial(),
+  output: z.object({
+    contacts: z.array(contactSummary.extend({ same: z.enum(['email', 'phone', 'name']) })),
+  }),
 })

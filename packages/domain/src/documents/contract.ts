@@ -1,13 +1,13 @@
 import { z } from 'zod'
-import { ADMINS, EVERYONE, TEAM } from '../accounts/roles.ts'
-import { id, instant, language, requiredText } from '../fields.ts'
+import { EVERYONE, TEAM } from '../accounts/roles.ts'
+import { day, id, instant, optional, requiredText, text } from '../fields.ts'
 import { defineRoute, pageOf, pageQuery } from '../route.ts'
 
 /** Who reads a document or a message besides the team. `all` is the partner and the buyer. */
 export const audiences = ['team', 'partner', 'buyer', 'all'] as const
 export type Audience = (typeof audiences)[number]
 
-const templateKinds = ['contract', 'notice'] as const
+export const templateKinds = ['contract', 'notice'] as const
 export type TemplateKind = (typeof templateKinds)[number]
 
 const documentKinds = [...templateKinds, 'upload'] as const
@@ -15,6 +15,9 @@ export type DocumentKind = (typeof documentKinds)[number]
 
 const documentStatuses = ['generated', 'requested', 'received'] as const
 export type DocumentStatus = (typeof documentStatuses)[number]
+
+export const documentActions = ['provide', 'review', 'remind', 'withdraw'] as const
+export type DocumentAction = (typeof documentActions)[number]
 
 const saleDocument = z.object({
   id,
@@ -31,7 +34,16 @@ const saleDocument = z.object({
   superseded: z.boolean(),
   /** Produced while the project's legal details or annexes were missing. */
   draft: z.boolean(),
+  /** Set for a file that the team has asked the buyers for. */
+  dueOn: day.nullable(),
+  /** The team has checked the file that answers its request. */
+  accepted: z.boolean(),
+  /** Why the last answer to the request was refused. */
+  refusalReason: z.string().nullable(),
+  /** The request's latest mail to a buyer could not be delivered. Told to the team only. */
+  mailFailed: z.boolean(),
   createdAt: instant,
+  actions: z.array(z.enum(documentActions)),
 })
 export type SaleDocument = z.output<typeof saleDocument>
 
@@ -83,46 +95,63 @@ export const getDocumentFile = defineRoute({
   output: 'file',
 })
 
-export const MAX_TEMPLATE_LENGTH = 200_000
-
-const template = z.object({
-  id,
-  orgId: id,
-  name: z.string(),
-  kind: z.enum(templateKinds),
-  language,
-  projectId: id.nullable(),
-  /** The contract that the wizard uses for its language. */
-  isDefault: z.boolean(),
-  body: z.string(),
-  version: z.int(),
-  updatedAt: instant,
-})
-export type Template = z.output<typeof template>
-
-export const listTemplates = defineRoute({
-  method: 'GET',
-  path: '/templates',
-  summary: 'List templates by name. With `projectId`, those that its sales can use',
-  access: TEAM,
-  query: pageQuery.extend({ projectId: id.optional() }),
-  output: pageOf(template),
-})
-
-export const createTemplate = defineRoute({
+export const requestFile = defineRoute({
   method: 'POST',
-  path: '/templates',
-  summary: 'Add a template: Liquid with light Markdown',
-  access: ADMINS,
-  body: z.object({
-    name: requiredText(120),
-    kind: z.enum(templateKinds),
-    body: requiredText(MAX_TEMPLATE_LENGTH),
-    language: language.optional(),
-    projectId: id.nullable().optional(),
-    isDefault: z.boolean().optional(),
-  }),
-  output: template,
+  path: '/sales/:id/requests',
+  summary: 'Ask the buyers for a file, by mail and in the portal',
+  access: TEAM,
+  body: z.object({ name: requiredText(150), dueOn: day }),
+  output: saleDocument,
   creates: true,
-  errors: ['template_invalid'],
+  errors: ['sale_not_approved'],
+})
+
+export const provideFile = defineRoute({
+  method: 'POST',
+  path: '/documents/:id/file',
+  summary: 'Answer a request with a PDF or a picture, as a buyer or on their behalf',
+  access: ['admin', 'staff', 'client'],
+  upload: true,
+  output: saleDocument,
+  creates: true,
+  errors: ['file_type_not_accepted', 'request_changed'],
+})
+
+export const reviewFile = defineRoute({
+  method: 'POST',
+  path: '/documents/:id/review',
+  summary: 'Accept the answer to a request, or refuse it with a reason, which asks for it again',
+  access: TEAM,
+  body: z
+    .object({ accepted: z.boolean(), reason: optional(text(1000)) })
+    .refine(({ accepted, reason }) => accepted || reason, { path: ['reason'], message: 'required' }),
+  output: saleDocument,
+  errors: ['request_changed'],
+})
+
+export const remindOfRequest = defineRoute({
+  method: 'POST',
+  path: '/documents/:id/reminder',
+  summary: 'Mail an open request to the buyers again',
+  access: TEAM,
+  output: saleDocument,
+  errors: ['request_changed'],
+})
+
+export const withdrawRequest = defineRoute({
+  method: 'DELETE',
+  path: '/documents/:id',
+  summary: 'Withdraw a request that is still open',
+  access: TEAM,
+  errors: ['request_changed'],
+})
+
+export const getContractChanges = defineRoute({
+  method: 'GET',
+  path: '/sales/:id/contract-changes',
+  summary: 'List the values that have changed since the contract was made, if it would now read differently',
+  access: TEAM,
+  output: z.object({
+    changes: z.array(z.object({ field: z.string(), from: z.string().nullable(), to: z.string().nullable() })),
+  }),
 })

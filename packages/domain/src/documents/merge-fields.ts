@@ -67,7 +67,10 @@ export const mergeFields = {
   annexes: ['name'],
 } as const
 
-const mergeLists = ['buyers', 'units', 'vatLines', 'annexes'] as const
+export const mergeLists = ['buyers', 'units', 'vatLines', 'annexes'] as const
+
+/** These say yes or no, for `{% if %}`. */
+export const mergeConditions = ['frenchLaw', 'hasDiscount', 'usesLoan', 'hasDeposit']
 
 type Group = keyof typeof mergeFields
 

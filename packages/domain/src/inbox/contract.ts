@@ -14,6 +14,8 @@ const notification = z.object({
   targetId: id,
   text: z.string(),
   read: z.boolean(),
+  /** The reader did it themselves. */
+  own: z.boolean(),
   at: instant,
 })
 export type Notification = z.output<typeof notification>
@@ -38,6 +40,15 @@ export const readNotification = defineRoute({
 export const readAllNotifications = defineRoute({
   method: 'POST',
   path: '/notifications/read',
-  summary: 'Mark all of the user’s notifications as read',
+  summary: 'Mark all of the user’s notifications as read, or those about one record',
   access: EVERYONE,
+  body: z.object({ targetId: id.optional() }),
+})
+
+export const registerDevice = defineRoute({
+  method: 'POST',
+  path: '/devices',
+  summary: 'Have Expo push this session’s notifications to a phone, if the server is set up for it',
+  access: EVERYONE,
+  body: z.object({ token: z.string().regex(/^Expo(nent)?PushToken\[[\w-]{1,100}\]$/) }),
 })

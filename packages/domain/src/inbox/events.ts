@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { cents } from '../fields.ts'
+import { cents, id } from '../fields.ts'
 import { saleSteps } from '../sales/steps.ts'
 
 export const notificationTypes = ['option', 'sale', 'step', 'message', 'registration'] as const
@@ -24,6 +24,12 @@ export const eventKinds = {
   stepReached: { type: 'step', targetType: 'sale' },
   stepUndone: { type: 'step', targetType: 'sale' },
   documentAdded: { type: 'sale', targetType: 'sale' },
+  fileUploaded: { type: 'sale', targetType: 'sale' },
+  fileRequested: { type: 'sale', targetType: 'sale' },
+  fileAccepted: { type: 'sale', targetType: 'sale' },
+  fileRefused: { type: 'sale', targetType: 'sale' },
+  messagePosted: { type: 'message', targetType: 'sale' },
+  registrationExpired: { type: 'registration', targetType: 'contact' },
   registrationAccepted: { type: 'registration', targetType: 'contact' },
   registrationRefused: { type: 'registration', targetType: 'contact' },
 } as const satisfies Record<string, { type: NotificationType; targetType: TargetType }>
@@ -38,3 +44,12 @@ export const notificationParams = z.object({
   amount: cents.optional(),
 })
 export type NotificationParams = z.output<typeof notificationParams>
+
+/** What the channel and a system notification carry. The app routes on it when it is tapped. */
+export const notificationPayload = z.object({
+  type: z.enum(notificationTypes),
+  targetType: z.enum(targetTypes),
+  targetId: id,
+})
+
+export type NotificationPayload = z.output<typeof notificationPayload>

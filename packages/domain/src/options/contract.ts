@@ -93,3 +93,11 @@ export const handOverOption = defineRoute({
   output: option,
   errors: ['option_ended'],
 })
+
+export const getQuota = defineRoute({
+  method: 'GET',
+  path: '/me/quota',
+  summary: 'Read how many options the partner may hold, null if unlimited, and how many they do',
+  access: ['partner'],
+  output: z.object({ quota: z.int().nullable(), active: z.int() }),
+})

@@ -9,6 +9,7 @@ export type RegistrationStatus = (typeof registrationStatuses)[number]
 const registration = z.object({
   id,
   contactId: id,
+  contactName: z.string(),
   projectId: id,
   projectName: z.string(),
   partnerId: id,

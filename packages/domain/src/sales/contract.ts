@@ -36,7 +36,7 @@ const saleLine = z.object({
 })
 export type SaleLine = z.output<typeof saleLine>
 
-const saleSummary = z.object({
+export const saleSummary = z.object({
   id,
   unitId: id,
   lot: z.string(),
@@ -77,7 +77,7 @@ const saleEvent = z.object({
   on: day,
   at: instant,
   reason: z.enum(cancelReasons).nullable(),
-  /** Never given to clients. A partner gets the note of a rejection only. */
+  /** Never given to clients. A partner gets the note of a send-back or a rejection only. */
   note: z.string().nullable(),
 })
 export type SaleEvent = z.output<typeof saleEvent>
@@ -94,6 +94,7 @@ export const saleActions = [
   'generateDocument',
   'replaceContract',
   'uploadDocument',
+  'requestFile',
 ] as const
 export type SaleAction = (typeof saleActions)[number]
 
@@ -104,6 +105,8 @@ const saleBuyer = saleSummary.shape.buyers.element.extend({
   hasAccount: z.boolean(),
   /** The open invitation to the portal. Given to the team only. */
   invitationCode: z.string().nullable(),
+  /** The mail with that invitation could not be delivered. */
+  mailFailed: z.boolean(),
 })
 export type SaleBuyer = z.output<typeof saleBuyer>
 
@@ -259,9 +262,9 @@ export const changeStep = defineRoute({
 export const inviteBuyer = defineRoute({
   method: 'POST',
   path: '/sales/:id/invitations',
-  summary: 'Get a buyer’s invitation to the portal, making a new one if none is open',
+  summary: 'Get a buyer’s invitation to the portal, making and mailing a new one if none is open',
   access: TEAM,
-  body: z.object({ contactId: id }),
+  body: z.object({ contactId: id, resend: z.boolean().optional() }),
   output: z.object({ invitationCode: z.string() }),
   errors: ['sale_not_approved', 'account_already_in_use'],
 })

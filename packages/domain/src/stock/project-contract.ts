@@ -32,7 +32,7 @@ const unitCounts = z.object({
 })
 export type UnitCounts = z.output<typeof unitCounts>
 
-const projectSummary = z.object({
+export const projectSummary = z.object({
   id,
   orgId: id,
   name: z.string(),
@@ -51,7 +51,7 @@ export type Annex = z.output<typeof annex>
 
 const projectActions = ['edit', 'addUnit'] as const
 
-const project = projectSummary.extend({
+export const project = projectSummary.extend({
   address: z.string().nullable(),
   postcode: z.string().nullable(),
   sellingCompany: z.string().nullable(),

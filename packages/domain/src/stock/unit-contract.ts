@@ -42,7 +42,7 @@ function checkUnit(
 
 export const newUnit = unitFields.superRefine(checkUnit)
 
-const unitSummary = z.object({
+export const unitSummary = z.object({
   id,
   projectId: id,
   projectName: z.string(),
@@ -76,6 +76,7 @@ const unitEventKinds = [
   'optionReleased',
   'optionExpired',
   'saleStep',
+  'leftSale',
 ] as const
 export type UnitEventKind = (typeof unitEventKinds)[number]
 
@@ -183,7 +184,7 @@ export const setPlan = defineRoute({
   access: ADMINS,
   upload: true,
   output: unit,
-  errors: ['file_type_not_accepted'],
+  errors: ['file_type_not_accepted', 'file_unreadable'],
 })
 
 export const getPlan = defineRoute({

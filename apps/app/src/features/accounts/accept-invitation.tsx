@@ -54,7 +54,7 @@ export function AcceptInvitation({ code, invitation, onLinked }: InvitationProps
   }
 
   function linkThenEnter(opened: Session) {
-    send(linkInvitation, { body: { code } }, opened.token).then(
+    send(linkInvitation, { body: { code } }, { token: opened.token }).then(
       () => (opened.user.id === user?.id ? onLinked() : enter(opened)),
       showFailure,
     )

@@ -3,14 +3,15 @@ import { inviteUser, type User } from '@crm/domain/accounts/user-contract'
 import { t } from '@lingui/core/macro'
 import { useState } from 'react'
 import { useRouteForm } from '../../data/forms'
+import { session } from '../../data/session'
 import { Button } from '../../ui/button'
 import { Dialog } from '../../ui/dialog'
 import { ChoiceField } from '../../ui/form/choice-field'
 import { FormDialog } from '../../ui/form/form'
 import { TextField } from '../../ui/form/text-field'
 import { Text } from '../../ui/text'
-import { InvitationCode } from './invitation-code'
 import { roleLabel } from './labels'
+import { InvitationCode } from './one-time-code'
 import { ReachFields } from './reach-fields'
 
 export function InviteDialog({ onClose }: { onClose: () => void }) {
@@ -30,7 +31,11 @@ export function InviteDialog({ onClose }: { onClose: () => void }) {
         onClose={onClose}
         footer={<Button label={t`Done`} onPress={onClose} />}
       >
-        <Text>{t`Send ${name} the link or the code. It works once, for 14 days.`}</Text>
+        <Text>
+          {session.server?.sendsMail
+            ? t`It is on its way to ${name} by e-mail. It works once, for 14 days.`
+            : t`Send ${name} the link or the code. It works once, for 14 days.`}
+        </Text>
         <InvitationCode code={invited.invitationCode} />
       </Dialog>
     )

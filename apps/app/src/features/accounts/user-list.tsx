@@ -5,20 +5,38 @@ import { useState } from 'react'
 import { useList } from '../../data/queries'
 import { Avatar } from '../../ui/avatar'
 import { Chip } from '../../ui/chip'
+import { Toggle } from '../../ui/filters'
 import { Item } from '../../ui/item'
+import { Row, Stack } from '../../ui/layout'
 import { List } from '../../ui/list'
 import { SearchBox } from '../../ui/search-box'
+import { useTheme } from '../../ui/theme'
 import { roleLabel } from './labels'
 import { UserDialog } from './user-dialog'
 
 export function UserList() {
+  const { wide } = useTheme()
   const [q, setQ] = useState('')
   const [openId, setOpenId] = useState<string>()
-  const list = useList(listUsers, { query: { q } })
+  const [role, setRole] = useState<'client'>()
+  const list = useList(listUsers, { query: { q, role } })
   const open = list.items?.find(({ id }) => id === openId)
   return (
     <>
-      <SearchBox label={t`Name or e-mail`} value={q} onChange={setQ} width={280} />
+      <Row wrap={!wide}>
+        <Stack style={!wide && { width: '100%' }}>
+          <SearchBox label={t`Name or e-mail`} value={q} onChange={setQ} width={280} />
+        </Stack>
+        <Toggle<'client' | undefined>
+          label={t`Role`}
+          value={role}
+          onChange={setRole}
+          choices={[
+            { value: undefined, label: t`Team and partners` },
+            { value: 'client', label: t`Buyers` },
+          ]}
+        />
+      </Row>
       <List
         list={list}
         empty={{ icon: Users, title: t`No users yet` }}
@@ -50,7 +68,8 @@ export function UserList() {
   )
 }
 
-function projectsText({ projectIds }: User): string {
+function projectsText({ role, projectIds }: User): string {
+  if (role === 'client') return ''
   if (projectIds === null) return t`All projects`
   const count = projectIds.length
   return plural(count, { one: '# project', other: '# projects' })
@@ -58,5 +77,11 @@ function projectsText({ projectIds }: User): string {
 
 function UserChip({ user }: { user: User }) {
   if (!user.active) return <Chip tone="grey" label={t`Deactivated`} />
-  return user.joined ? <Chip tone="green" label={t`Active`} /> : <Chip tone="amber" label={t`Invited`} />
+  if (user.mailFailed) return <Chip tone="red" label={t`E-mail failed`} />
+  if (user.joined) return <Chip tone="green" label={t`Active`} />
+  return user.invitationCode === null ? (
+    <Chip tone="grey" label={t`No invitation`} />
+  ) : (
+    <Chip tone="amber" label={t`Invited`} />
+  )
 }

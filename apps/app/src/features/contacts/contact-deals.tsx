@@ -2,14 +2,14 @@ import { listOptions } from '@crm/domain/options/contract'
 import { listRegistrations } from '@crm/domain/registrations/contract'
 import { listSales } from '@crm/domain/sales/contract'
 import { t } from '@lingui/core/macro'
-import { dayOfMoment, shortDay } from '../../data/dates'
 import { paths } from '../../data/paths'
 import { useList } from '../../data/queries'
 import { Divided } from '../../ui/card'
-import { Chip } from '../../ui/chip'
 import { Item } from '../../ui/item'
 import { Stack } from '../../ui/layout'
 import { Text } from '../../ui/text'
+import { OptionChip } from '../options/option-chip'
+import { RegistrationChip } from '../registrations/registration-chip'
 import { StepChip } from '../sales/step-chip'
 
 /** A contact's sales, options and registrations. With none, it takes no room. */
@@ -21,11 +21,6 @@ export function ContactDeals({ contactId }: { contactId: string }) {
   const registrations = useList(listRegistrations, { query }).items ?? []
   if (sales.length + options.length + registrations.length === 0) return null
 
-  const ended = <Chip tone="grey" label={t`Ended`} />
-  const until = (moment: string) => {
-    const day = shortDay(dayOfMoment(moment))
-    return t`Until ${day}`
-  }
   return (
     <Stack>
       <Text heading={3}>{t`Deals`}</Text>
@@ -45,7 +40,7 @@ export function ContactDeals({ contactId }: { contactId: string }) {
             title={t`Option on lot ${lot}`}
             detail={projectName}
             href={paths.unit(unitId)}
-            trailing={status === 'active' ? <Chip tone="amber" label={until(expiresAt)} /> : ended}
+            trailing={<OptionChip option={{ status, expiresAt }} />}
           />
         ))}
         {registrations.map(({ id, partnerName, projectName, status, expiresAt }) => (
@@ -53,13 +48,7 @@ export function ContactDeals({ contactId }: { contactId: string }) {
             key={id}
             title={t`Registration by ${partnerName}`}
             detail={projectName}
-            trailing={
-              {
-                accepted: <Chip tone="green" label={until(expiresAt)} />,
-                refused: <Chip tone="red" label={t`Refused`} />,
-                expired: ended,
-              }[status]
-            }
+            trailing={<RegistrationChip registration={{ status, expiresAt }} />}
           />
         ))}
       </Divided>

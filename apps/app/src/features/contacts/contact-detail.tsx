@@ -3,6 +3,7 @@ import { formatPhone } from '@crm/domain/contacts/phone'
 import { t } from '@lingui/core/macro'
 import { currentFormats } from '../../platform/language'
 import { Divided, Fact } from '../../ui/card'
+import { RegisterClientButton } from '../registrations/register-client-button'
 import { ContactDeals } from './contact-deals'
 import { ContactNotes } from './contact-notes'
 import { maritalStatusLabel } from './labels'
@@ -21,6 +22,7 @@ export function ContactDetail({ contact }: { contact: Contact }) {
           ) : null,
         )}
       </Divided>
+      <RegisterClientButton contact={contact} />
       <ContactDeals contactId={contact.id} />
       <ContactNotes contact={contact} />
     </>

@@ -1,5 +1,6 @@
 import { type Contact, createContact, editContact, newContact } from '@crm/domain/contacts/contract'
 import { formatPhone } from '@crm/domain/contacts/phone'
+import type { Named } from '@crm/domain/fields'
 import { t } from '@lingui/core/macro'
 import Plus from 'lucide-react-native/icons/plus'
 import { useState } from 'react'
@@ -11,13 +12,15 @@ import { FormDialog } from '../../ui/form/form'
 import { TextField } from '../../ui/form/text-field'
 import { Row } from '../../ui/layout'
 import { CivilFields, type ContactValues, MainFields } from './contact-fields'
+import { DuplicateWarning } from './duplicate-warning'
 
 interface ContactDialogProps {
   /** The contact to edit. Without it, one is created. */
   contact?: Contact
   /** What was being searched for, to start a new contact from. */
   typedName?: string
-  onSaved: (contact: Contact) => void
+  /** Also given the existing contact that is chosen instead of a new one. */
+  onSaved: (contact: Named) => void
   onClose: () => void
 }
 
@@ -68,6 +71,7 @@ export function ContactDialog({ contact, typedName = '', onSaved, onClose }: Con
         company={company}
         emailLocked={contact?.actions.includes('editEmail') === false}
       />
+      <DuplicateWarning control={control} exceptId={contact?.id} onUse={contact ? undefined : onSaved} />
       {!contact && <TextField control={control} name="notes" kind="paragraph" label={t`Notes`} />}
       {unfolded ? (
         <CivilFields control={control} company={company} />
@@ -76,7 +80,7 @@ export function ContactDialog({ contact, typedName = '', onSaved, onClose }: Con
           <Button
             kind="quiet"
             icon={Plus}
-            label={t`Address and civil status`}
+            label={company ? t`Address and language` : t`Address and civil status`}
             onPress={() => setUnfolded(true)}
           />
         </Row>

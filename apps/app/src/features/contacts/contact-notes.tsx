@@ -1,10 +1,10 @@
-import { addNote, type Contact, MAX_NOTE_LENGTH } from '@crm/domain/contacts/contract'
+import { type Contact, MAX_NOTE_LENGTH } from '@crm/domain/contacts/contract'
 import { t } from '@lingui/core/macro'
 import { observer } from 'mobx-react-lite'
-import { useWrite } from '../../data/actions'
 import { dayAndTime } from '../../data/dates'
 import { fieldErrorText } from '../../data/field-error-text'
-import { draftAt } from '../../data/unsent'
+import { queueNote } from '../../data/note-queue'
+import { draftAt, unsent } from '../../data/unsent'
 import { Button } from '../../ui/button'
 import { Input } from '../../ui/form/input'
 import { Row, Stack } from '../../ui/layout'
@@ -12,9 +12,16 @@ import { Text } from '../../ui/text'
 
 export const ContactNotes = observer(function ContactNotes({ contact }: { contact: Contact }) {
   const [draft, setDraft] = draftAt(`note:${contact.id}`)
-  const add = useWrite(addNote)
+  const queued = unsent().notes.filter(
+    ({ id, contactId }) => contactId === contact.id && !contact.notes.some((note) => note.id === id),
+  )
   const tooLong = draft.length > MAX_NOTE_LENGTH
-  const save = () => add.run({ params: { id: contact.id }, body: { text: draft } }, () => setDraft(''))
+
+  function save() {
+    queueNote(contact, draft.trim())
+    setDraft('')
+  }
+
   return (
     <Stack gap={16}>
       <Stack gap={8}>
@@ -30,10 +37,16 @@ export const ContactNotes = observer(function ContactNotes({ contact }: { contac
         />
         {draft.trim() !== '' && (
           <Row>
-            <Button label={t`Save note`} disabled={tooLong} pending={add.pending} onPress={save} />
+            <Button label={t`Save note`} disabled={tooLong} onPress={save} />
           </Row>
         )}
       </Stack>
+      {queued.reverse().map(({ id, text }) => (
+        <Stack key={id}>
+          <Text selectable>{text}</Text>
+          <Text size="small" color="amber">{t`Waiting to be sent`}</Text>
+        </Stack>
+      ))}
       {contact.notes.map(({ id, text, authorName, at }) => (
         <Stack key={id}>
           <Text selectable>{text}</Text>

@@ -67,3 +67,13 @@ export function ContactPicker({
     </Stack>
   )
 }
+
+export function ChosenContact({ contact: { name }, onChange }: { contact: Named; onChange?: () => void }) {
+  return (
+    <Item
+      title={name}
+      leading={<Avatar name={name} />}
+      trailing={onChange && <Button kind="quiet" label={t`Change`} onPress={onChange} />}
+    />
+  )
+}

@@ -1,4 +1,4 @@
-import { type Contact, getContact } from '@crm/domain/contacts/contract'
+import { getContact } from '@crm/domain/contacts/contract'
 import type { Named } from '@crm/domain/fields'
 import { t } from '@lingui/core/macro'
 import Pencil from 'lucide-react-native/icons/pencil'
@@ -13,15 +13,15 @@ export function EditContactButton({
   onSaved,
 }: {
   contact: Named
-  onSaved: (contact: Contact) => void
+  onSaved?: (contact: Named) => void
 }) {
   const { data: contact } = useRead(getContact, { params: { id } })
   const [editing, setEditing] = useState(false)
   if (!contact?.actions.includes('edit')) return null
 
-  function saved(edited: Contact) {
+  function saved(edited: Named) {
     setEditing(false)
-    onSaved(edited)
+    onSaved?.(edited)
   }
 
   return (

@@ -12,6 +12,6 @@ export function maritalStatusLabel(status: MaritalStatus): string {
   }[status]
 }
 
-export function howToReach({ email, phone }: Pick<ContactSummary, 'email' | 'phone'>): string {
+export function howToReach({ email, phone }: Partial<Pick<ContactSummary, 'email' | 'phone'>>): string {
   return [phone && formatPhone(phone), email].filter(Boolean).join(' · ')
 }

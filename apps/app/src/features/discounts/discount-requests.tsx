@@ -48,8 +48,8 @@ function RequestNotice({ request, named }: { request: DiscountRequest; named: bo
       {comment !== '' && <Text color="amber">{comment}</Text>}
       {request.actions.includes('decide') && (
         <Row wrap>
-          <Button label={t`Approve discount`} disabled={decide.pending} onPress={() => answer(true)} />
-          <Button label={t`Refuse`} disabled={decide.pending} onPress={() => answer(false)} />
+          <Button label={t`Approve discount`} disabled={decide.pending} writes onPress={() => answer(true)} />
+          <Button label={t`Refuse`} disabled={decide.pending} writes onPress={() => answer(false)} />
         </Row>
       )}
     </Notice>

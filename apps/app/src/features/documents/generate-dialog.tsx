@@ -1,15 +1,21 @@
-import { audiences, generateDocument, listTemplates } from '@crm/domain/documents/contract'
+import { generateDocument } from '@crm/domain/documents/contract'
+import { listTemplates } from '@crm/domain/documents/template-contract'
 import type { Sale } from '@crm/domain/sales/contract'
 import { t } from '@lingui/core/macro'
 import { useRouteForm } from '../../data/forms'
+import { useMe } from '../../data/me'
 import { useList } from '../../data/queries'
+import { isRefusal } from '../../data/transport'
 import { toast } from '../../platform/toast'
 import { ChoiceField } from '../../ui/form/choice-field'
 import { FormDialog } from '../../ui/form/form'
+import { Item } from '../../ui/item'
 import { Pending } from '../../ui/states'
-import { audienceLabel } from './labels'
+import { EditContactButton } from '../contacts/edit-contact-button'
+import { audienceChoices } from './labels'
 
 export function GenerateDialog({ sale, onClose }: { sale: Sale; onClose: () => void }) {
+  const { role } = useMe()
   const templates = useList(listTemplates, { query: { projectId: sale.projectId } }, { whole: true })
   const form = useRouteForm(generateDocument, {
     params: { id: sale.id },
@@ -23,6 +29,12 @@ export function GenerateDialog({ sale, onClose }: { sale: Sale; onClose: () => v
     ({ kind }) => kind !== 'contract' || sale.actions.includes('replaceContract'),
   )
   const chosen = usable?.find(({ id }) => id === form.watch('templateId'))
+  const missing = isRefusal(form.error, 'merge_fields_missing') ? form.error.problem.fields : []
+  const lacking = sale.buyers.filter((_, index) =>
+    missing.some(
+      (field) => field.startsWith(`buyers[${index}].`) || (index === 0 && field.startsWith('buyer.')),
+    ),
+  )
   const choices = usable?.map(({ id, name, kind }) => ({
     value: id,
     label: name,
@@ -46,9 +58,17 @@ export function GenerateDialog({ sale, onClose }: { sale: Sale; onClose: () => v
           control={form.control}
           name="audience"
           label={t`Who can read it`}
-          choices={audiences.map((value) => ({ value, label: audienceLabel(value) }))}
+          choices={audienceChoices(role, sale)}
         />
       )}
+      {lacking.map((buyer) => (
+        <Item
+          key={buyer.id}
+          title={buyer.name}
+          detail={t`Complete this buyer’s details, then generate again.`}
+          trailing={<EditContactButton contact={buyer} />}
+        />
+      ))}
     </FormDialog>
   )
 }

@@ -1,5 +1,9 @@
+import type { Role } from '@crm/domain/accounts/roles'
 import type { Audience } from '@crm/domain/documents/contract'
+import { audiencesOf, reaches } from '@crm/domain/documents/policy'
+import type { Sale } from '@crm/domain/sales/contract'
 import { t } from '@lingui/core/macro'
+import type { Choice } from '../../ui/menu'
 
 export function audienceLabel(audience: Audience): string {
   return {
@@ -8,4 +12,11 @@ export function audienceLabel(audience: Audience): string {
     buyer: t`Team and buyer`,
     all: t`Everyone on the sale`,
   }[audience]
+}
+
+/** The narrowest first. A sale with no partner has no audience with one. */
+export function audienceChoices(role: Role, { partner }: Pick<Sale, 'partner'>): Choice<Audience>[] {
+  return audiencesOf[role]
+    .filter((audience) => partner || !reaches(audience, 'partner'))
+    .map((value) => ({ value, label: audienceLabel(value) }))
 }

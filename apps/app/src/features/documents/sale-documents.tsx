@@ -1,47 +1,50 @@
-import { generateDocument, listDocuments } from '@crm/domain/documents/contract'
+import { listDocuments } from '@crm/domain/documents/contract'
 import type { Sale } from '@crm/domain/sales/contract'
 import { t } from '@lingui/core/macro'
 import { useState } from 'react'
-import { useWrite } from '../../data/actions'
 import { useMe } from '../../data/me'
 import { useList } from '../../data/queries'
 import { Button } from '../../ui/button'
 import { Divided } from '../../ui/card'
 import { Row, Stack } from '../../ui/layout'
-import { Notice } from '../../ui/notice'
 import { Pending } from '../../ui/states'
+import { ContractNotice } from './contract-notice'
 import { DocumentRow } from './document-row'
 import { GenerateDialog } from './generate-dialog'
+import { RequestDialog } from './request-dialog'
 import { UploadButton } from './upload-button'
 
 export function SaleDocuments({ sale }: { sale: Sale }) {
   const buyer = useMe().role === 'client'
   const list = useList(listDocuments, { params: { id: sale.id } }, { whole: true })
-  const [generating, setGenerating] = useState(false)
+  const [open, setOpen] = useState<'generate' | 'request'>()
+  const close = () => setOpen(undefined)
   const [withEarlier, setWithEarlier] = useState(false)
   if (!list.items || list.outdated) return <Pending {...list} rows={1} />
 
-  const current = list.items.filter(({ superseded }) => !superseded)
+  // A buyer's open requests stand at the top of the portal.
+  const all = list.items.filter(({ status }) => !buyer || status !== 'requested')
+  const current = all.filter(({ superseded }) => !superseded)
   const canGenerate = sale.actions.includes('generateDocument')
-  const draft = current.find((document) => document.draft)
-  const canFinalize = sale.actions.includes('replaceContract') && sale.missingLegalDetails.length === 0
+  const contract = current.find(({ kind }) => kind === 'contract')
 
   return (
     <Stack gap={8}>
       <Divided>
-        {(withEarlier ? list.items : current).map((document) => (
-          <DocumentRow key={document.id} document={document} />
+        {(withEarlier ? all : current).map((document) => (
+          <DocumentRow key={document.id} sale={sale} document={document} />
         ))}
       </Divided>
-      {canFinalize && draft?.templateId && (
-        <FinalContractOffer saleId={sale.id} templateId={draft.templateId} />
-      )}
+      {contract && <ContractNotice sale={sale} contract={contract} />}
       <Row wrap>
-        {canGenerate && <Button label={t`Generate`} onPress={() => setGenerating(true)} />}
-        {sale.actions.includes('uploadDocument') && (
-          <UploadButton saleId={sale.id} label={buyer ? t`Send a document` : t`Upload`} />
+        {canGenerate && <Button writes label={t`Generate`} onPress={() => setOpen('generate')} />}
+        {sale.actions.includes('requestFile') && (
+          <Button writes label={t`Request from buyer`} onPress={() => setOpen('request')} />
         )}
-        {current.length < list.items.length && (
+        {sale.actions.includes('uploadDocument') && (
+          <UploadButton sale={sale} label={buyer ? t`Send a document` : t`Upload`} />
+        )}
+        {current.length < all.length && (
           <Button
             kind="quiet"
             label={withEarlier ? t`Hide earlier versions` : t`Show earlier versions`}
@@ -49,22 +52,8 @@ export function SaleDocuments({ sale }: { sale: Sale }) {
           />
         )}
       </Row>
-      {generating && <GenerateDialog sale={sale} onClose={() => setGenerating(false)} />}
+      {open === 'generate' && <GenerateDialog sale={sale} onClose={close} />}
+      {open === 'request' && <RequestDialog saleId={sale.id} onClose={close} />}
     </Stack>
-  )
-}
-
-function FinalContractOffer({ saleId, templateId }: { saleId: string; templateId: string }) {
-  const generate = useWrite(generateDocument)
-  return (
-    <Notice tone="amber" text={t`This contract is a draft, and the project now lacks nothing.`}>
-      <Row>
-        <Button
-          label={t`Generate the final contract`}
-          pending={generate.pending}
-          onPress={() => generate.run({ params: { id: saleId }, body: { templateId } })}
-        />
-      </Row>
-    </Notice>
   )
 }

@@ -1,41 +1,35 @@
 import { type Audience, uploadDocument } from '@crm/domain/documents/contract'
-import { uploadAudiences } from '@crm/domain/documents/policy'
-import { PDF_OR_PICTURE } from '@crm/domain/fields'
+import type { Sale } from '@crm/domain/sales/contract'
 import { t } from '@lingui/core/macro'
-import Upload from 'lucide-react-native/icons/upload'
 import { useState } from 'react'
 import { useForm } from 'react-hook-form'
-import { showFailure, useWrite } from '../../data/actions'
+import { useWrite } from '../../data/actions'
 import { errorText } from '../../data/error-text'
 import { useMe } from '../../data/me'
-import { type PickedFile, pickFile } from '../../platform/files'
+import type { PickedFile } from '../../platform/files'
 import { toast } from '../../platform/toast'
-import { Button } from '../../ui/button'
 import { ChoiceField } from '../../ui/form/choice-field'
 import { FormDialog } from '../../ui/form/form'
 import { Text } from '../../ui/text'
-import { audienceLabel } from './labels'
+import { audienceChoices } from './labels'
+import { PickFileButton } from './pick-file-button'
 
-export function UploadButton({ saleId, label }: { saleId: string; label: string }) {
+export function UploadButton({ sale, label }: { sale: Sale; label: string }) {
   const [file, setFile] = useState<PickedFile | null>(null)
   return (
     <>
-      <Button
-        icon={Upload}
-        label={label}
-        onPress={() => void pickFile(PDF_OR_PICTURE).then(setFile, showFailure)}
-      />
-      {file && <UploadDialog saleId={saleId} file={file} onClose={() => setFile(null)} />}
+      <PickFileButton label={label} onPick={setFile} />
+      {file && <UploadDialog sale={sale} file={file} onClose={() => setFile(null)} />}
     </>
   )
 }
 
-function UploadDialog({ saleId, file, onClose }: { saleId: string; file: PickedFile; onClose: () => void }) {
-  const audiences = uploadAudiences[useMe().role]
+function UploadDialog({ sale, file, onClose }: { sale: Sale; file: PickedFile; onClose: () => void }) {
+  const audiences = audienceChoices(useMe().role, sale)
   const { control, getValues } = useForm<{ audience: Audience }>({
-    defaultValues: { audience: audiences[0] },
+    defaultValues: { audience: audiences[0]?.value },
   })
-  const { send, pending } = useWrite(uploadDocument)
+  const { send, pending, progress } = useWrite(uploadDocument)
   const [failure, setFailure] = useState<string | null>(null)
 
   function sent() {
@@ -43,25 +37,20 @@ function UploadDialog({ saleId, file, onClose }: { saleId: string; file: PickedF
     onClose()
   }
   const submit = () =>
-    void send({ params: { id: saleId }, query: getValues(), file }).then(sent, (error: unknown) =>
+    void send({ params: { id: sale.id }, query: getValues(), file }).then(sent, (error: unknown) =>
       setFailure(errorText(error)),
     )
 
   return (
     <FormDialog
       title={t`Add a document`}
-      form={{ submit, pending, failure, unsaved: false }}
+      form={{ submit, pending, progress, failure, unsaved: false }}
       submit={{ label: t`Send the file` }}
       onClose={onClose}
     >
       <Text strong>{file.name}</Text>
       {audiences.length > 1 ? (
-        <ChoiceField
-          control={control}
-          name="audience"
-          label={t`Who can read it`}
-          choices={audiences.map((value) => ({ value, label: audienceLabel(value) }))}
-        />
+        <ChoiceField control={control} name="audience" label={t`Who can read it`} choices={audiences} />
       ) : (
         <Text color="muted">{t`Only the sales team and this purchase’s buyers can read it.`}</Text>
       )}

@@ -3,7 +3,7 @@ import { t } from '@lingui/core/macro'
 import Inbox from 'lucide-react-native/icons/inbox'
 import { useWrite } from '../../data/actions'
 import { dayAndTime } from '../../data/dates'
-import { paths } from '../../data/paths'
+import { useMe } from '../../data/me'
 import { useList } from '../../data/queries'
 import { useLanguage } from '../../platform/language'
 import { Chip } from '../../ui/chip'
@@ -11,15 +11,17 @@ import { Row, Stack } from '../../ui/layout'
 import { useFollowLink } from '../../ui/links'
 import { List } from '../../ui/list'
 import { Text } from '../../ui/text'
+import { targetOf } from './targets'
 
 export function NotificationList() {
+  const { role } = useMe()
   const list = useList(listNotifications, { query: { language: useLanguage() } })
   const markRead = useWrite(readNotification)
   const follow = useFollowLink()
 
   function open(notification: Notification) {
     if (!notification.read) markRead.run({ params: { id: notification.id } })
-    follow(targetOf(notification))
+    follow(targetOf(notification, role))
   }
 
   return (
@@ -28,9 +30,12 @@ export function NotificationList() {
       empty={{
         icon: Inbox,
         title: t`Nothing new`,
-        text: t`Options, reservations and steps on your projects appear here.`,
+        text:
+          role === 'client'
+            ? t`Steps, documents and messages of your purchase appear here.`
+            : t`Options, reservations and steps on your projects appear here.`,
       }}
-      href={targetOf}
+      href={(notification) => targetOf(notification, role)}
       onSelect={open}
       row={({ text, at, read }) => (
         <Row style={{ paddingVertical: 10 }}>
@@ -45,8 +50,4 @@ export function NotificationList() {
       )}
     />
   )
-}
-
-function targetOf({ targetType, targetId }: Notification): string {
-  return paths[targetType](targetId)
 }

@@ -8,15 +8,13 @@ import { now } from '../../data/clock'
 import { useRouteForm } from '../../data/forms'
 import { useMe } from '../../data/me'
 import { toast } from '../../platform/toast'
-import { Avatar } from '../../ui/avatar'
-import { Button } from '../../ui/button'
 import { FormDialog } from '../../ui/form/form'
 import { TextField } from '../../ui/form/text-field'
-import { Item } from '../../ui/item'
 import { Notice } from '../../ui/notice'
-import { ContactPicker } from '../contacts/contact-picker'
+import { ChosenContact, ContactPicker } from '../contacts/contact-picker'
 import { RegistrationWarning } from '../contacts/registration-warning'
 import { optionEnd } from './option-end'
+import { QuotaNotice } from './quota-notice'
 
 export function PlaceOptionDialog({ unit, onClose }: { unit: UnitSummary; onClose: () => void }) {
   const { optionDays, timeZone } = useMe().organization
@@ -43,13 +41,10 @@ export function PlaceOptionDialog({ unit, onClose }: { unit: UnitSummary; onClos
       onClose={onClose}
     >
       <Notice tone="amber" text={optionEnd(addCalendarDays(now(), optionDays, timeZone))} />
+      <QuotaNotice />
       {contact ? (
         <>
-          <Item
-            title={contact.name}
-            leading={<Avatar name={contact.name} />}
-            trailing={<Button kind="quiet" label={t`Change`} onPress={() => setContact(null)} />}
-          />
+          <ChosenContact contact={contact} onChange={() => setContact(null)} />
           <RegistrationWarning contactId={contact.id} projectId={unit.projectId} />
           <TextField control={form.control} name="comment" kind="paragraph" label={t`Comment (optional)`} />
         </>

@@ -19,6 +19,7 @@ export function ReleaseOptionDialog({ option, onClose }: { option: Option; onClo
       cancelLabel={t`Keep option`}
       confirm={{
         kind: 'danger',
+        writes: true,
         label: t`Release option`,
         pending,
         onPress: () => run({ params: { id } }, done),

@@ -13,12 +13,14 @@ import { Text } from '../../ui/text'
 import { radius, useTheme } from '../../ui/theme'
 import { ReachButtons } from '../contacts/reach-buttons'
 import { SaleDocuments } from '../documents/sale-documents'
+import { Discussion } from '../messages/discussion'
 import { lotsLabel } from '../sales/labels'
 import { PriceSummary } from '../sales/price-summary'
 import { CancelledNotice } from '../sales/sale-notices'
 import { stopsOf } from '../sales/timeline'
 import { typeAndSurface } from '../stock/labels'
 import { Plan } from '../stock/plan'
+import { RequestedFiles } from './requested-files'
 
 export function Purchase({ saleId }: { saleId: string }) {
   const read = useRead(getSale, { params: { id: saleId } })
@@ -27,6 +29,7 @@ export function Purchase({ saleId }: { saleId: string }) {
       {(sale) => (
         <>
           <HomeCard sale={sale} />
+          <RequestedFiles saleId={sale.id} />
           {sale.step === 'cancelled' ? (
             <CancelledNotice sale={sale} />
           ) : (
@@ -39,6 +42,9 @@ export function Purchase({ saleId }: { saleId: string }) {
           )}
           <Card title={t`Your documents`} gap={0}>
             <SaleDocuments sale={sale} />
+          </Card>
+          <Card title={t`Messages`} gap={0}>
+            <Discussion sale={sale} />
           </Card>
           {sale.step !== 'cancelled' && sale.lines[0]?.hasPlan && (
             <Card>

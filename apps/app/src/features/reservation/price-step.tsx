@@ -11,6 +11,7 @@ import { Popover } from '../../ui/popover'
 import { discountShare } from '../discounts/labels'
 import { unitTypeLabel } from '../stock/labels'
 import type { Wizard } from './use-wizard'
+import { keepDealOfRequest } from './values'
 
 export function PriceStep({ wizard }: { wizard: Wizard }) {
   const { form, deal, quote, errorOf } = wizard
@@ -37,7 +38,7 @@ export function PriceStep({ wizard }: { wizard: Wizard }) {
   )
 }
 
-function Approval({ wizard: { deal, unitId, sale } }: { wizard: Wizard }) {
+function Approval({ wizard: { deal, unitId, sale, values } }: { wizard: Wizard }) {
   const request = useWrite(requestDiscount)
   const status = deal.request?.status
   const {
@@ -45,7 +46,17 @@ function Approval({ wizard: { deal, unitId, sale } }: { wizard: Wizard }) {
     annexUnitIds,
     buyerContactIds: [contactId],
   } = deal.body
-  if (status === 'approved') return <Notice tone="green" text={t`An admin has approved this discount.`} />
+  if (deal.request && status === 'approved') {
+    const price = currentFormats().money(deal.request.price)
+    return deal.request.price === deal.price ? (
+      <Notice tone="green" text={t`An admin has approved this discount.`} />
+    ) : (
+      <Notice
+        tone="amber"
+        text={t`This discount was approved on a price of ${price}. Check the parkings and cellars.`}
+      />
+    )
+  }
   if (!deal.needsApproval || contactId === undefined) return null
   if (status === 'pending') {
     return (
@@ -61,8 +72,13 @@ function Approval({ wizard: { deal, unitId, sale } }: { wizard: Wizard }) {
       {status === 'refused' && <Notice tone="grey" text={t`An admin has refused this discount.`} />}
       <Button
         label={t`Request approval`}
+        writes
         pending={request.pending}
-        onPress={() => request.run({ body: { unitId, contactId, amount, annexUnitIds, saleId: sale?.id } })}
+        onPress={() =>
+          request.run({ body: { unitId, contactId, amount, annexUnitIds, saleId: sale?.id } }, ({ id }) =>
+            keepDealOfRequest(id, { ...values, deposit: null, loanAmount: null }),
+          )
+        }
       />
     </>
   )

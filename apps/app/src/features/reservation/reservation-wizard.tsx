@@ -1,5 +1,6 @@
 import type { Sale } from '@crm/domain/sales/contract'
 import { t } from '@lingui/core/macro'
+import { useBackButton } from '../../platform/back-button'
 import { currentFormats } from '../../platform/language'
 import { Button } from '../../ui/button'
 import { Card } from '../../ui/card'
@@ -36,6 +37,7 @@ export function ReservationWizard({
   const { wide } = useTheme()
   const wizard = useWizard(unitId, situation, onSubmitted)
   const { index, sale } = wizard
+  useBackButton(index > 0, wizard.back)
   const lot = situation.quote.lines[0]?.lot ?? ''
   const { title, action, Step } = {
     buyers: { title: t`Buyers`, action: t`Next: price`, Step: BuyersStep },
@@ -56,6 +58,7 @@ export function ReservationWizard({
         grow={!wide}
         label={action}
         disabled={wizard.blocked}
+        writes={index === wizardSteps.length - 1}
         pending={wizard.pending}
         onPress={wizard.next}
       />

@@ -3,6 +3,7 @@ import type { Named } from '@crm/domain/fields'
 import type { Quote, Sale } from '@crm/domain/sales/contract'
 import type { DiscountRequest } from '@crm/domain/sales/discount-contract'
 import type { Financing } from '@crm/domain/sales/steps'
+import { changeUnsent, unsent } from '../../data/unsent'
 
 export interface WizardValues {
   buyers: Named[]
@@ -24,6 +25,15 @@ export const wizardSteps = [
   { name: 'deposit', fields: ['plannedDeedOn', 'deposit'] },
 ] as const satisfies { name: string; fields: WizardField[] }[]
 
+/** A request names one buyer and an amount. The rest of the deal waits on this device for the answer. */
+export function keepDealOfRequest(requestId: string, values: WizardValues): void {
+  changeUnsent(({ deals }) => ({ deals: { ...deals, [requestId]: values } }))
+}
+
+function dealOfRequest(requestId: string): WizardValues | undefined {
+  return unsent().deals[requestId] as WizardValues | undefined
+}
+
 export function valuesOfSale(sale: Sale): WizardValues {
   const { discount, financing, loanAmount, deposit, plannedDeedOn } = sale
   const buyers = sale.buyers.map(({ id, name }) => ({ id, name }))
@@ -40,6 +50,8 @@ export function valuesOfQuote(
     ({ status, contactId }) =>
       (status === 'approved' || status === 'pending') && contactId === (optionContact?.id ?? contactId),
   )
+  const kept = request && dealOfRequest(request.id)
+  if (kept) return kept
   const buyer = optionContact ?? (request && { id: request.contactId, name: request.contactName })
   const discount = request?.amount ?? null
   return {

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react'
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 import { IconButton } from '../../ui/button'
+import { Footer } from '../../ui/footer'
 import { Row, Stack } from '../../ui/layout'
 import { useTitle } from '../../ui/screen'
 import { Text } from '../../ui/text'
@@ -53,7 +54,7 @@ export function WizardFrame({ title, step = 0, onClose, summary, buttons, childr
           </Stack>
           {summary && <View style={wide && styles.summary}>{summary}</View>}
         </ScrollView>
-        {!wide && buttons && <Row style={styles.footer}>{buttons}</Row>}
+        {!wide && buttons && <Footer>{buttons}</Footer>}
       </KeyboardAvoidingView>
     </SafeAreaView>
   )
@@ -70,11 +71,4 @@ const useStyles = makeStyles(({ colors, wide, gutter }) => ({
   content: { paddingVertical: wide ? 28 : 20, flexDirection: wide ? 'row' : 'column', gap: wide ? 40 : 16 },
   summary: { width: 330 },
   inlineButtons: { paddingTop: 8 },
-  footer: {
-    paddingHorizontal: gutter,
-    paddingVertical: 12,
-    backgroundColor: colors.card,
-    borderTopWidth: 1,
-    borderColor: colors.border,
-  },
 }))

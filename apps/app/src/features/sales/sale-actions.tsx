@@ -44,8 +44,8 @@ export function useSaleActions(sale: Sale) {
   ]
 
   return {
-    button: main && <Button kind="primary" grow {...main} />,
-    menu: <ActionMenu framed={wide} actions={rare} />,
+    button: main && <Button kind="primary" writes grow {...main} />,
+    menu: <ActionMenu framed={wide} actions={rare.map((action) => action && { ...action, writes: true })} />,
     dialog:
       open === 'sendBack' ? (
         <SendBackDialog sale={sale} onClose={close} />

@@ -1,8 +1,7 @@
 import type { Sale } from '@crm/domain/sales/contract'
 import { t } from '@lingui/core/macro'
-import { useState } from 'react'
 import { View } from 'react-native'
-import { paths } from '../../data/paths'
+import { paths, type SaleTab } from '../../data/paths'
 import { Button } from '../../ui/button'
 import { Card } from '../../ui/card'
 import { Stack } from '../../ui/layout'
@@ -10,6 +9,7 @@ import { ProgressTrack } from '../../ui/progress-track'
 import { Tabs } from '../../ui/tabs'
 import { makeStyles, useTheme } from '../../ui/theme'
 import { SaleDocuments } from '../documents/sale-documents'
+import { Discussion } from '../messages/discussion'
 import { comingStepLabel, stepLabel } from './labels'
 import { PriceSummary } from './price-summary'
 import { SaleHistory } from './sale-history'
@@ -17,10 +17,18 @@ import { SaleNotices } from './sale-notices'
 import { SalePeople } from './sale-people'
 import { stopsOf } from './timeline'
 
-export function SaleDetail({ sale }: { sale: Sale }) {
+export function SaleDetail({
+  sale,
+  tab,
+  onTab,
+}: {
+  sale: Sale
+  tab: SaleTab
+  onTab: (tab: SaleTab) => void
+}) {
   const { wide } = useTheme()
   const styles = useStyles()
-  const [tab, setTab] = useState<'documents' | 'history'>('documents')
+
   return (
     <>
       <SaleNotices sale={sale} />
@@ -35,12 +43,15 @@ export function SaleDetail({ sale }: { sale: Sale }) {
           <Tabs
             tabs={[
               { value: 'documents', label: t`Documents` },
+              { value: 'discussion', label: t`Discussion` },
               { value: 'history', label: t`History` },
             ]}
             value={tab}
-            onChange={setTab}
+            onChange={onTab}
           />
-          {tab === 'documents' ? <SaleDocuments sale={sale} /> : <SaleHistory sale={sale} />}
+          {tab === 'documents' && <SaleDocuments sale={sale} />}
+          {tab === 'discussion' && <Discussion sale={sale} />}
+          {tab === 'history' && <SaleHistory sale={sale} />}
         </Card>
         <Stack style={styles.side}>
           <Card

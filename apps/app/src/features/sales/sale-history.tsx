@@ -29,7 +29,9 @@ export function SaleHistory({ sale }: { sale: Sale }) {
   )
 }
 
-function titleOf({ fromStep, toStep }: SaleEvent): string {
+function titleOf({ fromStep, toStep, note }: SaleEvent): string {
+  if (fromStep === toStep) return note === null ? t`Reservation corrected` : t`Sent back for correction`
+  if (fromStep === 'submitted' && toStep === 'cancelled') return t`Reservation rejected`
   const step = stepLabel(toStep)
   const undone = fromStep !== null && saleSteps.indexOf(toStep) < saleSteps.indexOf(fromStep)
   return undone ? t`Back to “${step}”` : step

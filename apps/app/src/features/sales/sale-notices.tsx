@@ -23,8 +23,14 @@ export function SaleNotices({ sale }: { sale: Sale }) {
 }
 
 export function CancelledNotice({ sale }: { sale: Sale }) {
-  const { reason, note } = sale.events.at(-1) ?? {}
+  const { reason, note, fromStep } = sale.events.at(-1) ?? {}
   const day = currentFormats().longDay(sale.stepOn)
   const why = [reason && cancelReasonLabel(reason), note].filter(Boolean).join(' · ')
-  return <Notice tone="red" title={t`Cancelled on ${day}`} text={why || undefined} />
+  return (
+    <Notice
+      tone="red"
+      title={fromStep === 'submitted' ? t`Rejected on ${day}` : t`Cancelled on ${day}`}
+      text={why || undefined}
+    />
+  )
 }

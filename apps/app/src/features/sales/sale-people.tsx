@@ -7,7 +7,8 @@ import { Button } from '../../ui/button'
 import { Card } from '../../ui/card'
 import { Item } from '../../ui/item'
 import { Stack } from '../../ui/layout'
-import { InvitationCode } from '../accounts/invitation-code'
+import { Notice } from '../../ui/notice'
+import { InvitationCode } from '../accounts/one-time-code'
 import { ReachButtons } from '../contacts/reach-buttons'
 
 export function SalePeople({ sale }: { sale: Sale }) {
@@ -38,7 +39,7 @@ function Buyer({ sale, buyer }: { sale: Sale; buyer: SaleBuyer }) {
   // A contact that the reader may not open comes without e-mail and phone.
   const canOpen = buyer.email !== null || buyer.phone !== null
   return (
-    <Stack style={invitable && { paddingBottom: 8 }}>
+    <Stack gap={4} style={invitable && { paddingBottom: 8 }}>
       <Item
         title={name}
         detail={hasAccount ? t`Buyer, on the portal` : invitable ? t`Buyer, not on the portal yet` : t`Buyer`}
@@ -46,6 +47,16 @@ function Buyer({ sale, buyer }: { sale: Sale; buyer: SaleBuyer }) {
         leading={<Avatar name={name} />}
         trailing={<ReachButtons compact {...buyer} />}
       />
+      {buyer.mailFailed && (
+        <Notice tone="red" text={t`The e-mail could not be delivered.`}>
+          <Button
+            writes
+            label={t`Send the e-mail again`}
+            pending={invite.pending}
+            onPress={() => invite.run({ params: { id: sale.id }, body: { contactId: id, resend: true } })}
+          />
+        </Notice>
+      )}
       {invitable && invitationCode !== null && <InvitationCode code={invitationCode} />}
       {invitable && invitationCode === null && (
         <Button

@@ -1,6 +1,7 @@
 import type { Sale } from '@crm/domain/sales/contract'
 import type { Milestone } from '@crm/domain/sales/steps'
 import { t } from '@lingui/core/macro'
+import { session } from '../../data/session'
 import { stepLabel } from './labels'
 import type { StepChange } from './step-dialog'
 
@@ -9,7 +10,9 @@ export function advanceTo(to: Exclude<Milestone, 'submitted'>): StepChange {
     approved: {
       title: t`Approve reservation`,
       done: t`Reservation approved`,
-      effect: t`The unit becomes reserved, and each buyer gets an invitation to the portal, for you to send.`,
+      effect: session.server?.sendsMail
+        ? t`The unit becomes reserved, and each buyer is invited to the portal by e-mail.`
+        : t`The unit becomes reserved, and each buyer gets an invitation to the portal, for you to send.`,
     },
     signed: { title: t`Record signature`, done: t`Signature recorded` },
     loanOffer: { title: t`Record loan offer`, done: t`Loan offer recorded` },

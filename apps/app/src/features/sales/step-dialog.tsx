@@ -66,7 +66,9 @@ export function StepDialog({
           control={control}
           name="reason"
           label={t`Reason`}
-          choices={cancelReasons.map((value) => ({ value, label: cancelReasonLabel(value) }))}
+          choices={cancelReasons
+            .filter((reason) => reason !== 'loanRefused' || sale.financing === 'loan')
+            .map((value) => ({ value, label: cancelReasonLabel(value) }))}
         />
       )}
       {dated && <DayField control={control} name="on" label={t`Date`} min={sale.stepOn} max={today()} />}

@@ -1,3 +1,4 @@
+import { PDF } from '@crm/domain/fields'
 import {
   addAnnex,
   type Annex,
@@ -11,7 +12,7 @@ import Trash from 'lucide-react-native/icons/trash-2'
 import Upload from 'lucide-react-native/icons/upload'
 import { useState } from 'react'
 import { showFailure, useFile, useWrite } from '../../data/actions'
-import { pickFile } from '../../platform/files'
+import { pickAcceptedFile } from '../../data/pick-file'
 import { Button, IconButton } from '../../ui/button'
 import { Card, Divided } from '../../ui/card'
 import { ConfirmDialog } from '../../ui/dialog'
@@ -28,7 +29,7 @@ export function ProjectAnnexes({ project }: { project: Project }) {
   const [removing, setRemoving] = useState<Annex | null>(null)
 
   function upload() {
-    pickFile(['application/pdf']).then(
+    pickAcceptedFile([PDF]).then(
       (picked) => picked && add.run({ params: { id: project.id }, file: picked }),
       showFailure,
     )
@@ -54,7 +55,14 @@ export function ProjectAnnexes({ project }: { project: Project }) {
       </Divided>
       {editable && (
         <Row>
-          <Button icon={Upload} label={t`Add an annex`} pending={add.pending} onPress={upload} />
+          <Button
+            icon={Upload}
+            label={t`Add an annex`}
+            writes
+            pending={add.pending}
+            progress={add.progress}
+            onPress={upload}
+          />
         </Row>
       )}
       {removing && (

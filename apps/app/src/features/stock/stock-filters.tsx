@@ -5,7 +5,6 @@ import { observer } from 'mobx-react-lite'
 import { type ComponentRef, useCallback, useRef } from 'react'
 import type { TextInput } from 'react-native'
 import { useList } from '../../data/queries'
-import { isSearchKey, useShortcut } from '../../platform/keyboard'
 import { ChoiceFilter, FilterBar } from '../../ui/filters'
 import { SearchBox } from '../../ui/search-box'
 import { useTheme } from '../../ui/theme'
@@ -21,7 +20,7 @@ export const StockFilters = observer(function StockFilters({ search }: { search:
   const floors = useFloors(projectId)
 
   const box = useRef<ComponentRef<typeof TextInput>>(null)
-  useShortcut(isSearchKey, () => box.current?.focus())
+
   // On a phone, coming back from a unit must not raise the keyboard over the results.
   useFocusEffect(
     useCallback(() => {

@@ -47,6 +47,8 @@ function eventText(event: UnitEvent, earlier: UnitEvent[]): string {
       return t`Option released`
     case 'optionExpired':
       return t`Option expired`
+    case 'leftSale':
+      return t`Removed from the reservation`
     case 'saleStep':
       return stepText(
         event.step ?? 'submitted',
@@ -73,6 +75,6 @@ function stepText(reached: SaleStep, previous: SaleStep | undefined): string {
     loanOffer: t`Loan offer received`,
     notaryDeed: t`Deed signed`,
     delivered: t`Keys handed over`,
-    cancelled: t`Sale cancelled`,
+    cancelled: previous === 'submitted' ? t`Reservation rejected` : t`Sale cancelled`,
   }[reached]
 }

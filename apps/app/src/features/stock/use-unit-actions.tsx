@@ -48,6 +48,7 @@ export function useUnitActions(unit: Unit, onDeleted: () => void) {
         <Button
           key={button.label}
           {...button}
+          writes
           kind={primary ? 'primary' : 'secondary'}
           grow={primary || !selling}
         />
@@ -58,7 +59,7 @@ export function useUnitActions(unit: Unit, onDeleted: () => void) {
   const menu = (
     <ActionMenu
       actions={[
-        handOver && { ...handOver, icon: UserRoundPlus },
+        handOver && { ...handOver, writes: true, icon: UserRoundPlus },
         actions.includes('edit') && { label: t`Edit`, icon: Pencil, href: paths.editUnit(unit.id) },
         actions.includes('delete') && {
           label: t`Delete`,

@@ -13,6 +13,7 @@ interface FormScreenProps {
   submitLabel: string
   /** A second way to save, beside the main button. */
   otherButton?: ReactNode
+  actions?: ReactNode
   children: ReactNode
 }
 
@@ -22,7 +23,15 @@ export function FormScreen({ form, submitLabel, otherButton, children, ...header
   const buttons = (
     <Row grow={!wide}>
       {otherButton}
-      <Button kind="primary" grow={!wide} label={submitLabel} pending={form.pending} onPress={form.submit} />
+      <Button
+        kind="primary"
+        grow={!wide}
+        label={submitLabel}
+        writes
+        pending={form.pending}
+        progress={form.progress}
+        onPress={form.submit}
+      />
     </Row>
   )
   const banner = form.failure !== null && <Notice tone="red" text={form.failure} />

@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro'
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native'
 import { createContext, type ReactNode, useState } from 'react'
 import { useAskBeforeClosing } from '../../platform/closing'
+import { useOffline } from '../../platform/connectivity'
 import { Button, type ButtonProps } from '../button'
 import { ConfirmDialog, Dialog } from '../dialog'
 import { Stack } from '../layout'
@@ -12,6 +13,7 @@ import { useTheme } from '../theme'
 export interface FormState {
   submit: () => void
   pending: boolean
+  progress?: number
   unsaved: boolean
   failure: string | null
 }
@@ -49,14 +51,27 @@ export function FormDialog({ title, form, submit, onClose, children }: FormDialo
   const { wide } = useTheme()
   const [asking, setAsking] = useState(false)
   useAskBeforeClosing(form.unsaved)
+  const offline = useOffline()
   const footer = (
     <>
-      {form.failure !== null && (
+      {(offline || form.failure !== null) && (
         <Stack style={{ width: '100%' }}>
-          <Notice tone="red" text={form.failure} />
+          {offline ? (
+            <Notice tone="amber" text={t`Offline — changes paused`} />
+          ) : (
+            <Notice tone="red" text={form.failure ?? undefined} />
+          )}
         </Stack>
       )}
-      <Button kind="primary" grow={!wide} {...submit} pending={form.pending} onPress={form.submit} />
+      <Button
+        kind="primary"
+        writes
+        grow={!wide}
+        {...submit}
+        pending={form.pending}
+        progress={form.progress}
+        onPress={form.submit}
+      />
     </>
   )
   return (

@@ -12,10 +12,12 @@ export interface InputProps extends Labelled, Omit<ComponentProps<typeof TextInp
   /** A unit or a remark, inside the frame at the right. */
   suffix?: string
   onBlur?: () => void
+  /** For a long text. */
+  minHeight?: number
 }
 
 /** A labelled text input that belongs to no form. The fields are built on it. */
-export function Input({ label, hint, error, suffix, onBlur, ...input }: InputProps) {
+export function Input({ label, hint, error, suffix, onBlur, minHeight, ...input }: InputProps) {
   const { colors } = useTheme()
   const styles = useInputStyles()
   const submit = use(SubmitContext)
@@ -41,7 +43,11 @@ export function Input({ label, hint, error, suffix, onBlur, ...input }: InputPro
             setFocused(false)
             if (onBlur) afterClick(onBlur)
           }}
-          style={[styles.input, input.multiline && styles.multiline]}
+          style={[
+            styles.input,
+            input.multiline && styles.multiline,
+            minHeight !== undefined && { minHeight },
+          ]}
         />
         {suffix !== undefined && <Text color="muted">{suffix}</Text>}
       </View>

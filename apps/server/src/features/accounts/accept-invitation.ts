@@ -16,6 +16,7 @@ export async function acceptInvitation(
   const passwordHash = await hashPassword(body.password)
   return transact(work, async (tx) => {
     const { invitee, orgId, name, language, email: knownEmail } = await findInvitation(tx, body.code)
+    tx.signal({ kind: 'changed', orgId, subject: 'settings', roles: 'admins' })
     if (invitee.userId !== undefined) {
       await tx.db.updateTable('users').set({ passwordHash }).where('id', '=', invitee.userId).execute()
       await voidInvitation(tx, invitee)
@@ -62,6 +63,7 @@ async function linkContact(
 ): Promise<void> {
   await tx.db.insertInto('clientContacts').values({ orgId: user.orgId, userId: user.id, contactId }).execute()
   await voidInvitation(tx, { contactId })
+  tx.signal({ kind: 'changed', orgId: user.orgId, subject: 'sales', roles: 'team', userIds: [user.id] })
 }
 
 async function roleOfEmail(db: Db, orgId: string, email: string) {

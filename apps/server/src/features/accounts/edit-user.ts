@@ -1,13 +1,14 @@
+import type * as sessionRoutes from '@crm/domain/accounts/session-contract'
 import type * as routes from '@crm/domain/accounts/user-contract'
 import { notFound, refuse } from '@crm/domain/errors'
-import type { Language } from '@crm/domain/fields'
 import type { Body } from '@crm/domain/route'
-import type { Tx } from '../../access/actor.ts'
+import { announceChange, type Tx } from '../../access/actor.ts'
 import { visibleUsers } from '../../access/scopes.ts'
 import { checkVersion, nextVersion } from '../../platform/database/sql.ts'
 import { audit, changesOf } from '../audit/record.ts'
 import { voidInvitation } from './invitations.ts'
-import { endSessions } from './sessions.ts'
+import { endSessionsOf } from './sessions.ts'
+import { voidResetCodes } from './set-password.ts'
 import { shareProjects } from './share-projects.ts'
 
 export async function editUser(tx: Tx, id: string, body: Body<typeof routes.editUser>): Promise<string> {
@@ -26,7 +27,8 @@ export async function editUser(tx: Tx, id: string, body: Body<typeof routes.edit
   if (edit.active === false) {
     const anotherAdmin = locked.some((other) => other !== user && other.active && other.passwordHash !== null)
     if (!anotherAdmin) refuse({ code: 'last_admin' })
-    await endSessions(tx, { userId: id })
+    await endSessionsOf(tx, user)
+    await voidResetCodes(tx, id)
     await voidInvitation(tx, { userId: id })
   }
   await tx.db
@@ -36,10 +38,13 @@ export async function editUser(tx: Tx, id: string, body: Body<typeof routes.edit
     .execute()
   if (projectIds !== undefined) await shareProjects(tx, user, projectIds)
   await audit(tx, 'userEdited', id, { ...changesOf(user, edit), projectIds })
+  tx.signal({ kind: 'access', orgId: user.orgId, userId: id })
+  announceChange(tx, 'settings', { roles: 'admins' })
   return id
 }
 
-export async function chooseLanguage({ db, actor }: Tx, language: Language): Promise<string> {
-  await db.updateTable('users').set({ language }).where('id', '=', actor.id).execute()
+export async function editMe({ db, actor }: Tx, edit: Body<typeof sessionRoutes.editMe>): Promise<string> {
+  const { language = actor.language, pushEnabled = actor.pushEnabled } = edit
+  await db.updateTable('users').set({ language, pushEnabled }).where('id', '=', actor.id).execute()
   return actor.id
 }

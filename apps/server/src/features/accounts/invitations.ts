@@ -23,6 +23,20 @@ export async function issueInvitation(tx: Tx, invitee: Invitee): Promise<string>
   return fresh.code
 }
 
+/** Gives a buyer's open code, which may have been sent already, or else a new one. */
+export async function openInvitationOf(tx: Tx, contactId: string): Promise<{ code: string; isNew: boolean }> {
+  // Two of the buyer's sales may ask at once, and must end up with one code.
+  const contact = tx.db.selectFrom('contacts').where('id', '=', contactId)
+  await contact.select('id').forNoKeyUpdate().execute()
+  const { code } = await contact
+    .select(openInvitationCode('contacts', tx.now).as('code'))
+    .executeTakeFirstOrThrow()
+  return { code: code ?? (await issueInvitation(tx, { contactId })), isNew: code === null }
+}
+
+/** To select beside `contacts`. */
+export const hasAccount = sql<boolean>`exists (select from client_contacts where contact_id = contacts.id)`
+
 export async function voidInvitation(tx: WorkTx, invitee: Invitee): Promise<void> {
   await tx.db
     .deleteFrom('invitations')

@@ -32,6 +32,7 @@ export async function editOrganization(tx: Tx, { version, ...edit }: Body<typeof
     .where('id', '=', organization.id)
     .execute()
   await audit(tx, 'organizationEdited', organization.id, changesOf(organization, edit))
+  tx.signal({ kind: 'access', orgId: organization.id })
   return organization.id
 }
 

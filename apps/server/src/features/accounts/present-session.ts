@@ -28,14 +28,14 @@ export async function presentSession(exchange: Exchange, opened: OpenedSession):
   return { token, refreshToken: inCookieOnly ? undefined : opened.refreshToken, user: presentMe(actor) }
 }
 
-export function presentMe({ id, orgId, role, name, email, language, org }: Actor): Me {
+export function presentMe({ id, orgId, role, name, email, language, pushEnabled, org }: Actor): Me {
   const organization = {
     name: org.name,
     timeZone: org.timeZone,
     legalRules: org.legalRules,
     optionDays: org.optionDays,
   }
-  return { id, orgId, role, name, email, language, organization }
+  return { id, orgId, role, name, email, language, pushEnabled, organization }
 }
 
 export function sessionCookie(exchange: Exchange): string | undefined {

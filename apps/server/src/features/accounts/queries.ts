@@ -7,6 +7,7 @@ import { projectTeam } from '../../access/project-team.ts'
 import { visibleProjects, visibleUsers } from '../../access/scopes.ts'
 import { paginate } from '../../platform/database/paginate.ts'
 import { contains } from '../../platform/database/sql.ts'
+import { mailToUserFailed } from '../mail/failures.ts'
 import { openInvitationCode } from './invitations.ts'
 
 const byName = { by: [sql`users.name collate "und-x-icu"`, 'users.id'], order: 'asc' as const }
@@ -36,6 +37,7 @@ function users(reader: Reader) {
     .select([
       sql<boolean>`password_hash is not null`.as('joined'),
       openInvitationCode('users', reader.now).as('invitationCode'),
+      mailToUserFailed.as('mailFailed'),
       sql<string[] | null>`case when not all_projects then
         array(select project_id::text from user_projects where user_id = users.id order by 1)
       end`.as('projectIds'),

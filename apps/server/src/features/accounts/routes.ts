@@ -1,3 +1,4 @@
+import * as passwordRoutes from '@crm/domain/accounts/password-contract'
 import * as sessionRoutes from '@crm/domain/accounts/session-contract'
 import * as userRoutes from '@crm/domain/accounts/user-contract'
 import { refuse } from '@crm/domain/errors'
@@ -5,13 +6,16 @@ import * as organizationRoutes from '@crm/domain/organization/contract'
 import { loadActor } from '../../access/actor.ts'
 import { actorOfToken, bearerToken, contextOf } from '../../http/authenticate.ts'
 import { direct, read, write } from '../../http/endpoint.ts'
+import { transact } from '../../platform/work.ts'
 import { acceptInvitation, describeInvitation, linkInvitation } from './accept-invitation.ts'
-import { chooseLanguage, editUser } from './edit-user.ts'
-import { inviteUser, renewInvitation } from './invite-user.ts'
+import { editMe, editUser } from './edit-user.ts'
+import { inviteUser, renewInvitation, revokeInvitation } from './invite-user.ts'
 import { editOrganization, getOrganization } from './organization.ts'
 import { clearSessionCookie, presentMe, presentSession, sessionCookie } from './present-session.ts'
 import { findProjectTeam, findUsers, getUser } from './queries.ts'
-import { endSessions, renewSession } from './sessions.ts'
+import { forgotPassword, resetPassword, resetPasswordOf } from './reset-password.ts'
+import { endSession, renewSession } from './sessions.ts'
+import { preparePasswordChange, setPassword } from './set-password.ts'
 import { signIn } from './sign-in.ts'
 
 export const accountEndpoints = [
@@ -28,8 +32,7 @@ export const accountEndpoints = [
     )
   }),
   direct(sessionRoutes.signOut, async (exchange) => {
-    const context = contextOf(exchange)
-    await endSessions(context, { id: context.actor.sessionId })
+    await transact(contextOf(exchange), endSession)
     clearSessionCookie(exchange)
   }),
   direct(sessionRoutes.readInvitation, ({ runtime }, { body }) =>
@@ -41,9 +44,24 @@ export const accountEndpoints = [
   write(sessionRoutes.linkInvitation, { change: (tx, { body }) => linkInvitation(tx, body.code) }),
   read(sessionRoutes.getMe, async ({ actor }) => presentMe(actor)),
   write(sessionRoutes.editMe, {
-    change: (tx, { body }) => chooseLanguage(tx, body.language),
+    change: (tx, { body }) => editMe(tx, body),
     present: async (context) =>
       presentMe((await loadActor(context, context.actor.sessionId)) ?? refuse({ code: 'signed_out' })),
+  }),
+
+  write(passwordRoutes.changePassword, {
+    prepare: (context, { body }) => preparePasswordChange(context, body),
+    change: (tx, _input, passwordHash) => setPassword(tx, tx.actor, passwordHash),
+  }),
+  direct(passwordRoutes.forgotPassword, ({ runtime }, { body }) =>
+    transact(runtime.newWork(), (tx) => forgotPassword(tx, body.email)),
+  ),
+  direct(passwordRoutes.resetPassword, async (exchange, { body }) =>
+    presentSession(exchange, await resetPassword(exchange.runtime.newWork(), body)),
+  ),
+  write(passwordRoutes.issuePasswordReset, {
+    change: (tx, { params }) => resetPasswordOf(tx, params.id),
+    present: (_context, resetCode) => Promise.resolve({ resetCode }),
   }),
 
   read(userRoutes.listUsers, (context, { query }) => findUsers(context, query)),
@@ -56,6 +74,7 @@ export const accountEndpoints = [
     change: (tx, { params }) => renewInvitation(tx, params.id),
     present: getUser,
   }),
+  write(userRoutes.revokeInvitation, { change: (tx, { params }) => revokeInvitation(tx, params.id) }),
   read(userRoutes.listProjectTeam, (context, { params, query }) =>
     findProjectTeam(context, params.id, query),
   ),

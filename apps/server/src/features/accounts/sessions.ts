@@ -1,7 +1,8 @@
 import { refuse } from '@crm/domain/errors'
+import type { Tx } from '../../access/actor.ts'
 import { newId } from '../../platform/database/sql.ts'
 import { randomToken, sha256 } from '../../platform/secrets.ts'
-import type { Work } from '../../platform/work.ts'
+import type { Work, WorkTx } from '../../platform/work.ts'
 
 /** A session ends this long after it was last renewed. */
 export const SESSION_SECONDS = 30 * 24 * 60 * 60
@@ -56,15 +57,26 @@ export async function renewSession(
   return 'refreshToken' in proof ? { ...session, ...proof } : session
 }
 
-export async function endSessions({ db }: Store, which: { id: string } | { userId: string }): Promise<void> {
-  await db
-    .deleteFrom('sessions')
-    .where(({ and }) => and(which))
-    .execute()
+export async function endSession(tx: Tx): Promise<void> {
+  const { id: userId, orgId, sessionId } = tx.actor
+  await tx.db.deleteFrom('sessions').where('id', '=', sessionId).execute()
+  tx.signal({ kind: 'access', orgId, userId })
+}
+
+/** Their sockets close, and their devices are forgotten, with them. */
+export async function endSessionsOf(
+  tx: WorkTx,
+  user: { id: string; orgId: string },
+  exceptId?: string,
+): Promise<void> {
+  const sessions = tx.db.deleteFrom('sessions').where('userId', '=', user.id)
+  await (exceptId ? sessions.where('id', '<>', exceptId) : sessions).execute()
+  tx.signal({ kind: 'access', orgId: user.orgId, userId: user.id })
 }
 
 export async function forgetEndedSessions({ db, now }: Store): Promise<void> {
   await db.deleteFrom('sessions').where('expiresAt', '<=', now).execute()
+  await db.deleteFrom('passwordResets').where('expiresAt', '<=', now).execute()
 }
 
 function endOfSession(now: Date): Date {

@@ -27,3 +27,7 @@ export async function spendSetupCode(tx: WorkTx, typed: string): Promise<void> {
 export async function hasOrganization({ db }: Pick<Work, 'db'>): Promise<boolean> {
   return (await db.selectFrom('organizations').select('id').limit(1).executeTakeFirst()) !== undefined
 }
+
+export async function setUpLink(work: Work): Promise<string> {
+  return `${work.address}/setup?code=${await issueSetupCode(work)}`
+}

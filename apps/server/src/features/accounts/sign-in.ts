@@ -6,15 +6,7 @@ import { hashPassword, passwordFits } from './passwords.ts'
 import { type OpenedSession, openSession } from './sessions.ts'
 
 export async function signIn(work: Work, body: Body<typeof routes.signIn>): Promise<OpenedSession> {
-  const accounts = await work.db
-    .selectFrom('users')
-    .innerJoin('organizations', 'organizations.id', 'users.orgId')
-    .select(['users.id', 'users.orgId', 'users.passwordHash', 'organizations.name as orgName'])
-    .where(({ and }) => and({ 'users.email': body.email, 'users.active': true, 'users.orgId': body.orgId }))
-    .where('users.passwordHash', 'is not', null)
-    .$narrowType<{ passwordHash: string }>()
-    .orderBy('organizations.name')
-    .execute()
+  const accounts = await accountsWithEmail(work, body.email, body.orgId)
 
   // An unknown address takes as long as a known one, so timing does not tell which exist.
   if (accounts.length === 0) await hashPassword(body.password)
@@ -28,4 +20,18 @@ export async function signIn(work: Work, body: Body<typeof routes.signIn>): Prom
     refuse({ code: 'choose_organization', organizations })
   }
   return openSession(work, matching[0] ?? refuse({ code: 'wrong_credentials' }), body.browser)
+}
+
+/** The accounts in use that have this address, across organizations unless one is given. */
+export function accountsWithEmail({ db }: Pick<Work, 'db'>, email: string, orgId?: string) {
+  return db
+    .selectFrom('users')
+    .innerJoin('organizations', 'organizations.id', 'users.orgId')
+    .selectAll('users')
+    .select(['organizations.name as orgName', 'organizations.language as orgLanguage'])
+    .where(({ and }) => and({ email, active: true, orgId }))
+    .where('users.passwordHash', 'is not', null)
+    .$narrowType<{ passwordHash: string }>()
+    .orderBy('organizations.name')
+    .execute()
 }

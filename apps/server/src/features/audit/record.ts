@@ -1,7 +1,17 @@
 import type { Tx } from '../../access/actor.ts'
 import { newId } from '../../platform/database/sql.ts'
 
-type Action = 'userInvited' | 'userEdited' | 'organizationEdited' | 'templateCreated' | 'buyerEmailChanged'
+type Action =
+  | 'userInvited'
+  | 'userEdited'
+  | 'organizationEdited'
+  | 'invitationRevoked'
+  | 'passwordResetIssued'
+  | 'portfolioHandedOver'
+  | 'templateCreated'
+  | 'templateEdited'
+  | 'templateDeleted'
+  | 'buyerEmailChanged'
 
 /** Logs who changed what. A contact is named by `targetId` only: none of their values go in `changes`. */
 export async function audit(tx: Tx, action: Action, targetId: string, changes: object = {}): Promise<void> {

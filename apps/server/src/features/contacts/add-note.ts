@@ -1,19 +1,35 @@
-import { notFound } from '@crm/domain/errors'
+import type * as routes from '@crm/domain/contacts/contract'
+import { notFound, refuse } from '@crm/domain/errors'
+import type { Body } from '@crm/domain/route'
 import type { Tx } from '../../access/actor.ts'
 import { visibleContacts } from '../../access/scopes.ts'
 import { newId } from '../../platform/database/sql.ts'
+import { announceContactChange } from './announce-change.ts'
 
-export async function addNote(tx: Tx, contactId: string, text: string): Promise<string> {
+export async function addNote(
+  tx: Tx,
+  contactId: string,
+  { text, id = newId() }: Body<typeof routes.addNote>,
+): Promise<string> {
+  const { db, actor } = tx
   const contact = await visibleContacts(tx)
     .select('orgId')
     .where('id', '=', contactId)
     .forKeyShare()
     .executeTakeFirst()
-  const { orgId } = contact ?? notFound()
-  const id = newId()
-  await tx.db
+  const note = { id, orgId: (contact ?? notFound()).orgId, contactId, authorId: actor.id, text }
+  await db
     .insertInto('contactNotes')
-    .values({ id, orgId, contactId, authorId: tx.actor.id, text, at: tx.now })
+    .values({ ...note, at: tx.now })
+    .onConflict((conflict) => conflict.doNothing())
     .execute()
+  const stored = await db
+    .selectFrom('contactNotes')
+    .select('id')
+    .where(({ and }) => and(note))
+    .executeTakeFirst()
+  if (!stored) refuse({ code: 'idempotency_key_reused' })
+  // A partner reads no note but their own, so only its author is told beside the team.
+  announceContactChange(tx, actor.id)
   return id
 }

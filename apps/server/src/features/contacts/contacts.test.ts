@@ -1,16 +1,19 @@
 import { expect, test } from 'vitest'
 import { addContact, newOrganization, reservation } from '../../../test/organization.ts'
-import { moveSale, newSalesOffice, optionOn, refusal } from '../../../test/sales-office.ts'
+import { LEGAL_RULES, moveSale, newSalesOffice, optionOn, refusal } from '../../../test/sales-office.ts'
 import { clock } from '../../../test/server.ts'
 
-test('acceptance check 12: a contact linked to a sale, even a cancelled one, cannot be deleted', async () => {
-  const { admin, contact, submit } = await newSalesOffice()
-  const sale = await submit()
-  const remove = () => refusal(admin.try.delete(`/contacts/${contact.id}`))
-  expect(await remove()).toMatchObject({ status: 409, code: 'contact_linked_to_sale' })
-  await moveSale(admin, sale, 'cancelled', { reason: 'other' })
-  expect(await remove()).toMatchObject({ code: 'contact_linked_to_sale' })
-})
+test.each(LEGAL_RULES)(
+  'acceptance check 12: a contact linked to a sale, even a cancelled one, cannot be deleted (%s)',
+  async (legalRules) => {
+    const { admin, contact, submit } = await newSalesOffice({ legalRules })
+    const sale = await submit()
+    const remove = () => refusal(admin.try.delete(`/contacts/${contact.id}`))
+    expect(await remove()).toMatchObject({ status: 409, code: 'contact_linked_to_sale' })
+    await moveSale(admin, sale, 'cancelled', { reason: 'other' })
+    expect(await remove()).toMatchObject({ code: 'contact_linked_to_sale' })
+  },
+)
 
 test('an option keeps its contact only while it runs', async () => {
   const { staff, unit, contact } = await newSalesOffice()

@@ -1,9 +1,10 @@
 import type * as routes from '@crm/domain/contacts/contract'
+import { searchKeys } from '@crm/domain/contacts/search'
 import type { Body } from '@crm/domain/route'
 import type { Tx } from '../../access/actor.ts'
 import { newId } from '../../platform/database/sql.ts'
 import { addNote } from './add-note.ts'
-import { searchColumns } from './search.ts'
+import { announceContactChange } from './announce-change.ts'
 
 export async function createContact(tx: Tx, { notes, ...fields }: Body<typeof routes.createContact>) {
   const { actor, now } = tx
@@ -13,13 +14,14 @@ export async function createContact(tx: Tx, { notes, ...fields }: Body<typeof ro
     .insertInto('contacts')
     .values({
       ...contact,
-      ...searchColumns(contact),
+      ...searchKeys(contact),
       id,
       orgId: actor.orgId,
       ownerId: actor.id,
       createdAt: now,
     })
     .execute()
-  if (notes) await addNote(tx, id, notes)
+  if (notes) await addNote(tx, id, { text: notes })
+  announceContactChange(tx, actor.id)
   return id
 }

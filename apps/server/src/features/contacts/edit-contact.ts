@@ -1,5 +1,6 @@
 import * as routes from '@crm/domain/contacts/contract'
 import { actionsOnContact } from '@crm/domain/contacts/policy'
+import { searchKeys } from '@crm/domain/contacts/search'
 import { authorize, notFound } from '@crm/domain/errors'
 import type { Body } from '@crm/domain/route'
 import type { Tx } from '../../access/actor.ts'
@@ -8,8 +9,10 @@ import { validate } from '../../http/validation.ts'
 import { checkVersion, nextVersion } from '../../platform/database/sql.ts'
 import { voidInvitation } from '../accounts/invitations.ts'
 import { audit } from '../audit/record.ts'
+import { toContact } from '../mail/recipients.ts'
+import { sendMail } from '../mail/send-mail.ts'
+import { announceContactChange } from './announce-change.ts'
 import { isBuyer } from './queries.ts'
-import { searchColumns } from './search.ts'
 
 export async function editContact(tx: Tx, id: string, { version, ...edit }: Body<typeof routes.editContact>) {
   const found = await visibleContacts(tx)
@@ -27,11 +30,16 @@ export async function editContact(tx: Tx, id: string, { version, ...edit }: Body
     authorize(actionsOnContact(tx.actor, before).includes('editEmail'))
     await voidInvitation(tx, { contactId: id })
     await audit(tx, 'buyerEmailChanged', id)
+    const { org, email: replyTo } = tx.actor
+    const oldAddress = toContact(before, org)
+    if (oldAddress)
+      await sendMail(tx, oldAddress, { kind: 'emailChanged', facts: { org: org.name }, replyTo })
   }
   await tx.db
     .updateTable('contacts')
-    .set({ ...edit, ...searchColumns(after), version: nextVersion })
+    .set({ ...edit, ...searchKeys(after), version: nextVersion })
     .where('id', '=', id)
     .execute()
+  announceContactChange(tx, before.ownerId)
   return id
 }

@@ -1,14 +1,18 @@
 import * as routes from '@crm/domain/contacts/contract'
+import { getContactsSnapshot } from '@crm/domain/offline/contract'
 import { read, write } from '../../http/endpoint.ts'
 import { addNote } from './add-note.ts'
 import { createContact } from './create-contact.ts'
 import { deleteContact } from './delete-contact.ts'
 import { editContact } from './edit-contact.ts'
-import { findContacts, getContact, getNote } from './queries.ts'
+import { findDuplicates } from './find-duplicates.ts'
+import { findContacts, getContact, getNote, ownContactsSnapshot } from './queries.ts'
 
 export const contactEndpoints = [
   read(routes.listContacts, (context, { query }) => findContacts(context, query)),
   read(routes.getContact, (context, { params }) => getContact(context, params.id)),
+  read(routes.findDuplicates, (context, { body }) => findDuplicates(context, body)),
+  read(getContactsSnapshot, ownContactsSnapshot),
   write(routes.createContact, { change: (tx, { body }) => createContact(tx, body), present: getContact }),
   write(routes.editContact, {
     change: (tx, { params, body }) => editContact(tx, params.id, body),
@@ -16,7 +20,7 @@ export const contactEndpoints = [
   }),
   write(routes.deleteContact, { change: (tx, { params }) => deleteContact(tx, params.id) }),
   write(routes.addNote, {
-    change: (tx, { params, body }) => addNote(tx, params.id, body.text),
+    change: (tx, { params, body }) => addNote(tx, params.id, body),
     present: getNote,
   }),
 ]

@@ -3,6 +3,7 @@ import { file } from '../../../test/client.ts'
 import { addContact, reservation } from '../../../test/organization.ts'
 import { moveSale, newSalesOffice, refusal } from '../../../test/sales-office.ts'
 import { LEGAL_DETAILS, pagesOf, pdfSaying } from '../../../test/samples.ts'
+import { clock } from '../../../test/server.ts'
 
 async function contractOf(user, sale) {
   const [document] = (await user.get(`/sales/${sale.id}/documents`)).items
@@ -114,4 +115,28 @@ test('a contract can be replaced until it is signed, and a letter at any step', 
   expect(await contractOf(staff, sale)).toMatchObject({ id: signed.id, version: 2, superseded: false })
   const letter = await admin.post('/templates', { name: 'Letter', kind: 'notice', body: 'Hello' })
   expect((await generate(letter.id)).status).toBe(201)
+})
+
+test('a contract is out of date once a value that it prints has changed, until it is made again', async () => {
+  const { staff, contact, submit } = await newSalesOffice()
+  const sale = await submit()
+  const changes = async () => (await staff.get(`/sales/${sale.id}/contract-changes`)).changes
+  clock.advance({ days: 1 })
+  await staff.patch(`/contacts/${contact.id}`, { source: 'Fair' })
+  expect(await changes()).toEqual([])
+  await staff.patch(`/contacts/${contact.id}`, { lastName: 'Roux' })
+  expect(await changes()).toContainEqual({
+    field: 'buyers[0].name',
+    from: 'Hélène Lefèvre',
+    to: 'Hélène Roux',
+  })
+  await staff.post(`/sales/${sale.id}/documents`, { templateId: (await contractOf(staff, sale)).templateId })
+  expect(await changes()).toEqual([])
+})
+
+test('the selling company signs for the seller', async () => {
+  const { admin, project, submit } = await newSalesOffice()
+  await admin.patch(`/projects/${project.id}`, LEGAL_DETAILS)
+  const { text } = await contractOf(admin, await submit())
+  expect(text.slice(text.lastIndexOf('Le Réservant'))).toMatch(/^Le Réservant SCCV Erdre/)
 })

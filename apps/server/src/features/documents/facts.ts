@@ -1,4 +1,5 @@
 import type { Day } from '@crm/domain/calendar'
+import type { mergeFields } from '@crm/domain/documents/merge-fields'
 import type { Row } from '../../platform/database/tables.ts'
 
 type Unit = Row<'units'>
@@ -17,4 +18,11 @@ export interface SaleFacts {
   buyers: Row<'contacts'>[]
   terms: Pick<Row<'sales'>, 'price' | 'discount' | 'financing' | 'loanAmount' | 'deposit' | 'plannedDeedOn'>
   ownerName: string
+}
+
+/** The same, less what makes them stored records. */
+export interface PrintedFacts extends Omit<SaleFacts, 'project' | 'annexes' | 'buyers'> {
+  project: Pick<Row<'projects'>, (typeof mergeFields.project)[number]>
+  annexes: { name: string }[]
+  buyers: Pick<Row<'contacts'>, Exclude<(typeof mergeFields.buyer)[number], 'name'>>[]
 }

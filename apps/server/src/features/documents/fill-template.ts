@@ -4,12 +4,17 @@ import { liquid, Missing, parseTemplate } from './liquid.ts'
 
 const MAX_OUTPUT_LENGTH = 500_000
 
-/** Gives the Markdown of a document, or refuses with every field that it prints and that is empty. */
-export function fillTemplate(body: string, values: MergeValues): string {
+/** Gives the Markdown of a document, or refuses with every field that it prints and that is empty, unless it has a `standIn`. */
+export function fillTemplate(body: string, values: MergeValues, standIn?: (path: string) => string): string {
   const missing = new Set<string>()
 
+  function noteMissing(path: string): string {
+    missing.add(path)
+    return ''
+  }
+
   function marked(value: unknown, path: string): unknown {
-    if (value === null) return new Missing(() => missing.add(path))
+    if (value === null) return new Missing(() => standIn?.(path) ?? noteMissing(path))
     if (Array.isArray(value)) return value.map((item, index) => marked(item, `${path}[${index}]`))
     if (typeof value !== 'object') return value
     return Object.fromEntries(

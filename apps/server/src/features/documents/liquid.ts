@@ -1,19 +1,18 @@
-import { MAX_TEMPLATE_LENGTH } from '@crm/domain/documents/contract'
+import { MAX_TEMPLATE_LENGTH } from '@crm/domain/documents/template-contract'
 import { refuse } from '@crm/domain/errors'
 import { Drop, Liquid, LiquidError, type Template } from 'liquidjs'
 
 /** Stands for an empty field. Conditions see nothing, and printing it is noticed. */
 export class Missing extends Drop {
-  readonly #report: () => void
+  readonly #print: () => string
 
-  constructor(report: () => void) {
+  constructor(print: () => string) {
     super()
-    this.#report = report
+    this.#print = print
   }
 
   printed(): string {
-    this.#report()
-    return ''
+    return this.#print()
   }
 
   override valueOf(): null {
@@ -27,7 +26,7 @@ export const liquid = new Liquid({
   renderLimit: 500,
   memoryLimit: 2_000_000,
   outputEscape: (value: Missing | string | number | boolean | undefined) =>
-    value instanceof Missing ? value.printed() : asPlainText(String(value ?? '')),
+    asPlainText(value instanceof Missing ? value.printed() : String(value ?? '')),
 })
 
 // The other tags read files, or would let a value past the escaping.

@@ -6,11 +6,11 @@ import { formats } from '@crm/domain/format'
 import { sum } from '@crm/domain/money'
 import { vatBreakdown } from '@crm/domain/sales/terms'
 import { compassPoints } from '@crm/domain/stock/units'
-import type { SaleFacts } from './facts.ts'
+import type { PrintedFacts } from './facts.ts'
 import { words } from './words.ts'
 
 /** A sale's facts as a template sees them: worded and formatted in its language. */
-export function mergeValuesOf(facts: SaleFacts, language: Language): MergeValues {
+export function mergeValuesOf(facts: PrintedFacts, language: Language): MergeValues {
   const format = formats[language]
   const { project, terms } = facts
   const buyers = facts.buyers.map((buyer) => buyerValues(buyer, language))
@@ -58,7 +58,7 @@ export function mergeValuesOf(facts: SaleFacts, language: Language): MergeValues
   }
 }
 
-function buyerValues(contact: SaleFacts['buyers'][number], language: Language): MergeRecord<'buyer'> {
+function buyerValues(contact: PrintedFacts['buyers'][number], language: Language): MergeRecord<'buyer'> {
   const { companyName, signatory, email, address, postcode, city, birthPlace } = contact
   return {
     name: contactName(contact),
@@ -78,7 +78,7 @@ function buyerValues(contact: SaleFacts['buyers'][number], language: Language): 
   }
 }
 
-function unitValues(line: SaleFacts['lines'][number], language: Language): MergeRecord<'unit'> {
+function unitValues(line: PrintedFacts['lines'][number], language: Language): MergeRecord<'unit'> {
   const format = formats[language]
   const { types, compass, groundFloor } = words[language]
   const point = compassPoints.find((known) => known === line.orientation)

@@ -73,11 +73,10 @@ export async function recordDocument(
     )
     .returning('version')
     .execute()
-  const id = newId()
-  await tx.db
+  return tx.db
     .insertInto('documents')
     .values({
-      id,
+      id: newId(),
       orgId: file.orgId,
       saleId,
       kind,
@@ -92,8 +91,8 @@ export async function recordDocument(
       byUserId: tx.actor.id,
       createdAt: tx.now,
     })
-    .execute()
-  return id
+    .returning(['id', 'audience'])
+    .executeTakeFirstOrThrow()
 }
 
 function fingerprintOf(facts: SaleFacts, language: Language): string {

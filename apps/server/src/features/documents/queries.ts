@@ -1,20 +1,28 @@
+import { isTeam } from '@crm/domain/accounts/roles'
 import type { SaleDocument } from '@crm/domain/documents/contract'
+import { actionsOnDocument } from '@crm/domain/documents/policy'
 import { notFound } from '@crm/domain/errors'
 import type { PageQuery } from '@crm/domain/route'
 import type { InferResult } from 'kysely'
 import type { Context, Reader } from '../../access/actor.ts'
-import { visibleDocuments, visibleSales } from '../../access/scopes.ts'
+import { checkSaleIsVisible } from '../../access/sale-people.ts'
+import { visibleDocuments } from '../../access/scopes.ts'
 import { paginate } from '../../platform/database/paginate.ts'
 import { type Download, download } from '../../platform/files.ts'
+import { mailOfDocumentFailed } from '../mail/failures.ts'
 
 export async function findDocuments(reader: Reader, saleId: string, query: PageQuery) {
-  if (!(await visibleSales(reader).select('id').where('id', '=', saleId).executeTakeFirst())) notFound()
+  await checkSaleIsVisible(reader, saleId)
   const found = documents(reader).where('saleId', '=', saleId)
-  return paginate(reader, found, query, { by: ['createdAt', 'id'], order: 'desc', present })
+  return paginate(reader, found, query, {
+    by: ['createdAt', 'id'],
+    order: 'desc',
+    present: (row) => present(reader, row),
+  })
 }
 
 export async function getDocument(reader: Reader, id: string): Promise<SaleDocument> {
-  return present((await documents(reader).where('id', '=', id).executeTakeFirst()) ?? notFound())
+  return present(reader, (await documents(reader).where('id', '=', id).executeTakeFirst()) ?? notFound())
 }
 
 export async function downloadDocument(context: Context, id: string): Promise<Download> {
@@ -29,17 +37,19 @@ export async function downloadDocument(context: Context, id: string): Promise<Do
 function documents(reader: Reader) {
   return visibleDocuments(reader)
     .select(['id', 'saleId', 'kind', 'name', 'templateId', 'fileId', 'status', 'audience'])
-    .select(['version', 'superseded', 'draft', 'createdAt'])
+    .select(['version', 'superseded', 'draft', 'createdAt', 'dueOn', 'accepted', 'refusalReason'])
+    .select(mailOfDocumentFailed.as('mailFailed'))
 }
 
-function present({
-  fileId,
-  createdAt,
-  ...document
-}: InferResult<ReturnType<typeof documents>>[number]): SaleDocument {
+function present(
+  { actor }: Reader,
+  { fileId, createdAt, ...document }: InferResult<ReturnType<typeof documents>>[number],
+): SaleDocument {
   return {
     ...document,
     fileUrl: fileId && `/api/documents/${document.id}/file`,
+    mailFailed: isTeam(actor) && document.status === 'requested' && document.mailFailed,
     createdAt: createdAt.toISOString(),
+    actions: actionsOnDocument(actor, document),
   }
 }

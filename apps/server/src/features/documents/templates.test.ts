@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { newSalesOffice, refusal } from '../../../test/sales-office.ts'
+import { LEGAL_RULES, newSalesOffice, refusal } from '../../../test/sales-office.ts'
 import { pagesOf } from '../../../test/samples.ts'
 
 async function generating() {
@@ -12,15 +12,18 @@ async function generating() {
   return { admin, sale, save, generate }
 }
 
-test('acceptance check 10: generation is blocked, and lists buyer.phone', async () => {
-  const { admin, sale, generate } = await generating()
-  expect(await refusal(generate('Call {{buyer.lastName}} on {{buyer.phone}}'))).toMatchObject({
-    status: 422,
-    code: 'merge_fields_missing',
-    fields: ['buyer.phone'],
-  })
-  expect((await admin.get(`/sales/${sale.id}/documents`)).total).toBe(1)
-})
+test.each(LEGAL_RULES)(
+  'acceptance check 10: generation is blocked, and lists buyer.phone (%s)',
+  async (legalRules) => {
+    const { admin, sale, generate } = await generating({ legalRules })
+    expect(await refusal(generate('Call {{buyer.lastName}} on {{buyer.phone}}'))).toMatchObject({
+      status: 422,
+      code: 'merge_fields_missing',
+      fields: ['buyer.phone'],
+    })
+    expect((await admin.get(`/sales/${sale.id}/documents`)).total).toBe(1)
+  },
+)
 
 test('every missing field is listed at once, but not a zero, a default or one that is only tested', async () => {
   const { admin, generate } = await generating()

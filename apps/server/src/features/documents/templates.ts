@@ -1,41 +1,11 @@
-import type * as routes from '@crm/domain/documents/contract'
-import { notFound, refuseField } from '@crm/domain/errors'
-import type { Body, Query } from '@crm/domain/route'
+import type * as routes from '@crm/domain/documents/template-contract'
+import { notFound } from '@crm/domain/errors'
+import type { Query } from '@crm/domain/route'
 import { type InferResult, sql } from 'kysely'
-import type { Reader, Tx } from '../../access/actor.ts'
-import { visibleProjects, visibleTemplates } from '../../access/scopes.ts'
+import type { Reader } from '../../access/actor.ts'
+import { visibleTemplates } from '../../access/scopes.ts'
 import { paginate } from '../../platform/database/paginate.ts'
-import { newId } from '../../platform/database/sql.ts'
-import { audit } from '../audit/record.ts'
-import { checkTemplate } from './check-template.ts'
 import type { SaleFacts } from './facts.ts'
-
-export async function createTemplate(tx: Tx, fields: Body<typeof routes.createTemplate>): Promise<string> {
-  const { db, actor, now } = tx
-  const { orgId } = actor
-  const { language = actor.org.language, projectId = null, isDefault = false } = fields
-  checkTemplate(fields.body)
-  if (isDefault && fields.kind !== 'contract') refuseField('isDefault', 'invalid')
-  if (projectId && !(await visibleProjects(tx).select('id').where('id', '=', projectId).executeTakeFirst()))
-    notFound()
-
-  if (isDefault) {
-    // Two admins who each set a default take turns.
-    await db.selectFrom('organizations').select('id').where('id', '=', orgId).forNoKeyUpdate().execute()
-    await db
-      .updateTable('templates')
-      .set({ isDefault: false })
-      .where(({ and }) => and({ orgId, language, projectId }))
-      .execute()
-  }
-  const id = newId()
-  await db
-    .insertInto('templates')
-    .values({ ...fields, id, orgId, language, projectId, isDefault, updatedAt: now })
-    .execute()
-  await audit(tx, 'templateCreated', id)
-  return id
-}
 
 export function findTemplates(reader: Reader, query: Query<typeof routes.listTemplates>) {
   const found = query.projectId ? usableOn(reader, query.projectId) : templates(reader)

@@ -1,12 +1,12 @@
 import type { Audience } from '@crm/domain/documents/contract'
-import { uploadAudiences } from '@crm/domain/documents/policy'
-import { authorize, notFound } from '@crm/domain/errors'
+import { chooseAudience } from '@crm/domain/documents/policy'
+import { notFound } from '@crm/domain/errors'
 import { sql } from 'kysely'
 import type { Tx } from '../../access/actor.ts'
 import { visibleSales } from '../../access/scopes.ts'
 import { newId } from '../../platform/database/sql.ts'
 import { recordFile, type StoredFile } from '../../platform/files.ts'
-import { notifyDocumentAdded } from './notify-document.ts'
+import { tellReaders } from '../inbox/notify-readers.ts'
 
 export async function uploadDocument(
   tx: Tx,
@@ -15,35 +15,35 @@ export async function uploadDocument(
   asked?: Audience,
 ): Promise<string> {
   const { actor } = tx
-  // The file is filed under the buyer who sent it, or else the first.
-  const buyer = await visibleSales(tx)
-    .innerJoin('saleBuyers', 'saleBuyers.saleId', 'sales.id')
-    .select('contactId')
-    .where('sales.id', '=', saleId)
-    .orderBy(sql`contact_id in (select contact_id from client_contacts where user_id = ${actor.id})`, 'desc')
-    .orderBy('position')
-    .executeTakeFirst()
-  const { contactId } = buyer ?? notFound()
-  const allowed = uploadAudiences[actor.role]
-  const audience = asked ?? allowed[0]
-  authorize(allowed.includes(audience))
-
-  const id = newId()
+  const fileId = await recordFileOfSale(tx, saleId, file)
+  const document = { id: newId(), saleId, fileId, audience: chooseAudience(actor, asked) }
   await tx.db
     .insertInto('documents')
     .values({
-      id,
+      ...document,
       orgId: actor.orgId,
-      saleId,
       kind: 'upload',
       name: file.name,
-      fileId: await recordFile(tx, file, contactId),
       status: 'received',
-      audience,
       byUserId: actor.id,
       createdAt: tx.now,
     })
     .execute()
-  await notifyDocumentAdded(tx, id)
-  return id
+  await tellReaders(tx, document, 'fileUploaded')
+  return document.id
+}
+
+/** Files it under the buyer who sent it, or else the first. */
+export async function recordFileOfSale(tx: Tx, saleId: string, file: StoredFile): Promise<string> {
+  const buyer = await visibleSales(tx)
+    .innerJoin('saleBuyers', 'saleBuyers.saleId', 'sales.id')
+    .select('contactId')
+    .where('sales.id', '=', saleId)
+    .orderBy(
+      sql`contact_id in (select contact_id from client_contacts where user_id = ${tx.actor.id})`,
+      'desc',
+    )
+    .orderBy('position')
+    .executeTakeFirst()
+  return recordFile(tx, file, (buyer ?? notFound()).contactId)
 }

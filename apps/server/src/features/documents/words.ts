@@ -11,6 +11,7 @@ interface Words {
   groundFloor: string
   draft: string
   draftName: string
+  sample: string
 }
 
 /** How documents word the values that are stored as codes. */
@@ -38,6 +39,7 @@ export const words: Record<Language, Words> = {
     groundFloor: 'Ground',
     draft: 'DRAFT · Legal details or annexes are missing. Not for signature.',
     draftName: 'draft',
+    sample: 'PREVIEW · Made-up buyers, lots and prices',
   },
   fr: {
     types: { studio: 'Studio', house: 'Maison', parking: 'Parking', cellar: 'Cave' },
@@ -62,5 +64,6 @@ export const words: Record<Language, Words> = {
     groundFloor: 'RDC',
     draft: 'PROJET · Des mentions légales ou des annexes manquent. Ne pas signer.',
     draftName: 'projet',
+    sample: 'APERÇU · Acquéreurs, lots et prix fictifs',
   },
 }

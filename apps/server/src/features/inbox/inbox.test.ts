@@ -1,17 +1,27 @@
 import { expect, test } from 'vitest'
-import { inboxEvents, moveSale, newSalesOffice, optionOn, refusal } from '../../../test/sales-office.ts'
+import {
+  inboxEvents,
+  LEGAL_RULES,
+  moveSale,
+  newSalesOffice,
+  optionOn,
+  refusal,
+} from '../../../test/sales-office.ts'
 
-test('acceptance check 9: a sale’s notification leads to the sale, and is then read', async () => {
-  const { admin, staff, submit } = await newSalesOffice()
-  const sale = await submit()
-  const [notification] = (await admin.get('/notifications')).items
-  expect(notification).toMatchObject({ type: 'sale', targetType: 'sale', read: false })
+test.each(LEGAL_RULES)(
+  'acceptance check 9: a sale’s notification leads to the sale, and is then read (%s)',
+  async (legalRules) => {
+    const { admin, staff, submit } = await newSalesOffice({ legalRules })
+    const sale = await submit()
+    const [notification] = (await admin.get('/notifications')).items
+    expect(notification).toMatchObject({ type: 'sale', targetType: 'sale', read: false })
 
-  expect((await admin.post(`/notifications/${notification.id}/read`)).read).toBe(true)
-  expect((await admin.get(`/sales/${notification.targetId}`)).id).toBe(sale.id)
-  expect((await admin.get('/notifications?unread=true')).total).toBe(0)
-  expect((await staff.get('/notifications?unread=true')).total).toBe(1)
-})
+    expect((await admin.post(`/notifications/${notification.id}/read`)).read).toBe(true)
+    expect((await admin.get(`/sales/${notification.targetId}`)).id).toBe(sale.id)
+    expect((await admin.get('/notifications?unread=true')).total).toBe(0)
+    expect((await staff.get('/notifications?unread=true')).total).toBe(1)
+  },
+)
 
 test('the project’s staff and the deal’s owner are told once each, and nobody else', async () => {
   const { admin, staff, project, unit, addUser, addPartner } = await newSalesOffice()

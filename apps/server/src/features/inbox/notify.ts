@@ -1,33 +1,41 @@
-import type { NotificationEvent, NotificationParams } from '@crm/domain/inbox/events'
-import { projectTeam } from '../../access/project-team.ts'
-import { newId } from '../../platform/database/sql.ts'
+import { TEAM } from '@crm/domain/accounts/roles'
+import { sql, type SqlBool } from 'kysely'
+import { isAnyOf } from '../../platform/database/sql.ts'
 import type { WorkTx } from '../../platform/work.ts'
-
-interface Notice {
-  orgId: string
-  projectId: string
-  event: NotificationEvent
-  targetId: string
-  params: NotificationParams
-  /** Null when time did it. */
-  byUserId: string | null
-}
+import { type Notice, notifierOf } from './notifier.ts'
 
 /** Tells the project's staff and the people of the deal, once each, the actor included. */
-export async function notifyProject(
-  tx: WorkTx,
-  notice: Notice,
-  alsoUserIds: (string | null)[],
-): Promise<void> {
-  const team = await projectTeam(tx.db, notice).select('users.id').execute()
-  await notifyUsers(tx, notice, [...team.map(({ id }) => id), ...alsoUserIds])
+export function notifyProject(tx: WorkTx, notice: Notice, userIds: (string | null)[]): Promise<void> {
+  return notify(tx, notice, { team: true, userIds })
 }
 
-export async function notifyUsers(tx: WorkTx, notice: Notice, userIds: (string | null)[]): Promise<void> {
-  const recipients = new Set(userIds.filter((id) => id !== null))
-  if (recipients.size === 0) return
-  await tx.db
-    .insertInto('notifications')
-    .values(Array.from(recipients, (userId) => ({ ...notice, id: newId(), userId, at: tx.now })))
+interface Recipients {
+  /** The project's staff too. */
+  team?: boolean
+  userIds: (string | null)[]
+  except?: string
+}
+
+/** Whoever has been deactivated, or has lost the project, is left out. */
+export async function notify(
+  tx: WorkTx,
+  notice: Notice,
+  { team = false, userIds, except }: Recipients,
+): Promise<void> {
+  const named = isAnyOf(
+    'id',
+    userIds.filter((id) => id !== null),
+  )
+  const users = await tx.db
+    .selectFrom('users')
+    .select('id')
+    .where(({ and }) => and({ orgId: notice.orgId, active: true }))
+    .where(({ or, eb }) => or(team ? [named, eb('role', 'in', TEAM)] : [named]))
+    .where(sql<SqlBool>`(role = 'client' or all_projects or exists (
+      select from user_projects join projects on projects.id = project_id
+      where user_id = users.id and project_id = ${notice.projectId} and (role = 'staff' or status <> 'draft')
+    ))`)
     .execute()
+  const recipients = users.map(({ id }) => id).filter((id) => id !== except)
+  if (recipients.length > 0) await notifierOf(tx).deliver(tx, notice, recipients)
 }

@@ -32,7 +32,7 @@ function notifications(reader: Reader) {
   return visibleNotifications(reader)
     .innerJoin('projects', 'projects.id', 'notifications.projectId')
     .leftJoin('users as author', 'author.id', 'notifications.byUserId')
-    .select(['notifications.id', 'userId', 'event', 'params', 'targetId', 'read', 'at'])
+    .select(['notifications.id', 'userId', 'event', 'params', 'targetId', 'byUserId', 'read', 'at'])
     .select(['projects.name as projectName', 'author.name as byName'])
 }
 
@@ -49,6 +49,7 @@ function present(
     targetId: row.targetId,
     text: wordNotification(row, language),
     read: row.read,
+    own: row.byUserId === row.userId,
     at: row.at.toISOString(),
   }
 }

@@ -10,6 +10,7 @@ interface Facts {
   step: string
 }
 
+// These show on lock screens, so an event that a buyer can cause never says who did it.
 const sentences: Record<Language, Record<NotificationEvent, (facts: Facts) => string>> = {
   en: {
     optionPlaced: ({ by, lot }) => `${by} placed an option on lot ${lot}`,
@@ -26,6 +27,12 @@ const sentences: Record<Language, Record<NotificationEvent, (facts: Facts) => st
     stepReached: ({ step, lot }) => `Lot ${lot}: ${step}`,
     stepUndone: ({ step, lot }) => `Lot ${lot} is back at “${step}”`,
     documentAdded: ({ lot }) => `New document for lot ${lot}`,
+    fileUploaded: ({ lot }) => `A file was uploaded for lot ${lot}`,
+    fileRequested: ({ lot }) => `A document is requested for lot ${lot}`,
+    fileAccepted: ({ lot }) => `A document was accepted for lot ${lot}`,
+    fileRefused: ({ lot }) => `A document must be sent again for lot ${lot}`,
+    messagePosted: ({ lot }) => `New message about lot ${lot}`,
+    registrationExpired: () => 'A client’s registration expired',
     registrationAccepted: ({ by }) => `${by} registered a client`,
     registrationRefused: ({ by }) => `A registration by ${by} was refused as a duplicate`,
   },
@@ -44,6 +51,12 @@ const sentences: Record<Language, Record<NotificationEvent, (facts: Facts) => st
     stepReached: ({ step, lot }) => `Lot ${lot}\u00A0: ${step}`,
     stepUndone: ({ step, lot }) => `Le lot ${lot} revient à «\u00A0${step}\u00A0»`,
     documentAdded: ({ lot }) => `Nouveau document pour le lot ${lot}`,
+    fileUploaded: ({ lot }) => `Un fichier a été ajouté pour le lot ${lot}`,
+    fileRequested: ({ lot }) => `Un document est demandé pour le lot ${lot}`,
+    fileAccepted: ({ lot }) => `Un document a été accepté pour le lot ${lot}`,
+    fileRefused: ({ lot }) => `Un document est à renvoyer pour le lot ${lot}`,
+    messagePosted: ({ lot }) => `Nouveau message sur le lot ${lot}`,
+    registrationExpired: () => 'Une dénonciation a expiré',
     registrationAccepted: ({ by }) => `${by} a dénoncé un client`,
     registrationRefused: ({ by }) => `Une dénonciation de ${by} a été refusée pour doublon`,
   },

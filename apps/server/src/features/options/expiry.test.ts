@@ -1,22 +1,25 @@
 import { sql } from 'kysely'
 import { expect, test } from 'vitest'
-import { inboxEvents, newSalesOffice, optionOn, refusal } from '../../../test/sales-office.ts'
+import { inboxEvents, LEGAL_RULES, newSalesOffice, optionOn, refusal } from '../../../test/sales-office.ts'
 import { clock, runExpiryJob, testServer } from '../../../test/server.ts'
 import { optionEndJob } from './expire-options.ts'
 
-test('acceptance check 6: the expiry job ends a lapsed option and frees the unit, once', async () => {
-  const { admin, staff, unit, contact } = await newSalesOffice()
-  const option = await staff.post('/options', optionOn(unit, contact))
-  clock.advance({ days: 8 })
-  await Promise.all([runExpiryJob(), runExpiryJob()])
+test.each(LEGAL_RULES)(
+  'acceptance check 6: the expiry job ends a lapsed option and frees the unit, once (%s)',
+  async (legalRules) => {
+    const { admin, staff, unit, contact } = await newSalesOffice({ legalRules })
+    const option = await staff.post('/options', optionOn(unit, contact))
+    clock.advance({ days: 8 })
+    await Promise.all([runExpiryJob(), runExpiryJob()])
 
-  expect((await staff.get(`/options/${option.id}`)).status).toBe('expired')
-  expect(await admin.get(`/units/${unit.id}`)).toMatchObject({
-    status: 'available',
-    history: [{ kind: 'optionExpired', byName: null }, { kind: 'optionPlaced' }],
-  })
-  expect(await inboxEvents(staff)).toEqual(['optionPlaced', 'optionExpired'])
-})
+    expect((await staff.get(`/options/${option.id}`)).status).toBe('expired')
+    expect(await admin.get(`/units/${unit.id}`)).toMatchObject({
+      status: 'available',
+      history: [{ kind: 'optionExpired', byName: null }, { kind: 'optionPlaced' }],
+    })
+    expect(await inboxEvents(staff)).toEqual(['optionPlaced', 'optionExpired'])
+  },
+)
 
 test('an option is over from its very end, before any job has run', async () => {
   const { admin, staff, unit, contact, statusOf } = await newSalesOffice()

@@ -1,24 +1,27 @@
 import { expect, test } from 'vitest'
 import { addContact } from '../../../test/organization.ts'
-import { inboxEvents, newSalesOffice, optionOn, refusal } from '../../../test/sales-office.ts'
+import { inboxEvents, LEGAL_RULES, newSalesOffice, optionOn, refusal } from '../../../test/sales-office.ts'
 import { clock } from '../../../test/server.ts'
 
-test('acceptance check 2: an option holds the unit for 7 days and notifies the admin', async () => {
-  const { admin, staff, unit, contact } = await newSalesOffice()
-  const option = await staff.post('/options', { ...optionOn(unit, contact), comment: 'Visit on Friday' })
+test.each(LEGAL_RULES)(
+  'acceptance check 2: an option holds the unit for 7 days and notifies the admin (%s)',
+  async (legalRules) => {
+    const { admin, staff, unit, contact } = await newSalesOffice({ legalRules })
+    const option = await staff.post('/options', { ...optionOn(unit, contact), comment: 'Visit on Friday' })
 
-  expect(option).toMatchObject({
-    status: 'active',
-    expiresAt: '2027-01-13T09:00:00.000Z',
-    contactName: 'Hélène Lefèvre',
-    comment: 'Visit on Friday',
-    actions: ['release', 'handOver'],
-  })
-  expect(await staff.get(`/units/${unit.id}`)).toMatchObject({ status: 'optioned', option })
-  expect((await admin.get('/notifications')).items).toMatchObject([
-    { type: 'option', targetType: 'unit', targetId: unit.id, read: false },
-  ])
-})
+    expect(option).toMatchObject({
+      status: 'active',
+      expiresAt: '2027-01-13T09:00:00.000Z',
+      contactName: 'Hélène Lefèvre',
+      comment: 'Visit on Friday',
+      actions: ['release', 'handOver'],
+    })
+    expect(await staff.get(`/units/${unit.id}`)).toMatchObject({ status: 'optioned', option })
+    expect((await admin.get('/notifications')).items).toMatchObject([
+      { type: 'option', targetType: 'unit', targetId: unit.id, read: false },
+    ])
+  },
+)
 
 test('an option ends at the same local time across the change to summer time', async () => {
   clock.set('2027-03-24T09:00:00Z')
@@ -51,20 +54,23 @@ test('a withheld unit takes no option, and does not exist for a partner', async 
   expect((await refusal(partner.try.post('/options', optionOn(unit, partner.contact)))).status).toBe(404)
 })
 
-test('acceptance check 4: a partner at their quota is refused, until an option ends', async () => {
-  const { project, unit, addUnit, addPartner } = await newSalesOffice()
-  const partner = await addPartner({ optionQuota: 2 })
-  const place = async (on?) =>
-    partner.try.post('/options', optionOn(on ?? (await addUnit(project)), partner.contact))
-  const first = await place()
-  await place()
-  expect(await refusal(place(unit))).toMatchObject({ status: 422, code: 'quota_reached', quota: 2 })
+test.each(LEGAL_RULES)(
+  'acceptance check 4: a partner at their quota is refused, until an option ends (%s)',
+  async (legalRules) => {
+    const { project, unit, addUnit, addPartner } = await newSalesOffice({ legalRules })
+    const partner = await addPartner({ optionQuota: 2 })
+    const place = async (on?) =>
+      partner.try.post('/options', optionOn(on ?? (await addUnit(project)), partner.contact))
+    const first = await place()
+    await place()
+    expect(await refusal(place(unit))).toMatchObject({ status: 422, code: 'quota_reached', quota: 2 })
 
-  await partner.post(`/options/${first.body.id}/release`)
-  expect((await place(unit)).status).toBe(201)
-  clock.advance({ days: 7 })
-  expect([(await place()).status, (await place()).status, (await place()).status]).toEqual([201, 201, 422])
-})
+    await partner.post(`/options/${first.body.id}/release`)
+    expect((await place(unit)).status).toBe(201)
+    clock.advance({ days: 7 })
+    expect([(await place()).status, (await place()).status, (await place()).status]).toEqual([201, 201, 422])
+  },
+)
 
 test('a partner is refused a client whom another partner holds, and staff are not', async () => {
   const { staff, project, unit, addPartner } = await newSalesOffice()

@@ -10,6 +10,7 @@ import { announceOption } from './announce-option.ts'
 import { refuseIfAttached, refuseUnlessAvailable } from './availability.ts'
 import { holdForOption } from './hold-for-option.ts'
 import { lockUnits } from './lock-units.ts'
+import { countActiveOptions } from './queries.ts'
 
 export async function placeOption(tx: Tx, body: Body<typeof routes.placeOption>): Promise<string> {
   const { actor, db, now } = tx
@@ -74,15 +75,4 @@ async function lockContact(tx: Tx, id: string) {
     .forKeyShare()
     .executeTakeFirst()
   return contact ?? notFound()
-}
-
-async function countActiveOptions({ db, actor, now }: Tx): Promise<number> {
-  const { count } = await db
-    .selectFrom('options')
-    .select(({ fn }) => fn.countAll<number>().as('count'))
-    .where('userId', '=', actor.id)
-    .where('status', '=', 'active')
-    .where('expiresAt', '>', now)
-    .executeTakeFirstOrThrow()
-  return count
 }

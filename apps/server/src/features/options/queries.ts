@@ -3,9 +3,10 @@ import { notFound } from '@crm/domain/errors'
 import type { listOptions, Option } from '@crm/domain/options/contract'
 import { actionsOnOption } from '@crm/domain/options/policy'
 import type { Query } from '@crm/domain/route'
+import { wordsOf } from '@crm/domain/search-text'
 import { type InferResult, sql } from 'kysely'
 import type { Reader } from '../../access/actor.ts'
-import { visibleOptions } from '../../access/scopes.ts'
+import { visibleOptions, visibleUsers } from '../../access/scopes.ts'
 import { optionStatus } from '../../access/statuses.ts'
 import { paginate } from '../../platform/database/paginate.ts'
 import { hasEveryWord } from '../../platform/database/sql.ts'
@@ -16,7 +17,9 @@ export function findOptions(reader: Reader, query: Query<typeof listOptions>) {
   if (query.unitId) found = found.where('options.unitId', '=', query.unitId)
   if (query.status) found = found.where(optionStatus(reader.now), 'in', query.status)
   if (query.q) {
-    found = found.where(hasEveryWord(sql`concat_ws(' ', units.lot_key, contacts.sort_name)`, query.q))
+    found = found.where(
+      hasEveryWord(sql`concat_ws(' ', units.lot_search, contacts.sort_name)`, wordsOf(query.q)),
+    )
   }
   return paginate(reader, found, query, {
     by: ['options.createdAt', 'options.id'],
@@ -59,4 +62,23 @@ function present({ actor }: Reader, row: InferResult<ReturnType<typeof options>>
     createdAt: createdAt.toISOString(),
     actions: actionsOnOption(actor, option),
   }
+}
+
+export async function countActiveOptions({ db, actor, now }: Reader): Promise<number> {
+  const { count } = await db
+    .selectFrom('options')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where('userId', '=', actor.id)
+    .where('status', '=', 'active')
+    .where('expiresAt', '>', now)
+    .executeTakeFirstOrThrow()
+  return count
+}
+
+export async function getQuota(reader: Reader) {
+  const { optionQuota } = await visibleUsers(reader)
+    .select('optionQuota')
+    .where('id', '=', reader.actor.id)
+    .executeTakeFirstOrThrow()
+  return { quota: optionQuota, active: await countActiveOptions(reader) }
 }

@@ -3,12 +3,13 @@ import { read, write } from '../../http/endpoint.ts'
 import { extendOption } from './extend-option.ts'
 import { handOverOption } from './hand-over-option.ts'
 import { placeOption } from './place-option.ts'
-import { findOptions, getOption } from './queries.ts'
+import { findOptions, getOption, getQuota } from './queries.ts'
 import { releaseOption } from './release-option.ts'
 
 export const optionEndpoints = [
   read(routes.listOptions, (context, { query }) => findOptions(context, query)),
   read(routes.getOption, (context, { params }) => getOption(context, params.id)),
+  read(routes.getQuota, getQuota),
   write(routes.placeOption, { change: (tx, { body }) => placeOption(tx, body), present: getOption }),
   write(routes.releaseOption, {
     change: (tx, { params }) => releaseOption(tx, params.id),

@@ -1,16 +1,20 @@
+import { contactName } from '@crm/domain/contacts/names'
 import { notFound } from '@crm/domain/errors'
 import type { listRegistrations, Registration } from '@crm/domain/registrations/contract'
 import type { Query } from '@crm/domain/route'
-import type { InferResult } from 'kysely'
+import { wordsOf } from '@crm/domain/search-text'
+import { type InferResult, sql } from 'kysely'
 import type { Reader } from '../../access/actor.ts'
 import { visibleRegistrations } from '../../access/scopes.ts'
 import { registrationStatus } from '../../access/statuses.ts'
 import { paginate } from '../../platform/database/paginate.ts'
+import { hasEveryWord } from '../../platform/database/sql.ts'
 import { type Claim, claimsOn, identityOf, isHeldByAnother } from './claims.ts'
 
 export function findRegistrations(reader: Reader, query: Query<typeof listRegistrations>) {
   const { contactId, projectId } = query
-  const found = registrations(reader).where(({ and }) => and({ contactId, projectId }))
+  let found = registrations(reader).where(({ and }) => and({ contactId, projectId }))
+  if (query.q) found = found.where(hasEveryWord(sql.ref('sortName'), wordsOf(query.q)))
   return paginate(reader, found, query, {
     by: ['registrations.createdAt', 'registrations.id'],
     order: 'desc',
@@ -41,6 +45,8 @@ function registrations(reader: Reader) {
   return visibleRegistrations(reader)
     .innerJoin('projects', 'projects.id', 'registrations.projectId')
     .innerJoin('users', 'users.id', 'registrations.partnerId')
+    .innerJoin('contacts', 'contacts.id', 'registrations.contactId')
+    .select(['firstName', 'lastName', 'companyName'])
     .select([
       'registrations.id',
       'contactId',
@@ -57,5 +63,11 @@ function registrations(reader: Reader) {
 }
 
 function present(row: InferResult<ReturnType<typeof registrations>>[number]): Registration {
-  return { ...row, expiresAt: row.expiresAt.toISOString(), createdAt: row.createdAt.toISOString() }
+  const { firstName, lastName, companyName, ...registration } = row
+  return {
+    ...registration,
+    contactName: contactName({ firstName, lastName, companyName }),
+    expiresAt: row.expiresAt.toISOString(),
+    createdAt: row.createdAt.toISOString(),
+  }
 }

@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest'
 import { addContact } from '../../../test/organization.ts'
-import { inboxEvents, newSalesOffice } from '../../../test/sales-office.ts'
+import { inboxEvents, LEGAL_RULES, newSalesOffice } from '../../../test/sales-office.ts'
 import { clock } from '../../../test/server.ts'
 
-async function twoPartners() {
-  const office = await newSalesOffice()
+async function twoPartners(settings = {}) {
+  const office = await newSalesOffice(settings)
   const claim = ({ id }) => ({ contactId: id, projectId: office.project.id })
   const register = (partner, contact) => partner.post('/registrations', claim(contact))
   return {
@@ -16,21 +16,24 @@ async function twoPartners() {
   }
 }
 
-test('acceptance check 5: the same e-mail is refused to a second partner, who is not told by whom', async () => {
-  const { admin, a, b, claim, register } = await twoPartners()
-  const first = await register(a, a.contact)
-  const twin = await addContact(b, { email: a.contact.email.toUpperCase() })
-  expect(await b.post('/registrations/check', claim(twin))).toEqual({ status: 'refused' })
-  expect((await b.get('/registrations')).total).toBe(0)
+test.each(LEGAL_RULES)(
+  'acceptance check 5: the same e-mail is refused to a second partner, who is not told by whom (%s)',
+  async (legalRules) => {
+    const { admin, a, b, claim, register } = await twoPartners({ legalRules })
+    const first = await register(a, a.contact)
+    const twin = await addContact(b, { email: a.contact.email.toUpperCase() })
+    expect(await b.post('/registrations/check', claim(twin))).toEqual({ status: 'refused' })
+    expect((await b.get('/registrations')).total).toBe(0)
 
-  const refused = await register(b, twin)
-  expect([first.status, refused.status]).toEqual(['accepted', 'refused'])
-  expect(JSON.stringify([refused, await b.get('/notifications')])).not.toMatch(
-    new RegExp(`Partner A|${a.id}|${first.expiresAt}`),
-  )
-  expect(await inboxEvents(admin)).toEqual(['registrationAccepted', 'registrationRefused'])
-  expect((await register(a, a.contact)).id).toBe(first.id)
-})
+    const refused = await register(b, twin)
+    expect([first.status, refused.status]).toEqual(['accepted', 'refused'])
+    expect(JSON.stringify([refused, await b.get('/notifications')])).not.toMatch(
+      new RegExp(`Partner A|${a.id}|${first.expiresAt}`),
+    )
+    expect(await inboxEvents(admin)).toEqual(['registrationAccepted', 'registrationRefused'])
+    expect((await register(a, a.contact)).id).toBe(first.id)
+  },
+)
 
 test('a claim is on the keys of that day: blanks never match, an edit does not move it, and it lapses on time', async () => {
   const { a, b, register } = await twoPartners()

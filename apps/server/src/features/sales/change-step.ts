@@ -5,6 +5,7 @@ import { holdAt, type SaleStep } from '@crm/domain/sales/steps'
 import { today, type Tx } from '../../access/actor.ts'
 import { checkVersion, nextVersion } from '../../platform/database/sql.ts'
 import type { Row } from '../../platform/database/tables.ts'
+import { tellReaders } from '../inbox/notify-readers.ts'
 import { setHolder } from '../stock/holder.ts'
 import { saleEvents } from './events.ts'
 import { inviteBuyers, voidBuyerInvitations } from './invite-buyers.ts'
@@ -18,6 +19,8 @@ export async function changeStep(tx: Tx, id: string, request: Body<typeof routes
   const events = await saleEvents(tx, id)
   const { move, on, reason, after } = planStep(tx.actor, { ...sale, events }, request, today(tx))
 
+  // The buyers are about to lose sight of the sale, and would not be told afterwards.
+  if (after.step === 'submitted') await tellReaders(tx, { saleId: id, audience: 'buyer' })
   await tx.db
     .updateTable('sales')
     .set({ ...after, correctionNote: null, version: nextVersion })

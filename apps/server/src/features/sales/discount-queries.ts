@@ -3,6 +3,7 @@ import { notFound } from '@crm/domain/errors'
 import type { Query } from '@crm/domain/route'
 import type { DiscountRequest, listDiscountRequests } from '@crm/domain/sales/discount-contract'
 import { actionsOnDiscountRequest } from '@crm/domain/sales/policy'
+import { wordsOf } from '@crm/domain/search-text'
 import { type InferResult, sql } from 'kysely'
 import type { Reader } from '../../access/actor.ts'
 import { visibleDiscountRequests } from '../../access/scopes.ts'
@@ -14,7 +15,9 @@ export function findDiscountRequests(reader: Reader, query: Query<typeof listDis
   if (query.unitId) found = found.where('unitId', '=', query.unitId)
   if (query.status) found = found.where(isAnyOf('discountRequests.status', query.status))
   if (query.q) {
-    found = found.where(hasEveryWord(sql`concat_ws(' ', units.lot_key, contacts.sort_name)`, query.q))
+    found = found.where(
+      hasEveryWord(sql`concat_ws(' ', units.lot_search, contacts.sort_name)`, wordsOf(query.q)),
+    )
   }
   return paginate(reader, found, query, {
     by: ['discountRequests.createdAt', 'discountRequests.id'],

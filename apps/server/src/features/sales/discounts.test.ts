@@ -1,6 +1,13 @@
 import { expect, test } from 'vitest'
 import { addContact, reservation } from '../../../test/organization.ts'
-import { inboxEvents, moveSale, newSalesOffice, optionOn, refusal } from '../../../test/sales-office.ts'
+import {
+  inboxEvents,
+  LEGAL_RULES,
+  moveSale,
+  newSalesOffice,
+  optionOn,
+  refusal,
+} from '../../../test/sales-office.ts'
 
 const discount = 40_000_00
 const NEEDS_APPROVAL = { status: 422, code: 'discount_needs_approval' }
@@ -10,23 +17,26 @@ const ask = (user, unit, contact, amount = discount) =>
 const decide = (admin, request, approved) =>
   admin.try.post(`/discount-requests/${request.id}/decision`, { approved })
 
-test('acceptance check 7: €40,000 off €300,000 is blocked until an admin approves', async () => {
-  const { admin, staff, unit, contact, submit, statusOf } = await newSalesOffice()
-  const attempt = () => refusal(staff.try.post('/sales', reservation(unit, contact, { discount })))
-  expect(await attempt()).toMatchObject({ ...NEEDS_APPROVAL, max: 30_000_00 })
-  expect(await statusOf(unit)).toBe('available')
+test.each(LEGAL_RULES)(
+  'acceptance check 7: €40,000 off €300,000 is blocked until an admin approves (%s)',
+  async (legalRules) => {
+    const { admin, staff, unit, contact, submit, statusOf } = await newSalesOffice({ legalRules })
+    const attempt = () => refusal(staff.try.post('/sales', reservation(unit, contact, { discount })))
+    expect(await attempt()).toMatchObject({ ...NEEDS_APPROVAL, max: 30_000_00 })
+    expect(await statusOf(unit)).toBe('available')
 
-  const request = await ask(staff, unit, contact)
-  expect(request).toMatchObject({ status: 'pending', price: 300_000_00, actions: [] })
-  expect(await attempt()).toMatchObject(NEEDS_APPROVAL)
-  expect((await admin.get('/discount-requests?status=pending')).items).toMatchObject([
-    { actions: ['decide'] },
-  ])
-  await decide(admin, request, true)
+    const request = await ask(staff, unit, contact)
+    expect(request).toMatchObject({ status: 'pending', price: 300_000_00, actions: [] })
+    expect(await attempt()).toMatchObject(NEEDS_APPROVAL)
+    expect((await admin.get('/discount-requests?status=pending')).items).toMatchObject([
+      { actions: ['decide'] },
+    ])
+    await decide(admin, request, true)
 
-  expect((await submit({ discount })).netPrice).toBe(260_000_00)
-  expect(await inboxEvents(staff)).toEqual(['discountRequested', 'discountApproved', 'saleSubmitted'])
-})
+    expect((await submit({ discount })).netPrice).toBe(260_000_00)
+    expect(await inboxEvents(staff)).toEqual(['discountRequested', 'discountApproved', 'saleSubmitted'])
+  },
+)
 
 test('exactly 10% needs no approval', async () => {
   const { submit } = await newSalesOffice()

@@ -16,13 +16,13 @@ export async function saleEvents({ db }: Reader, saleId: string): Promise<SaleEv
 }
 
 const withoutNote = (event: SaleEvent): SaleEvent => ({ ...event, note: null })
-const isRejection = ({ fromStep, toStep }: SaleEvent) => fromStep === 'submitted' && toStep === 'cancelled'
+const isForTheSeller = ({ fromStep, toStep }: SaleEvent) => fromStep === 'submitted' && toStep !== 'approved'
 const isApproval = ({ fromStep, toStep }: SaleEvent) => fromStep === 'submitted' && toStep === 'approved'
 
-/** What each role reads of a history. Notes are the team's, except the one that explains a rejection. */
+/** What each role reads of a history. Notes are the team's, except those that explain a send-back or a rejection. */
 export const eventsShownTo: Record<Role, (events: SaleEvent[]) => SaleEvent[]> = {
   admin: (events) => events,
   staff: (events) => events,
-  partner: (events) => events.map((event) => (isRejection(event) ? event : withoutNote(event))),
+  partner: (events) => events.map((event) => (isForTheSeller(event) ? event : withoutNote(event))),
   client: (events) => events.slice(events.findLastIndex(isApproval)).map(withoutNote),
 }

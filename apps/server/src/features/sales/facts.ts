@@ -1,5 +1,7 @@
 import { type Reader, today } from '../../access/actor.ts'
 import type { SaleFacts } from '../documents/facts.ts'
+import { loadBuyers } from './buyers.ts'
+import type { SaleRecord } from './sale-record.ts'
 
 interface Deal extends Pick<SaleFacts, 'lines' | 'buyers' | 'terms'> {
   projectId: string
@@ -35,4 +37,23 @@ export async function gatherFacts(reader: Reader, { projectId, ownerId, ...deal 
     annexes,
     ownerName: owner.name,
   }
+}
+
+export async function factsOfSale(reader: Reader, sale: SaleRecord): Promise<SaleFacts> {
+  const lines = await reader.db
+    .selectFrom('saleLines')
+    .innerJoin('units', 'units.id', 'saleLines.unitId')
+    .select(['lot', 'type', 'building', 'floor', 'surfaceM2', 'outdoorM2', 'orientation'])
+    .select(['saleLines.price', 'saleLines.vatRate'])
+    .where('saleLines.saleId', '=', sale.id)
+    .orderBy('position')
+    .execute()
+  const { price, discount, financing, loanAmount, deposit, plannedDeedOn } = sale
+  return gatherFacts(reader, {
+    projectId: sale.projectId,
+    ownerId: sale.userId,
+    lines,
+    buyers: await loadBuyers(reader, sale.buyerContactIds, sale),
+    terms: { price, discount, financing, loanAmount, deposit, plannedDeedOn },
+  })
 }

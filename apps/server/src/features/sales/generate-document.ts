@@ -6,10 +6,9 @@ import { depositProblem } from '@crm/domain/sales/terms'
 import type { Context, Reader, Tx } from '../../access/actor.ts'
 import { visibleTemplates } from '../../access/scopes.ts'
 import type { SaleFacts } from '../documents/facts.ts'
-import { notifyDocumentAdded } from '../documents/notify-document.ts'
 import { type ProducedDocument, produceDocument, recordDocument } from '../documents/produce-document.ts'
-import { loadBuyers } from './buyers.ts'
-import { gatherFacts } from './facts.ts'
+import { tellReaders } from '../inbox/notify-readers.ts'
+import { factsOfSale } from './facts.ts'
 import { lockSale } from './lock-sale.ts'
 import { getSaleRecord, type SaleRecord } from './sale-record.ts'
 
@@ -18,8 +17,8 @@ type Asked = Body<typeof routes.generateDocument>
 export async function generateDocument(tx: Tx, saleId: string, asked: Asked, produced: ProducedDocument) {
   const { sale } = await lockSale(tx, saleId)
   const facts = await factsFor(tx, sale, asked.templateId)
-  const id = await recordDocument(tx, produced, { saleId, facts, audience: asked.audience })
-  await notifyDocumentAdded(tx, id)
+  const { id, audience } = await recordDocument(tx, produced, { saleId, facts, audience: asked.audience })
+  await tellReaders(tx, { saleId, audience }, 'documentAdded')
   return id
 }
 
@@ -35,22 +34,7 @@ async function factsFor(reader: Reader, sale: SaleRecord, templateId: string): P
     .executeTakeFirst()
   if ((template ?? notFound()).kind === 'contract') await refuseUnlawfulContract(reader, sale)
 
-  const lines = await reader.db
-    .selectFrom('saleLines')
-    .innerJoin('units', 'units.id', 'saleLines.unitId')
-    .select(['lot', 'type', 'building', 'floor', 'surfaceM2', 'outdoorM2', 'orientation'])
-    .select(['saleLines.price', 'saleLines.vatRate'])
-    .where('saleLines.saleId', '=', sale.id)
-    .orderBy('position')
-    .execute()
-  const { price, discount, financing, loanAmount, deposit, plannedDeedOn } = sale
-  return gatherFacts(reader, {
-    projectId: sale.projectId,
-    ownerId: sale.userId,
-    lines,
-    buyers: await loadBuyers(reader, sale.buyerContactIds, sale),
-    terms: { price, discount, financing, loanAmount, deposit, plannedDeedOn },
-  })
+  return factsOfSale(reader, sale)
 }
 
 // The organization may have adopted the French rules since. The cap runs from the day these terms were submitted.

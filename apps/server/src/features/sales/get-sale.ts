@@ -8,10 +8,10 @@ import { previousMilestone, timelineOf } from '@crm/domain/sales/timeline'
 import { sql } from 'kysely'
 import type { Reader } from '../../access/actor.ts'
 import { visibleContacts } from '../../access/scopes.ts'
-import { openInvitationCode } from '../accounts/invitations.ts'
+import { hasAccount, openInvitationCode } from '../accounts/invitations.ts'
+import { invitationOfBuyerFailed } from '../mail/failures.ts'
 import { projectMissingLegalDetails } from '../stock/legal-details.ts'
 import { eventsShownTo, saleEvents } from './events.ts'
-import { hasAccount } from './invite-buyers.ts'
 import { presentSummary, saleSummaries } from './summaries.ts'
 
 export async function getSale(reader: Reader, id: string): Promise<Sale> {
@@ -55,7 +55,11 @@ async function buyersOf(reader: Reader, saleId: string): Promise<SaleBuyer[]> {
     .innerJoin('contacts', 'contacts.id', 'saleBuyers.contactId')
     .leftJoin(visibleContacts(reader).select(['id', 'email', 'phone']).as('shown'), 'shown.id', 'contacts.id')
     .select(['contacts.id', 'firstName', 'lastName', 'companyName', 'shown.email', 'shown.phone'])
-    .select([hasAccount.as('hasAccount'), openInvitationCode('contacts', reader.now).as('code')])
+    .select([
+      hasAccount.as('hasAccount'),
+      openInvitationCode('contacts', reader.now).as('code'),
+      invitationOfBuyerFailed.as('mailFailed'),
+    ])
     .where('saleId', '=', saleId)
     .orderBy('position')
     .execute()
@@ -63,6 +67,7 @@ async function buyersOf(reader: Reader, saleId: string): Promise<SaleBuyer[]> {
     ...buyer,
     name: contactName(buyer),
     invitationCode: isTeam(reader.actor) ? code : null,
+    mailFailed: isTeam(reader.actor) && !buyer.hasAccount && buyer.mailFailed,
   }))
 }
 

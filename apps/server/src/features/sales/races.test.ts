@@ -1,7 +1,7 @@
 // The embedded database runs one transaction at a time, so these prove the locks only on PostgreSQL.
 import { expect, test } from 'vitest'
 import { addContact, reservation } from '../../../test/organization.ts'
-import { inboxEvents, newSalesOffice, optionOn, refusal } from '../../../test/sales-office.ts'
+import { inboxEvents, LEGAL_RULES, newSalesOffice, optionOn, refusal } from '../../../test/sales-office.ts'
 import { clock, runExpiryJob } from '../../../test/server.ts'
 
 const times = (count, make) => Promise.all(Array.from({ length: count }, (_, index) => make(index)))
@@ -11,13 +11,16 @@ function tally(answers) {
   return Object.fromEntries(Array.from(groups, ([outcome, group]) => [outcome, group.length]))
 }
 
-test('acceptance check 3: of two users who place an option at once, one hears "Unit just taken"', async () => {
-  const { admin, staff, unit, contact } = await newSalesOffice()
-  const answers = await Promise.all(
-    [admin, staff].map((user) => user.try.post('/options', optionOn(unit, contact))),
-  )
-  expect(tally(answers)).toEqual({ ok: 1, unit_just_taken: 1 })
-})
+test.each(LEGAL_RULES)(
+  'acceptance check 3: of two users who place an option at once, one hears "Unit just taken" (%s)',
+  async (legalRules) => {
+    const { admin, staff, unit, contact } = await newSalesOffice({ legalRules })
+    const answers = await Promise.all(
+      [admin, staff].map((user) => user.try.post('/options', optionOn(unit, contact))),
+    )
+    expect(tally(answers)).toEqual({ ok: 1, unit_just_taken: 1 })
+  },
+)
 
 test('50 simultaneous options and reservations on one unit leave exactly one holder', async () => {
   const { admin, unit, contact, addUser } = await newSalesOffice()

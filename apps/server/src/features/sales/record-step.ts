@@ -1,6 +1,6 @@
 import type { SaleStep } from '@crm/domain/sales/steps'
 import { sql } from 'kysely'
-import type { Tx } from '../../access/actor.ts'
+import { today, type Tx } from '../../access/actor.ts'
 import { newId } from '../../platform/database/sql.ts'
 import type { Row } from '../../platform/database/tables.ts'
 import { recordUnitEvent } from '../stock/record-unit-event.ts'
@@ -21,4 +21,13 @@ export async function recordStep(tx: Tx, step: Step, units: Units): Promise<void
 
 export async function recordStepOfUnits(tx: Tx, saleId: string, step: SaleStep, units: Units): Promise<void> {
   await recordUnitEvent(tx, units, { kind: 'saleStep', byUserId: tx.actor.id, details: { step }, saleId })
+}
+
+/** A pending sale stays at its step when it is sent back, which takes a `note`, and when it is corrected. */
+export function recordCorrection(tx: Tx, saleId: string, note: string | null): Promise<void> {
+  return recordStep(
+    tx,
+    { saleId, fromStep: 'submitted', toStep: 'submitted', happenedOn: today(tx), reason: null, note },
+    [],
+  )
 }

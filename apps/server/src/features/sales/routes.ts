@@ -2,11 +2,13 @@ import * as documentRoutes from '@crm/domain/documents/contract'
 import * as routes from '@crm/domain/sales/contract'
 import * as discountRoutes from '@crm/domain/sales/discount-contract'
 import { read, write } from '../../http/endpoint.ts'
+import { contractChanges } from '../documents/contract-changes.ts'
 import { getDocument } from '../documents/queries.ts'
 import { changeStep } from './change-step.ts'
 import { correctSale, prepareCorrection } from './correct-sale.ts'
 import { decideDiscount } from './decide-discount.ts'
 import { findDiscountRequests, getDiscountRequest } from './discount-queries.ts'
+import { factsOfSale } from './facts.ts'
 import { findSales } from './find-sales.ts'
 import { generateDocument, prepareDocument } from './generate-document.ts'
 import { getSale } from './get-sale.ts'
@@ -14,6 +16,7 @@ import { inviteBuyer } from './invite-buyers.ts'
 import { previewContract } from './preview-contract.ts'
 import { getQuote } from './quote.ts'
 import { requestDiscount } from './request-discount.ts'
+import { getSaleRecord } from './sale-record.ts'
 import { sendBackSale } from './send-back-sale.ts'
 import { prepareSubmission, submitSale } from './submit-sale.ts'
 import { takingTurnsByUnit } from './take-turns.ts'
@@ -44,7 +47,7 @@ export const saleEndpoints = [
     present: getSale,
   }),
   write(routes.inviteBuyer, {
-    change: (tx, { params, body }) => inviteBuyer(tx, params.id, body.contactId),
+    change: (tx, { params, body }) => inviteBuyer(tx, params.id, body),
     present: (_context, invitationCode) => Promise.resolve({ invitationCode }),
   }),
   write(documentRoutes.generateDocument, {
@@ -52,6 +55,10 @@ export const saleEndpoints = [
     change: (tx, { params, body }, produced) => generateDocument(tx, params.id, body, produced),
     present: getDocument,
   }),
+
+  read(documentRoutes.getContractChanges, async (context, { params: { id } }) => ({
+    changes: await contractChanges(context, id, await factsOfSale(context, await getSaleRecord(context, id))),
+  })),
 
   read(discountRoutes.listDiscountRequests, (context, { query }) => findDiscountRequests(context, query)),
   write(discountRoutes.requestDiscount, {

@@ -1,23 +1,33 @@
 import { expect, test } from 'vitest'
 import { client } from '../../../test/client.ts'
 import { addContact, reservation } from '../../../test/organization.ts'
-import { inboxEvents, moveSale, newSalesOffice, optionOn, refusal } from '../../../test/sales-office.ts'
+import {
+  inboxEvents,
+  LEGAL_RULES,
+  moveSale,
+  newSalesOffice,
+  optionOn,
+  refusal,
+} from '../../../test/sales-office.ts'
 import { clock } from '../../../test/server.ts'
 
 const refusedStep = (user, ...step) => refusal(moveSale(user.try, ...step))
 
-test('acceptance check 8: approval reserves the unit, and the buyer reads the contract', async () => {
-  const { staff, unit, submit, welcomeBuyer, statusOf } = await newSalesOffice()
-  const sale = await submit({ deposit: 15_000_00 })
-  const buyer = await welcomeBuyer(sale)
+test.each(LEGAL_RULES)(
+  'acceptance check 8: approval reserves the unit, and the buyer reads the contract (%s)',
+  async (legalRules) => {
+    const { staff, unit, submit, welcomeBuyer, statusOf } = await newSalesOffice({ legalRules })
+    const sale = await submit({ deposit: 15_000_00 })
+    const buyer = await welcomeBuyer(sale)
 
-  expect(await statusOf(unit)).toBe('reserved')
-  expect((await buyer.get('/sales')).items).toMatchObject([{ id: sale.id, step: 'approved' }])
-  const { items } = await buyer.get(`/sales/${sale.id}/documents`)
-  expect(items).toMatchObject([{ kind: 'contract', status: 'generated' }])
-  expect((await staff.get(`/sales/${sale.id}/documents`)).items).toEqual(items)
-  expect((await buyer.get(`/documents/${items[0].id}/file`)).subarray(0, 5).toString()).toBe('%PDF-')
-})
+    expect(await statusOf(unit)).toBe('reserved')
+    expect((await buyer.get('/sales')).items).toMatchObject([{ id: sale.id, step: 'approved' }])
+    const { items } = await buyer.get(`/sales/${sale.id}/documents`)
+    expect(items).toMatchObject([{ kind: 'contract', status: 'generated' }])
+    expect((await staff.get(`/sales/${sale.id}/documents`)).items).toEqual(items)
+    expect((await buyer.get(`/documents/${items[0].id}/file`)).subarray(0, 5).toString()).toBe('%PDF-')
+  },
+)
 
 test('a home and its parking go from an option to delivered', async () => {
   const { admin, staff, unit, contact, addParking, submit, welcomeBuyer, statusOf } = await newSalesOffice()

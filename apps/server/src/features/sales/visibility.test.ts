@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest'
+import { file } from '../../../test/client.ts'
 import { addContact, reservation } from '../../../test/organization.ts'
 import { moveSale, newSalesOffice, refusal } from '../../../test/sales-office.ts'
+import { png } from '../../../test/samples.ts'
 
 const listed = async (user, query = '') => (await user.get(`/sales?${query}`)).items.map(({ lot }) => lot)
 
@@ -75,4 +77,25 @@ test('sales are filtered, searched, sorted and paged', async () => {
       (await listed(staff, `sort=${sort}`)).slice(2),
     )
   }
+})
+
+test('a buyer who replaces another sees none of their files, requests or messages', async () => {
+  const { admin, staff, submit, welcomeBuyer } = await newSalesOffice()
+  const sale = await submit()
+  const path = `/sales/${sale.id}`
+  const first = await welcomeBuyer(sale)
+  const passport = await first.post(`${path}/uploads`, file('passport.png', png()))
+  await first.post(`${path}/messages`, { text: 'About my loan' })
+  await staff.post(`${path}/messages`, { text: 'Dear Hélène', audience: 'all' })
+  await staff.post(`${path}/requests`, { name: 'Hélène’s payslip', dueOn: '2027-02-01' })
+  await admin.post(`${path}/steps`, { to: 'submitted' })
+  await staff.patch(path, { buyerContactIds: [(await addContact(staff, { firstName: 'Yann' })).id] })
+
+  const second = await welcomeBuyer(sale)
+  expect((await second.get(`${path}/documents`)).items).toMatchObject([{ kind: 'contract', version: 2 }])
+  expect((await second.get(`${path}/messages`)).items).toEqual([])
+  const statuses = await Promise.all(
+    [first, second, staff].map((user) => user.try.get(`/documents/${passport.id}/file`)),
+  )
+  expect(statuses.map(({ status }) => status)).toEqual([404, 404, 200])
 })

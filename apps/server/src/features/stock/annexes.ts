@@ -14,6 +14,7 @@ import {
   type Upload,
 } from '../../platform/files.ts'
 import { checkPdfOpens } from '../../platform/pdf/check-pdf.ts'
+import { announceProject } from './announce-units.ts'
 
 export async function storeAnnex(context: Context, projectId: string, upload: Upload): Promise<StoredFile> {
   const project = await visibleProjects(context)
@@ -31,12 +32,18 @@ export async function addAnnex(tx: Tx, projectId: string, file: StoredFile): Pro
   const id = newId()
   const fileId = await recordFile(tx, file, null)
   await tx.db.insertInto('projectAnnexes').values({ id, orgId: file.orgId, projectId, fileId }).execute()
+  announceProject(tx, projectId)
   return id
 }
 
 export async function removeAnnex(tx: Tx, id: string): Promise<void> {
   await getAnnex(tx, id)
-  await tx.db.deleteFrom('projectAnnexes').where('id', '=', id).execute()
+  const removed = await tx.db
+    .deleteFrom('projectAnnexes')
+    .where('id', '=', id)
+    .returning('projectId')
+    .executeTakeFirst()
+  if (removed) announceProject(tx, removed.projectId)
 }
 
 export async function getAnnex(reader: Reader, id: string): Promise<Annex> {

@@ -5,6 +5,7 @@ import { DEFAULT_VAT_RATE } from '@crm/domain/stock/units'
 import type { Tx } from '../../access/actor.ts'
 import { visibleProjects } from '../../access/scopes.ts'
 import { newId } from '../../platform/database/sql.ts'
+import { announceUnit } from './announce-units.ts'
 import { homeToJoin, lockVisibleUnits, lotColumns, refuseRepeatedLot } from './unit-rules.ts'
 
 export async function createUnit(
@@ -33,5 +34,6 @@ export async function createUnit(
     })
     .execute()
     .catch(refuseRepeatedLot)
+  await announceUnit(tx, id)
   return id
 }

@@ -1,13 +1,14 @@
 import { isTeam } from '@crm/domain/accounts/roles'
 import type { Query } from '@crm/domain/route'
+import { fold, withoutTheWordLot, wordsOf } from '@crm/domain/search-text'
 import type { listUnits, UnitSort, UnitSummary } from '@crm/domain/stock/unit-contract'
-import { lotKey, unitTypes } from '@crm/domain/stock/units'
+import { unitTypes } from '@crm/domain/stock/units'
 import { type Expression, type InferResult, sql, type SqlBool } from 'kysely'
 import type { Reader } from '../../access/actor.ts'
 import { visibleUnits } from '../../access/scopes.ts'
 import { unitStatus } from '../../access/statuses.ts'
 import { paginate } from '../../platform/database/paginate.ts'
-import { contains, isAnyOf, rankIn } from '../../platform/database/sql.ts'
+import { contains, hasEveryWord, isAnyOf, rankIn } from '../../platform/database/sql.ts'
 
 const sortKeys: Record<UnitSort, (string | Expression<unknown>)[]> = {
   lot: ['units.lotSort'],
@@ -26,12 +27,32 @@ export function findUnits(reader: Reader, query: Query<typeof listUnits>) {
   if (status) found = found.where(sql<SqlBool>`${unitStatus(reader.now)} = any(${status})`)
   if (minPrice !== undefined) found = found.where('units.price', '>=', minPrice)
   if (maxPrice !== undefined) found = found.where('units.price', '<=', maxPrice)
-  if (q) found = found.where(contains(sql.ref('units.lotKey'), lotKey(q)))
+  if (q) found = found.where(contains(sql.ref('units.lotSearch'), fold(q)))
   return paginate(reader, found, query, {
     by: [...sortKeys[query.sort], 'units.id'],
     order: query.order,
     present: summarizeUnit,
   })
+}
+
+/** Finds `A33`, and `A33 erdre` among the lots of that name. */
+export async function searchUnits(reader: Reader, typed: string, limit: number): Promise<UnitSummary[]> {
+  const words = wordsOf(withoutTheWordLot(typed))
+  const lot = sql.ref('units.lotSearch')
+  const rows = await unitSummaries(reader)
+    .where(({ or }) => or(words.map((word) => contains(lot, word))))
+    .where(
+      hasEveryWord(
+        sql`${lot} || ' ' || (select search_text from projects where id = units.project_id)`,
+        words,
+      ),
+    )
+    .orderBy(isAnyOf('units.lotSearch', words), 'desc')
+    .orderBy('units.lotSort')
+    .orderBy('units.id')
+    .limit(limit)
+    .execute()
+  return rows.map(summarizeUnit)
 }
 
 export function unitSummaries(reader: Reader) {

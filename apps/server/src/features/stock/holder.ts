@@ -1,7 +1,9 @@
 import type { Hold } from '@crm/domain/stock/units'
+import { unitStatus } from '../../access/statuses.ts'
 import { isAnyOf } from '../../platform/database/sql.ts'
 import type { Row } from '../../platform/database/tables.ts'
 import type { WorkTx } from '../../platform/work.ts'
+import { signalUnits } from './announce-units.ts'
 
 export type Holder =
   | { hold: 'option'; optionId: string; heldUntil: Date }
@@ -22,11 +24,13 @@ export async function lockUnitRows(tx: WorkTx, unitIds: string[]): Promise<Row<'
 
 /** The units must be locked. */
 export async function setHolder(tx: WorkTx, unitIds: string[], holder: Holder | null): Promise<void> {
-  await tx.db
+  const units = await tx.db
     .updateTable('units')
     .set({ hold: null, optionId: null, heldUntil: null, saleId: null, ...holder, updatedAt: tx.now })
     .where(isAnyOf('id', unitIds))
+    .returning(['id', 'orgId', 'projectId', unitStatus(tx.now).as('status')])
     .execute()
+  signalUnits(tx, units)
 }
 
 export function isHeld({ hold, heldUntil }: Pick<Row<'units'>, 'hold' | 'heldUntil'>, now: Date): boolean {

@@ -1,6 +1,7 @@
 import { notFound } from '@crm/domain/errors'
 import { missingLegalDetails } from '@crm/domain/french-law/contract-details'
 import type { PageQuery } from '@crm/domain/route'
+import { wordsOf } from '@crm/domain/search-text'
 import type { Project, ProjectSummary, UnitCounts } from '@crm/domain/stock/project-contract'
 import { annexTypes } from '@crm/domain/stock/units'
 import { type InferResult, sql, type SqlBool } from 'kysely'
@@ -13,7 +14,7 @@ import { annexesInScope } from './annexes.ts'
 
 export function findProjects(reader: Reader, query: PageQuery) {
   let found = projects(reader)
-  if (query.q) found = found.where(hasEveryWord(sql.ref('searchText'), query.q))
+  if (query.q) found = found.where(hasEveryWord(sql.ref('searchText'), wordsOf(query.q)))
   return paginate(reader, found, query, { by: ['searchText', 'id'], order: 'asc', present: summarize })
 }
 

@@ -1,3 +1,4 @@
+import { getProjectSnapshot } from '@crm/domain/offline/contract'
 import * as projectRoutes from '@crm/domain/stock/project-contract'
 import * as unitRoutes from '@crm/domain/stock/unit-contract'
 import { read, write } from '../../http/endpoint.ts'
@@ -7,10 +8,12 @@ import { findUnits } from './find-units.ts'
 import { downloadPlan } from './plans.ts'
 import { findProjects, getProject } from './project-queries.ts'
 import { createProject, editProject } from './save-project.ts'
+import { projectSnapshot } from './snapshot.ts'
 
 export const stockEndpoints = [
   read(projectRoutes.listProjects, (context, { query }) => findProjects(context, query)),
   read(projectRoutes.getProject, (context, { params }) => getProject(context, params.id)),
+  read(getProjectSnapshot, (context, { params }) => projectSnapshot(context, params.id)),
   write(projectRoutes.createProject, {
     change: (tx, { body }) => createProject(tx, body),
     present: getProject,

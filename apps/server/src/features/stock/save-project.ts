@@ -1,17 +1,25 @@
 import { notFound } from '@crm/domain/errors'
 import type { Body } from '@crm/domain/route'
-import { fold } from '@crm/domain/search-text'
+import { projectSearchText } from '@crm/domain/search-text'
 import type * as routes from '@crm/domain/stock/project-contract'
 import type { Tx } from '../../access/actor.ts'
 import { visibleProjects } from '../../access/scopes.ts'
 import { checkVersion, newId, nextVersion } from '../../platform/database/sql.ts'
+import { announceProject } from './announce-units.ts'
 
 export async function createProject(tx: Tx, fields: Body<typeof routes.createProject>): Promise<string> {
   const id = newId()
   await tx.db
     .insertInto('projects')
-    .values({ ...fields, id, orgId: tx.actor.orgId, searchText: searchTextOf(fields), createdAt: tx.now })
+    .values({
+      ...fields,
+      id,
+      orgId: tx.actor.orgId,
+      searchText: projectSearchText(fields),
+      createdAt: tx.now,
+    })
     .execute()
+  announceProject(tx, id)
   return id
 }
 
@@ -22,12 +30,11 @@ export async function editProject(tx: Tx, id: string, { version, ...edit }: Body
   checkVersion(project, version)
   await tx.db
     .updateTable('projects')
-    .set({ ...edit, searchText: searchTextOf({ ...project, ...edit }), version: nextVersion })
+    .set({ ...edit, searchText: projectSearchText({ ...project, ...edit }), version: nextVersion })
     .where('id', '=', id)
     .execute()
+  // Partners see a project only while it is no draft.
+  if (edit.status && edit.status !== project.status) tx.signal({ kind: 'access', orgId: project.orgId })
+  announceProject(tx, id)
   return id
-}
-
-function searchTextOf({ name, city }: { name: string; city: string }): string {
-  return fold(`${name} ${city}`)
 }

@@ -1,4 +1,5 @@
 import { notFound, refuse, refuseField } from '@crm/domain/errors'
+import { fold } from '@crm/domain/search-text'
 import { isAnnex, lotKey, lotSortKey } from '@crm/domain/stock/units'
 import type { Tx } from '../../access/actor.ts'
 import { visibleUnits } from '../../access/scopes.ts'
@@ -12,7 +13,7 @@ type Unit = Row<'units'>
 export const refuseRepeatedLot = refuseOn('units_lot_key', { code: 'lot_number_in_use' })
 
 export function lotColumns(lot: string) {
-  return { lot, lotKey: lotKey(lot), lotSort: lotSortKey(lot) }
+  return { lot, lotKey: lotKey(lot), lotSort: lotSortKey(lot), lotSearch: fold(lot) }
 }
 
 /** Locks units that the actor must be able to see, with their annexes. */

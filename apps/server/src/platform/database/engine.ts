@@ -7,8 +7,16 @@ export interface Engine {
   bossOptions: ConstructorOptions
   /** Statements that stand in for background processes the engine lacks. */
   upkeep: string[]
+  /** Passes on a channel's notifications until the function that it gives is called. */
+  listen: (channel: string, listener: Listener) => Promise<() => Promise<void>>
   /** Called once the dialect has closed its connections. */
   release?: () => void
+}
+
+export interface Listener {
+  hear: (payload: string) => void
+  /** Called when the connection is lost and when it is back: whatever came in between was missed. */
+  onGap: () => void
 }
 
 const INT8 = 20

@@ -3,6 +3,7 @@ import pg from 'pg'
 import type { Log } from '../log.ts'
 import { StartupError } from '../startup-error.ts'
 import { type Engine, parsers } from './engine.ts'
+import { listenOnPostgres } from './postgres-listener.ts'
 
 const OLDEST_VERSION = 15
 
@@ -20,7 +21,12 @@ export async function connectPostgres(connectionString: string, log: Log): Promi
     await pool.end()
     throw new StartupError(`DATABASE_URL cannot be used: ${describe(error)}`, { cause: error })
   }
-  return { dialect: new PostgresDialect({ pool }), bossOptions: { connectionString, max: 2 }, upkeep: [] }
+  return {
+    dialect: new PostgresDialect({ pool }),
+    bossOptions: { connectionString, max: 2 },
+    upkeep: [],
+    listen: (channel, listener) => listenOnPostgres(connectionString, channel, listener),
+  }
 }
 
 async function checkVersion(pool: pg.Pool): Promise<void> {

@@ -1,5 +1,4 @@
 import { type Problem, refuse } from '@crm/domain/errors'
-import { fold } from '@crm/domain/search-text'
 import { type Expression, sql, type SqlBool } from 'kysely'
 
 export { v7 as newId } from 'uuid'
@@ -13,15 +12,8 @@ export function contains(text: Expression<unknown>, part: string) {
   return sql<SqlBool>`${text} like ${`%${part.replace(/[\\%_]/g, '\\$&')}%`}`
 }
 
-const MAX_WORDS = 10
-
-export function wordsOf(typed: string): string[] {
-  return fold(typed).split(/\s+/).slice(0, MAX_WORDS)
-}
-
-/** A folded column holds every word that was typed, in any order. */
-export function hasEveryWord(foldedText: Expression<unknown>, typed: string) {
-  const words = wordsOf(typed)
+/** A folded column holds every one of these words, in any order. */
+export function hasEveryWord(foldedText: Expression<unknown>, words: string[]) {
   return sql<SqlBool>`(${sql.join(
     words.map((word) => contains(foldedText, word)),
     sql` and `,

@@ -4,6 +4,7 @@ import type { MaritalStatus } from '@crm/domain/contacts/contract'
 import type { Audience, DocumentKind, DocumentStatus, TemplateKind } from '@crm/domain/documents/contract'
 import type { Language } from '@crm/domain/fields'
 import type { NotificationEvent, NotificationParams } from '@crm/domain/inbox/events'
+import type { MailKind, MailStatus } from '@crm/domain/mail/contract'
 import type { OptionStatus } from '@crm/domain/options/policy'
 import type { LegalRules } from '@crm/domain/organization/contract'
 import type { RegistrationStatus } from '@crm/domain/registrations/contract'
@@ -79,6 +80,8 @@ export interface Tables {
     expiresAt: Date
     createdAt: Date
   }
+  devices: Entity & { userId: string; sessionId: string; token: string }
+  passwordResets: InOrg & { codeHash: string; userId: string; expiresAt: Date }
   invitations: InOrg & { code: string; userId: string | null; contactId: string | null; expiresAt: Date }
   clientContacts: InOrg & { contactId: string; userId: string }
   idempotencyKeys: InOrg & {
@@ -145,6 +148,7 @@ export interface Tables {
       lot: string
       lotKey: string
       lotSort: string
+      lotSearch: string
       building: string | null
       type: UnitType
       floor: number | null
@@ -260,6 +264,9 @@ export interface Tables {
       draft: Generated<boolean>
       /** The values that a generated PDF was made from. */
       mergeValues: object | null
+      dueOn: Day | null
+      accepted: Generated<boolean>
+      refusalReason: string | null
       byUserId: string
       createdAt: Date
     }
@@ -278,11 +285,17 @@ export interface Tables {
     userId: string | null
     contactId: string | null
     documentId: string | null
+    kind: MailKind
+    language: Language
     recipient: string
+    replyTo: string | null
     subject: string
     body: string
-    status: 'queued' | 'sent' | 'failed'
+    /** The screen that the mail links to. A secret one is erased once the mail has left or failed. */
+    path: string | null
+    status: MailStatus
     attempts: Generated<number>
+    failure: string | null
     createdAt: Date
   }
   auditEntries: Entity & { byUserId: string; action: string; targetId: string; changes: object; at: Date }

@@ -2,7 +2,8 @@ import { PDF_OR_PICTURE } from '@crm/domain/fields'
 import { t } from '@lingui/core/macro'
 import Upload from 'lucide-react-native/icons/upload'
 import { showFailure } from '../../../data/actions'
-import { type PickedFile, pickFile } from '../../../platform/files'
+import { pickAcceptedFile } from '../../../data/pick-file'
+import type { PickedFile } from '../../../platform/files'
 import { Button } from '../../../ui/button'
 import { Field } from '../../../ui/form/field'
 import { Row } from '../../../ui/layout'
@@ -17,7 +18,7 @@ interface PlanFieldProps {
 
 export function PlanField({ hasPlan, picked, error, onPick }: PlanFieldProps) {
   function pick() {
-    pickFile(PDF_OR_PICTURE).then((file) => file && onPick(file), showFailure)
+    pickAcceptedFile(PDF_OR_PICTURE).then((file) => file && onPick(file), showFailure)
   }
   return (
     <Field label={t`Plan`} hint={t`A PDF or a picture, up to 25 MB.`} error={error}>

@@ -73,7 +73,12 @@ export function UnitForm({ project, unit: given, onSaved }: UnitFormProps) {
     <FormScreen
       title={lot ? t`Edit lot ${lot}` : t`Add unit`}
       back={{ label: project.name, href: paths.project(project.id) }}
-      form={{ ...form, pending: form.pending || upload.pending, submit: () => submit(false) }}
+      form={{
+        ...form,
+        pending: form.pending || upload.pending,
+        progress: upload.progress,
+        submit: () => submit(false),
+      }}
       submitLabel={t`Save`}
       otherButton={!unit && <Button label={t`Save and add another`} onPress={() => submit(true)} />}
     >

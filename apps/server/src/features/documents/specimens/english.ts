@@ -79,7 +79,7 @@ These documents follow, and are part of the contract:
 Drawn up on {{ document.date }}, in one copy for each party.
 
 > **The Seller**
-> {{ organization.name }}
+> {{ project.sellingCompany | default: organization.name }}
 > Place, date and signature
 {% for b in buyers %}
 > **The Buyer**

@@ -79,7 +79,7 @@ Les documents suivants sont joints au contrat et en font partie :
 Établi le {{ document.date }}, en un exemplaire pour chaque partie.
 
 > **Le Réservant**
-> {{ organization.name }}
+> {{ project.sellingCompany | default: organization.name }}
 > Lieu, date et signature
 {% for b in buyers %}
 > **Le Réservataire**

@@ -51,6 +51,25 @@ create table sessions (
 );
 create index on sessions (user_id);
 
+create table devices (
+  id uuid primary key,
+  org_id uuid not null,
+  user_id uuid not null,
+  session_id uuid not null unique references sessions on delete cascade,
+  token text not null unique,
+  foreign key (org_id, user_id) references users (org_id, id)
+);
+create index on devices (user_id);
+
+create table password_resets (
+  code_hash text primary key,
+  org_id uuid not null,
+  user_id uuid not null,
+  expires_at timestamptz not null,
+  foreign key (org_id, user_id) references users (org_id, id)
+);
+create index on password_resets (user_id);
+
 create table idempotency_keys (
   org_id uuid not null,
   user_id uuid not null,
@@ -95,6 +114,8 @@ create table contacts (
 create index on contacts (org_id, sort_name, id);
 create index on contacts (org_id, created_at, id);
 create index on contacts (owner_id, sort_name, id);
+create index on contacts (org_id, email);
+create index on contacts (org_id, phone);
 create index on contacts using gin (search_text gin_trgm_ops);
 
 create table contact_notes (
@@ -190,6 +211,7 @@ create table units (
   lot text not null,
   lot_key text not null,
   lot_sort text collate "C" not null,
+  lot_search text not null,
   building text,
   type text not null
     check (type in ('studio', 'T1', 'T2', 'T3', 'T4', 'T5', 'T6', 'house', 'parking', 'cellar')),
@@ -487,6 +509,9 @@ create table documents (
   superseded boolean not null default false,
   draft boolean not null default false,
   merge_values jsonb,
+  due_on date,
+  accepted boolean not null default false,
+  refusal_reason text,
   by_user_id uuid not null,
   created_at timestamptz not null,
   unique (org_id, id),
@@ -494,7 +519,8 @@ create table documents (
   foreign key (org_id, template_id) references templates (org_id, id) on delete set null (template_id),
   foreign key (org_id, file_id) references files (org_id, id),
   foreign key (org_id, by_user_id) references users (org_id, id),
-  check ((status = 'requested') = (file_id is null))
+  check ((status = 'requested') = (file_id is null)),
+  check (status <> 'requested' or due_on is not null)
 );
 create index on documents (sale_id);
 
@@ -535,19 +561,26 @@ create table outbox (
   user_id uuid,
   contact_id uuid,
   document_id uuid,
+  kind text not null,
+  language text not null check (language in ('fr', 'en')),
   recipient text not null,
+  reply_to text,
   subject text not null,
   body text not null,
-  status text not null check (status in ('queued', 'sent', 'failed')),
+  path text,
+  status text not null check (status in ('queued', 'sent', 'failed', 'kept')),
   attempts int not null default 0,
+  failure text,
   created_at timestamptz not null,
   foreign key (org_id, user_id) references users (org_id, id),
   foreign key (org_id, contact_id) references contacts (org_id, id) on delete cascade,
-  foreign key (org_id, document_id) references documents (org_id, id),
+  foreign key (org_id, document_id) references documents (org_id, id) on delete set null (document_id),
   check (num_nonnulls(user_id, contact_id) > 0)
 );
 create index on outbox (org_id, created_at, id);
 create index on outbox (contact_id) where contact_id is not null;
+create index on outbox (user_id) where user_id is not null;
+create index on outbox (document_id) where document_id is not null;
 
 create table audit_entries (
   id uuid primary key,

@@ -1,0 +1,65 @@
+import type { MailKind } from '@crm/domain/mail/contract'
+import type { Row } from '../../platform/database/tables.ts'
+import type { Job } from '../../platform/jobs.ts'
+import { transact, type Work, type WorkTx } from '../../platform/work.ts'
+import { letterOf } from './letter.ts'
+
+const MINUTES_BEFORE_RETRY = [1, 5, 30]
+
+export const mailJob: Job<{ mailId: string }> = {
+  name: 'mail',
+  async run(work, { mailId }) {
+    const mail = await work.db
+      .selectFrom('outbox')
+      .innerJoin('organizations', 'organizations.id', 'outbox.orgId')
+      .selectAll('outbox')
+      .select('organizations.name as orgName')
+      .where(({ and }) => and({ 'outbox.id': mailId, status: 'queued' }))
+      .executeTakeFirst()
+    if (!mail) return
+    const failure = await attempt(work, mail)
+    await transact(work, (tx) => recordAttempt(tx, mail, failure))
+  },
+}
+
+/** A link that opens an account is for its recipient alone. */
+export function hasSecretLink(kind: MailKind): boolean {
+  return kind === 'passwordReset'
+}
+
+export function signalOutbox(tx: WorkTx, orgId: string): void {
+  tx.signal({ kind: 'changed', orgId, subject: 'settings', roles: 'admins' })
+}
+
+/** Gives why it failed, or null. */
+async function attempt(
+  { mailer, address }: Work,
+  mail: Row<'outbox'> & { orgName: string },
+): Promise<string | null> {
+  if (!mailer) return 'SMTP_URL is no longer set'
+  return mailer.send(letterOf(mail, mail.orgName, address)).then(
+    () => null,
+    (error: unknown) => (error instanceof Error ? error.message : String(error)).slice(0, 300),
+  )
+}
+
+async function recordAttempt(tx: WorkTx, mail: Row<'outbox'>, failure: string | null): Promise<void> {
+  const minutes = failure === null ? undefined : MINUTES_BEFORE_RETRY[mail.attempts]
+  const status = minutes ? 'queued' : failure === null ? 'sent' : 'failed'
+  const secret = hasSecretLink(mail.kind)
+  await tx.db
+    .updateTable('outbox')
+    .set({
+      status,
+      attempts: mail.attempts + 1,
+      // A spam filter's refusal can quote the link.
+      failure: secret ? (failure?.replace(/\S*code=\S*/g, '…') ?? null) : failure,
+      path: secret && status !== 'queued' ? null : mail.path,
+    })
+    .where('id', '=', mail.id)
+    .execute()
+  if (minutes)
+    await tx.jobs.enqueue(tx, mailJob, { mailId: mail.id }, new Date(tx.now.getTime() + minutes * 60_000))
+  if (status === 'failed') tx.signal({ kind: 'changed', orgId: mail.orgId, subject: 'sales', roles: 'team' })
+  signalOutbox(tx, mail.orgId)
+}

@@ -1,0 +1,16 @@
+import { SNAPSHOT_LIMITS } from '@crm/domain/offline/contract'
+import type { Reader } from '../../access/actor.ts'
+import { summarizeUnit, unitSummaries } from './find-units.ts'
+import { getProject } from './project-queries.ts'
+
+export async function projectSnapshot(reader: Reader, id: string) {
+  const limit = SNAPSHOT_LIMITS.units
+  const project = await getProject(reader, id)
+  const rows = await unitSummaries(reader)
+    .where('projectId', '=', id)
+    .orderBy('lotSort')
+    .orderBy('id')
+    .limit(limit + 1)
+    .execute()
+  return { project, units: rows.slice(0, limit).map(summarizeUnit), truncated: rows.length > limit }
+}

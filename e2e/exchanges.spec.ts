@@ -1,0 +1,84 @@
+import { png } from '../apps/server/test/samples.ts'
+import { expect, signIn, test } from './support/fixtures.ts'
+import { approvedSale } from './support/sales.ts'
+import { button, dialog, field, link, pickFile, shown } from './support/screen.ts'
+
+test('a file is requested, refused, sent again and accepted, with both screens following live', async ({
+  page,
+  org,
+  client,
+  openPage,
+}) => {
+  const { staff, sale, buyer } = await approvedSale(org, client)
+  const portal = await openPage(buyer)
+  await portal.goto('/')
+  await signIn(page, staff)
+  await page.goto(`/sales/${sale.id}`)
+  await button(page, 'Request from buyer').click()
+  await field(page, 'Document').fill('Passport')
+  await button(page, 'Send the request').click()
+  await page.getByRole('button', { name: /^Passport/ }).click()
+  await expect(dialog(page)).toContainText(`/portal?saleId=${sale.id}`)
+  await button(page, 'Close').click()
+
+  await pickFile(portal, button(portal, 'Send this document'), 'scan.png', png())
+  await expect(shown(portal, 'Being checked')).toBeVisible()
+  await button(page, 'Review').click()
+  await page.getByRole('radio', { name: 'Refuse' }).click()
+  await field(page, 'Reason').fill('It is blurred')
+  await button(page, 'Refuse and ask again').click()
+  await expect(shown(portal, 'It is blurred')).toBeVisible()
+
+  await pickFile(portal, button(portal, 'Send this document'), 'scan.png', png(9))
+  await button(page, 'Review').click()
+  await button(page, 'Accept the document').click()
+  await expect(shown(portal, 'Accepted')).toBeVisible()
+})
+
+test('the buyer reads what is written for them and nothing else, and their answer opens the discussion', async ({
+  page,
+  org,
+  client,
+  openPage,
+}) => {
+  const { staff, sale, buyer } = await approvedSale(org, client)
+  const portal = await openPage(buyer)
+  await portal.goto('/')
+  await signIn(page, staff)
+  await page.goto(`/sales/${sale.id}?tab=discussion`)
+  for (const [text, audience] of [
+    ['Between us', 'Team only'],
+    ['Dear Hélène', 'Team and buyer'],
+  ]) {
+    await page.getByRole('radio', { name: audience }).click()
+    await field(page, 'Your message').fill(text)
+    await button(page, 'Send').click()
+    await expect(field(page, 'Your message')).toHaveValue('')
+  }
+  await expect(shown(portal, 'Dear Hélène')).toBeVisible()
+  await expect(portal.getByText('Between us')).toHaveCount(0)
+  await link(portal, 'Inbox').click()
+  await link(portal, /New message about lot A1/).click()
+
+  await page.goto('/inbox')
+  await field(portal, 'Your message').fill('<b>Thank you</b>')
+  await button(portal, 'Send').click()
+  await link(page, /New message about lot A1/).click()
+  await expect(shown(page, '<b>Thank you</b>')).toBeVisible()
+})
+
+test('a contract says when a buyer’s name has changed since, and is made again', async ({
+  page,
+  org,
+  client,
+}) => {
+  const { staff, sale, contact } = await approvedSale(org, client)
+  await signIn(page, staff)
+  await page.goto(`/sales/${sale.id}`)
+  await expect(button(page, 'Generate')).toBeVisible()
+  await staff.patch(`/contacts/${contact.id}`, { lastName: 'Roux' })
+  await expect(page.getByText('Hélène Lefèvre → Hélène Roux')).toBeVisible()
+  await button(page, 'Generate it again').click()
+  await expect(page.getByText('The contract is out of date')).toBeHidden()
+  await expect(page.getByText(/^Version 2/)).toBeVisible()
+})

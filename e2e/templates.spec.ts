@@ -1,0 +1,37 @@
+import { expect, signIn, test } from './support/fixtures.ts'
+import { button, downloadedText, field, link, pickFile } from './support/screen.ts'
+
+test('an admin uploads a body, inserts a field, previews it, and is told of an unknown one', async ({
+  page,
+  org,
+}) => {
+  // With no viewer of its own, a browser downloads the preview.
+  await page.addInitScript(() => Object.defineProperty(navigator, 'pdfViewerEnabled', { value: false }))
+  await signIn(page, org.admin)
+  await page.goto('/templates')
+  await link(page, 'New template').click()
+  await field(page, 'Name').fill('Welcome letter')
+  await pickFile(
+    page,
+    button(page, 'Upload a text file'),
+    'letter.txt',
+    Buffer.from('Bienvenue, chère !', 'latin1'),
+  )
+  const text = field(page, 'Text')
+  await expect(text).toHaveValue('Bienvenue, chère !')
+  await text.click()
+  await text.press('End')
+  await text.press('ArrowLeft')
+  await button(page, 'Insert a field').click()
+  await button(page.getByRole('group', { name: 'First buyer' }), 'First name').click()
+  await expect(text).toHaveValue('Bienvenue, chère {{ buyer.firstName }}!')
+  expect(await downloadedText(page, button(page, 'Preview'))).toContain('Bienvenue, chère Léa!')
+
+  await text.fill('{{ buyer.nickname }}')
+  await button(page, 'Save').click()
+  await expect(page.getByRole('alert')).toHaveText('These fields do not exist: buyer.nickname')
+  await text.fill('{{ buyer.name }}')
+  await button(page, 'Save').click()
+  await link(page, /Welcome letter/).click()
+  await expect(field(page, 'Text')).toHaveValue('{{ buyer.name }}')
+})

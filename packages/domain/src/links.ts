@@ -1,0 +1,6 @@
+/** The app's addresses that the server writes in mail and on the command line. */
+export const links = {
+  invitation: (code: string) => `/invitation?code=${code}`,
+  passwordReset: (code: string) => `/reset-password?code=${code}`,
+  purchase: (saleId: string) => `/portal?saleId=${saleId}`,
+}
