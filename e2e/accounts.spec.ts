@@ -42,7 +42,7 @@ test('an expired token is renewed unseen, and a deactivated user is returned to 
   await expect(shown(page, 'No match')).toBeVisible()
 
   await org.admin.patch(`/users/${staff.id}`, { active: false })
-  await page.getByRole('searchbox').fill('b')
+
   await expect(shown(page, 'Your session has ended. Sign in again.')).toBeVisible()
 })
 

@@ -57,11 +57,7 @@ test('acceptance check 11: with the network cut and after a reload, the stock sh
   await expect(link(page, /^B7/)).toBeVisible()
   await link(page, /^A42/).click()
   await expect(button(page, 'Place option')).toBeDisabled()
-  await expect(
-    link(page, 'Reserve')
-      .or(page.getByText('Reserve', { exact: true }))
-      .last(),
-  ).toBeDisabled()
+  await expect(link(page, 'Reserve')).toBeDisabled()
 
   await org.admin.post('/options', { unitId: unit.id, contactId: (await addContact(org.admin)).id })
   await network.mend()

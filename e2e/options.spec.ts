@@ -91,7 +91,7 @@ test('acceptance check 4: a partner at their quota of 2 is refused a third, and 
   const project = await org.addProject()
   const partner = await org.addUser('partner', { projectIds: [project.id], optionQuota: 2 })
   const contactId = (await addContact(partner)).id
-  for (const _ of [1, 2])
+  for (let held = 0; held < 2; held++)
     await partner.post('/options', { unitId: (await org.addUnit(project)).id, contactId })
   await signIn(page, partner)
   await fillOption(page, await org.addUnit(project), 'Visits on Saturday')

@@ -39,7 +39,7 @@ test('a partner sees their quota left, which leads to their own options alone', 
   const partner = await org.addUser('partner', { projectIds: [project.id], optionQuota: 3 })
   await signIn(page, partner)
   await page.goto('/stock')
-  await expect(shown(page, '3 options left of your 3.')).toBeVisible()
+  await expect(shown(page, '3 options left out of 3.')).toBeVisible()
   for (const [user, lastName] of [
     [org.admin, 'Theirs'],
     [partner, 'Ours'],
@@ -49,6 +49,6 @@ test('a partner sees their quota left, which leads to their own options alone', 
       contactId: (await addContact(user, { lastName })).id,
     })
   }
-  await link(page, '2 options left of your 3.').click()
+  await link(page, '2 options left out of 3.').click()
   await expect(link(page, /Hélène/)).toHaveText([/Hélène Ours/])
 })

@@ -8,7 +8,7 @@ import { run } from './run.js'
 const DIST = join(APP, 'dist')
 const STAMP = '.sources'
 const SOURCES = [APP, join(ROOT, 'packages', 'domain'), join(ROOT, 'package-lock.json')]
-const NOT_SOURCE = /^(node_modules|dist|\..*|.*\.test\.tsx?)$/
+const NOT_SOURCE = /^(node_modules|dist|test|\..*|.*\.test\.tsx?)$/
 
 export async function buildWebIfStale(node) {
   const hash = createHash('sha256')

@@ -1,3 +1,4 @@
+import { signOut as signOutRoute } from '@crm/domain/accounts/session-contract'
 import type { Route } from '@crm/domain/route'
 import { checkConnection } from './connection'
 import { reportError } from './monitoring'
@@ -20,10 +21,20 @@ async function sendWithLiveToken<R extends Route>(route: R, input: RouteInput<R>
   try {
     return await send(route, input, { token: session.token })
   } catch (error) {
-    if (!isRefusal(error, 'signed_out')) throw error
+    if (!isRefusal(error, 'signed_out') || !session.user) throw error
     await session.renew()
     // Another tab may have signed someone else in, and this request is not theirs.
     if (!session.user || session.user.id !== caller) throw error
     return send(route, input, { token: session.token })
+  }
+}
+
+export async function signOut(): Promise<void> {
+  session.leaving = true
+  try {
+    await api(signOutRoute, {})
+    await session.close()
+  } finally {
+    session.leaving = false
   }
 }

@@ -20,12 +20,14 @@ class SessionStore {
   /** The last session ended by itself, not by choice. */
   expired = false
   token: string | undefined = undefined
+  /** The socket hears of a sign-out before its answer comes, and that is no expiry. */
+  leaving = false
   renewal: Promise<void> | undefined = undefined
 
   constructor() {
     makeAutoObservable(
       this,
-      { user: observableRef, server: observableRef, token: false, renewal: false },
+      { user: observableRef, server: observableRef, token: false, leaving: false, renewal: false },
       { autoBind: true },
     )
   }
@@ -101,7 +103,7 @@ class SessionStore {
     } catch (error) {
       // Only the server's word signs someone out: a network failure never does.
       if (!isRefusal(error, 'signed_out')) throw error
-      const expired = this.user !== null
+      const expired = this.user !== null && !this.leaving
       await this.close()
       runInAction(() => (this.expired = expired))
     }

@@ -96,9 +96,9 @@ test('a search over snapshots gives what the server gives', async () => {
     order,
   }
   await fc.assert(
-    fc.asyncProperty(fc.record(filters, { requiredKeys: [] }), async (query) =>
-      expect(ids(offline.findUnits(units, query))).toEqual(await online('/units', query)),
-    ),
+    fc.asyncProperty(fc.record(filters, { requiredKeys: [] }), async (query) => {
+      expect(ids(offline.findUnits(units, query))).toEqual(await online('/units', query))
+    }),
     { seed: 1, numRuns: 100 },
   )
   const searches = {
@@ -107,11 +107,11 @@ test('a search over snapshots gives what the server gives', async () => {
     order,
   }
   await fc.assert(
-    fc.asyncProperty(fc.record(searches, { requiredKeys: [] }), async (query) =>
+    fc.asyncProperty(fc.record(searches, { requiredKeys: [] }), async (query) => {
       expect(ids(offline.findContacts(contacts, query))).toEqual(
         await online('/contacts', { ...query, owner: 'mine' }),
-      ),
-    ),
+      )
+    }),
     { seed: 1, numRuns: 40 },
   )
   for (const q of ['a2', 'lot e1 canal', 'cote']) {

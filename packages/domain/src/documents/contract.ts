@@ -42,6 +42,8 @@ const saleDocument = z.object({
   refusalReason: z.string().nullable(),
   /** The request's latest mail to a buyer could not be delivered. Told to the team only. */
   mailFailed: z.boolean(),
+  /** When its file was made or sent. */
+  fileAt: instant.nullable(),
   createdAt: instant,
   actions: z.array(z.enum(documentActions)),
 })

@@ -1,11 +1,9 @@
-import { signOut } from '@crm/domain/accounts/session-contract'
 import { plural, t } from '@lingui/core/macro'
 import LogOut from 'lucide-react-native/icons/log-out'
 import { useState } from 'react'
 import { showFailure } from '../../data/actions'
-import { api } from '../../data/api'
+import { signOut } from '../../data/api'
 import { useMe } from '../../data/me'
-import { session } from '../../data/session'
 import { discardUnsent, unsent } from '../../data/unsent'
 import { Button } from '../../ui/button'
 import { ConfirmDialog } from '../../ui/dialog'
@@ -16,9 +14,8 @@ export function SignOutButton({ grow }: { grow?: boolean }) {
   const [count, setCount] = useState(0)
 
   async function leave() {
-    await api(signOut, {})
+    await signOut()
     discardUnsent(id)
-    await session.close()
   }
 
   function askOrLeave() {

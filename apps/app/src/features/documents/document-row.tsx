@@ -54,7 +54,7 @@ function FileRow({ document }: { document: SaleDocument }) {
   const input = { params: { id } }
   const facts = [
     kind !== 'upload' && (version > 1 || superseded) ? t`Version ${version}` : '',
-    shortDay(dayOfMoment(document.createdAt)),
+    shortDay(dayOfMoment(document.fileAt ?? document.createdAt)),
     refusalReason ?? (role === 'client' ? '' : audienceLabel(document.audience)),
   ]
   return (

@@ -16,10 +16,10 @@ export function QuotaNotice({ linked }: { linked?: boolean }) {
       tone={left === 0 ? 'amber' : 'grey'}
       text={
         left === 0
-          ? t`No option left of your ${quota}.`
+          ? t`No options left: your quota is ${quota} at a time.`
           : plural(left, {
-              one: `# option left of your ${quota}.`,
-              other: `# options left of your ${quota}.`,
+              one: `# option left out of ${quota}.`,
+              other: `# options left out of ${quota}.`,
             })
       }
       href={linked ? paths.options : undefined}

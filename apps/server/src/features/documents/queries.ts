@@ -3,7 +3,7 @@ import type { SaleDocument } from '@crm/domain/documents/contract'
 import { actionsOnDocument } from '@crm/domain/documents/policy'
 import { notFound } from '@crm/domain/errors'
 import type { PageQuery } from '@crm/domain/route'
-import type { InferResult } from 'kysely'
+import { type InferResult, sql } from 'kysely'
 import type { Context, Reader } from '../../access/actor.ts'
 import { checkSaleIsVisible } from '../../access/sale-people.ts'
 import { visibleDocuments } from '../../access/scopes.ts'
@@ -38,7 +38,10 @@ function documents(reader: Reader) {
   return visibleDocuments(reader)
     .select(['id', 'saleId', 'kind', 'name', 'templateId', 'fileId', 'status', 'audience'])
     .select(['version', 'superseded', 'draft', 'createdAt', 'dueOn', 'accepted', 'refusalReason'])
-    .select(mailOfDocumentFailed.as('mailFailed'))
+    .select([
+      mailOfDocumentFailed.as('mailFailed'),
+      sql<Date | null>`(select created_at from files where id = file_id)`.as('fileAt'),
+    ])
 }
 
 function present(
@@ -49,6 +52,7 @@ function present(
     ...document,
     fileUrl: fileId && `/api/documents/${document.id}/file`,
     mailFailed: isTeam(actor) && document.status === 'requested' && document.mailFailed,
+    fileAt: document.fileAt?.toISOString() ?? null,
     createdAt: createdAt.toISOString(),
     actions: actionsOnDocument(actor, document),
   }

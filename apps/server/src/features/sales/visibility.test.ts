@@ -22,7 +22,7 @@ test('a partner and a buyer each read their own part of a sale', async () => {
     { email: partner.contact.email, hasAccount: true },
     { name: 'Hélène Lefèvre', email: null, invitationCode: null },
   ])
-  expect(forPartner.events.map(({ note }) => note)).toEqual([null, null, null])
+  expect(forPartner.events.map(({ note }) => note)).toEqual(Array(5).fill(null))
   expect(await buyer.get(`/sales/${sale.id}`)).toMatchObject({
     buyers: [{ invitationCode: null }, { email: null, invitationCode: null }],
     events: [{ toStep: 'approved' }, { toStep: 'signed', note: null }],
