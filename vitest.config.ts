@@ -12,6 +12,7 @@ export default defineConfig({
         test: {
           name: 'server',
           include: ['apps/server/**/*.test.ts'],
+          exclude: ['apps/server/test/faults/**', '**/node_modules/**'],
           globalSetup: 'apps/server/test/global-setup.ts',
           setupFiles: 'apps/server/test/each-test.ts',
           testTimeout: 60_000,

@@ -53,58 +53,63 @@ test('a likely duplicate is pointed out while a contact is typed', async ({ page
   await expect(page.getByRole('heading', { name: 'Hélène Lefèvre' })).toBeVisible()
 })
 
-test('crashes and API errors reach Sentry with the role, and nothing personal', async ({
-  page,
-  org,
-  pageErrors,
-}) => {
-  const sentry = await stubServer()
-  const contact = await addContact(org.admin, { phone: '0639981234' })
-  await page.route('**/api/health', async (route) =>
-    route.fulfill({
-      json: { ...(await (await route.fetch()).json()), sentryDsn: `http://key@${sentry.host}/1` },
-    }),
-  )
-  await signIn(page, org.admin)
-  await page.goto('/contacts?selected=' + contact.id)
-  await page.route('**/api/contacts?*searched*', (route) =>
-    route.fulfill({
-      status: 500,
-      contentType: 'application/problem+json',
-      body: '{"code":"internal_error"}',
-    }),
-  )
-  await page.getByRole('searchbox').fill('searched-text')
-  await expect.poll(() => sentry.requests.length).toBe(1)
-  await page.evaluate(
-    (message) =>
-      setTimeout(() => {
-        throw new TypeError(message)
-      }),
-    `No ${contact.email}`,
-  )
-  await expect.poll(() => sentry.requests.length).toBe(2)
-  expect(pageErrors.splice(0)).toHaveLength(1)
-  sentry.close()
+test.describe('with a DSN', () => {
+  // The DSN is slipped into the health check, so the page’s policy does not name it.
+  test.use({ bypassCSP: true })
 
-  const events = sentry.requests.map(({ text }) => JSON.parse(text.split('\n')[2]))
-  expect(events).toMatchObject([
-    { transaction: 'GET /api/contacts' },
-    { exception: { values: [{ type: 'TypeError' }] } },
-  ])
-  expect(events.map(({ tags }) => tags)).toEqual([{ role: 'admin' }, { role: 'admin' }])
-  const secrets = [
-    'Hélène',
-    'Lefèvre',
-    '639981234',
-    'searched',
-    contact.email,
-    contact.id,
-    org.admin.name,
-    org.admin.email,
-    org.admin.id,
-    'Bearer',
-    'eyJ',
-  ]
-  expect(secrets.filter((secret) => JSON.stringify(sentry.requests).includes(secret))).toEqual([])
+  test('crashes and API errors reach Sentry with the role, and nothing personal', async ({
+    page,
+    org,
+    pageErrors,
+  }) => {
+    const sentry = await stubServer()
+    const contact = await addContact(org.admin, { phone: '0639981234' })
+    await page.route('**/api/health', async (route) =>
+      route.fulfill({
+        json: { ...(await (await route.fetch()).json()), sentryDsn: `http://key@${sentry.host}/1` },
+      }),
+    )
+    await signIn(page, org.admin)
+    await page.goto('/contacts?selected=' + contact.id)
+    await page.route('**/api/contacts?*searched*', (route) =>
+      route.fulfill({
+        status: 500,
+        contentType: 'application/problem+json',
+        body: '{"code":"internal_error"}',
+      }),
+    )
+    await page.getByRole('searchbox').fill('searched-text')
+    await expect.poll(() => sentry.requests.length).toBe(1)
+    await page.evaluate(
+      (message) =>
+        setTimeout(() => {
+          throw new TypeError(message)
+        }),
+      `No ${contact.email}`,
+    )
+    await expect.poll(() => sentry.requests.length).toBe(2)
+    expect(pageErrors.splice(0)).toHaveLength(1)
+    sentry.close()
+
+    const events = sentry.requests.map(({ text }) => JSON.parse(text.split('\n')[2]))
+    expect(events).toMatchObject([
+      { transaction: 'GET /api/contacts' },
+      { exception: { values: [{ type: 'TypeError' }] } },
+    ])
+    expect(events.map(({ tags }) => tags)).toEqual([{ role: 'admin' }, { role: 'admin' }])
+    const secrets = [
+      'Hélène',
+      'Lefèvre',
+      '639981234',
+      'searched',
+      contact.email,
+      contact.id,
+      org.admin.name,
+      org.admin.email,
+      org.admin.id,
+      'Bearer',
+      'eyJ',
+    ]
+    expect(secrets.filter((secret) => JSON.stringify(sentry.requests).includes(secret))).toEqual([])
+  })
 })

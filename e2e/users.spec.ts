@@ -98,3 +98,13 @@ test('a leaver’s work is handed to a colleague in one step', async ({ page, or
   await expect(shown(page, 'Deactivated')).toBeVisible()
   expect((await colleague.get('/contacts?owner=mine')).total).toBe(1)
 })
+
+test('an admin finds who changed a price, with before and after', async ({ page, org }) => {
+  const unit = await org.addUnit(await org.addProject())
+  await signIn(page, org.admin)
+  await page.goto('/audit')
+  await expect(page.getByRole('button', { name: /Signed in/ }).first()).toBeVisible()
+  await org.admin.patch(`/units/${unit.id}`, { price: 310_000_00 })
+  await page.getByRole('button', { name: /Price changed/ }).click()
+  await expect(dialog(page)).toContainText(/Camille Morel.*Before€300,000After€310,000/)
+})

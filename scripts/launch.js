@@ -13,6 +13,11 @@ const tasks = {
     return runServer(node, args)
   },
 
+  async package(node) {
+    await buildWebIfStale(node)
+    return run(node, [node, 'scripts/launcher/bundle-server.js'])
+  },
+
   async 'with-web'(node, command) {
     await buildWebIfStale(node)
     return run(node, command)

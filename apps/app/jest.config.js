@@ -27,4 +27,10 @@ function project(platform) {
   }
 }
 
-module.exports = { projects: ['ios', 'android'].map(project), maxWorkers: 2, testTimeout: 180_000 }
+module.exports = {
+  projects: ['ios', 'android'].map(project),
+  maxWorkers: 2,
+  testTimeout: 180_000,
+  // An app is never closed: its socket and timers would keep a worker alive.
+  forceExit: true,
+}

@@ -2,7 +2,7 @@
  * `org` is a new organization with `admin`, `addUser`, `addProject` and `addUnit`; its users are API clients.
  * `signIn(page, user)` signs a browser in, and `openPage(user?)` gives a second browser at the same width.
  * `clock.advance({ days })` moves the server's time, and `clock.runExpiryJob()` runs the sweep.
- * `client()` calls the API signed out, `wide` is true at a desk, and any uncaught page error fails the test.
+ * `client()` calls the API signed out, `wide` is true at a desk, and any uncaught page error or breach of the security policy fails the test.
  */
 import { fork } from 'node:child_process'
 import { once } from 'node:events'
@@ -20,9 +20,13 @@ export async function signIn(page, { email }) {
   ).toBeOK()
 }
 
+/** Set by .ci/installs, to the set-up link of an installed package's server. */
+const installed = process.env.SETUP_LINK && new URL(process.env.SETUP_LINK)
+
 export const test = base.extend({
   serverUrl: [
     async ({ browserName: _ }, provide) => {
+      if (installed) return provide(installed.origin)
       const server = fork(new URL('server.ts', import.meta.url), { execArgv: [] })
       const [url] = await once(server, 'message')
       await provide(url)
@@ -34,7 +38,8 @@ export const test = base.extend({
   baseURL: ({ serverUrl }, provide) => provide(serverUrl),
   client: ({ serverUrl }, provide) => provide(clientsOf(() => Promise.resolve(serverUrl))),
   wide: ({ viewport }, provide) => provide(viewport.width >= 900),
-  setupCode: async ({ client }, provide) => provide((await client().post('/test/setup-code')).code),
+  setupCode: async ({ client }, provide) =>
+    provide(installed ? installed.searchParams.get('code') : (await client().post('/test/setup-code')).code),
   org: async ({ client, setupCode }, provide) =>
     provide(await setUpOrganization(client, setupCode, { language: 'en' })),
 
@@ -61,6 +66,10 @@ export const test = base.extend({
   },
 
   async context({ context, pageErrors }, provide) {
+    context.on(
+      'console',
+      (line) => line.text().includes('Content Security Policy') && pageErrors.push(line.text()),
+    )
     context.on('weberror', (failure) => pageErrors.push(failure.error()))
     await provide(context)
   },

@@ -3,10 +3,13 @@ import { join } from 'node:path'
 import { ROOT, say } from './paths.js'
 import { run } from './run.js'
 
+// Under `npm pack` or a global install, npm hands its own options down to this one.
+const HERE_AND_FOR_REAL = ['--global=false', '--prefix=.', '--dry-run=false']
+
 export async function installIfStale(node) {
   if (isInstalled()) return
   say('Installing dependencies, which takes a minute or two…')
-  if ((await run(node, ['npm', 'ci', '--include=dev', '--ignore-scripts'])) !== 0)
+  if ((await run(node, ['npm', 'ci', '--include=dev', '--ignore-scripts', ...HERE_AND_FOR_REAL])) !== 0)
     throw new Error('The install failed.')
 }
 

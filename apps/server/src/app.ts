@@ -1,6 +1,7 @@
 import type { AddressInfo } from 'node:net'
 import { fileURLToPath } from 'node:url'
 import { accountEndpoints } from './features/accounts/routes.ts'
+import { auditEndpoints } from './features/audit/routes.ts'
 import { contactEndpoints } from './features/contacts/routes.ts'
 import { documentEndpoints } from './features/documents/routes.ts'
 import { templateEndpoints } from './features/documents/template-routes.ts'
@@ -17,6 +18,7 @@ import { stockEndpoints } from './features/stock/routes.ts'
 import type { Endpoint } from './http/endpoint.ts'
 import { healthEndpoint } from './http/health.ts'
 import { createHttpServer } from './http/server.ts'
+import { dailyBackupJob } from './platform/backup/daily.ts'
 import type { Job } from './platform/jobs.ts'
 import { type Clock, openRuntime } from './platform/runtime.ts'
 import type { Settings } from './platform/settings.ts'
@@ -41,6 +43,7 @@ export const endpoints: Endpoint[] = [
   ...messageEndpoints,
   ...inboxEndpoints,
   ...mailEndpoints,
+  ...auditEndpoints,
   ...portfolioEndpoints,
   searchEndpoint,
 ]
@@ -53,7 +56,7 @@ export type App = Awaited<ReturnType<typeof openApp>>
 
 /** The whole server, not yet listening and with its jobs not yet running. */
 export async function openApp(settings: Settings, clock: Clock, moreEndpoints: Endpoint[] = []) {
-  const runtime = await openRuntime(settings, clock, jobs)
+  const runtime = await openRuntime(settings, clock, [...jobs, ...backupJobs(settings)])
   const http = await createHttpServer(runtime, [...endpoints, ...moreEndpoints], settings.webRoot ?? WEB_ROOT)
   return {
     runtime,
@@ -68,4 +71,9 @@ export async function openApp(settings: Settings, clock: Clock, moreEndpoints: E
       await runtime.close()
     },
   }
+}
+
+// Whoever runs a PostgreSQL server schedules its backups too.
+function backupJobs({ databaseUrl, demo, backupDir }: Settings): Job[] {
+  return databaseUrl || demo ? [] : [dailyBackupJob(backupDir)]
 }

@@ -1,7 +1,9 @@
+import { resolve } from 'node:path'
 import { program } from 'commander'
-import { createOrg } from './commands/create-org.ts'
-import { resetPassword } from './commands/reset-password.ts'
+import { operate } from './commands/operate.ts'
+import { restoreBackup } from './commands/restore.ts'
 import { serve, serveDemo } from './commands/serve.ts'
+import { readSettings } from './platform/settings.ts'
 import { StartupError } from './platform/startup-error.ts'
 
 const LAN = ['--lan', 'listen on the local network too, and print the address as a QR code'] as const
@@ -18,13 +20,25 @@ program
   .option(...LAN)
   .option('--reset', 'make the sample data again')
   .action(serveDemo)
-program.command('create-org').description('print a set-up link for one more organization').action(createOrg)
-
+program
+  .command('create-org')
+  .description('print a set-up link for one more organization')
+  .action(() => operate('createOrg'))
 program
   .command('reset-password')
   .description('print a link with which a user chooses a new password')
   .argument('<email>')
-  .action(resetPassword)
+  .action((email: string) => operate('resetPassword', email))
+program
+  .command('backup')
+  .description('write the database, the files and the keys to one archive')
+  .argument('<file>')
+  .action((file: string) => operate('backup', resolve(file)))
+program
+  .command('restore')
+  .description('load an archive into a new, empty database')
+  .argument('<file>')
+  .action(async (file: string) => console.log(await restoreBackup(readSettings(process.env), resolve(file))))
 
 try {
   await program.parseAsync()

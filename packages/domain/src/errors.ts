@@ -9,7 +9,11 @@ export const errorStatus = {
   not_allowed: 403,
   not_found: 404,
   too_large: 413,
+  too_many_requests: 429,
   internal_error: 500,
+  unavailable: 503,
+  storage_unavailable: 503,
+  storage_full: 507,
 
   choose_organization: 409,
   contact_linked_to_option: 409,
@@ -66,6 +70,7 @@ interface ErrorDetails {
   malformed_request: { errors: FieldError[] }
   invalid_fields: { errors: FieldError[] }
   too_large: { maxBytes: number }
+  too_many_requests: { retryAfterSeconds: number }
   choose_organization: { organizations: { id: string; name: string }[] }
   file_type_not_accepted: { accepted: string[] }
   quota_reached: { quota: number }
@@ -90,8 +95,8 @@ export type Problem<Code extends ErrorCode = ErrorCode> = {
 export class Refusal extends Error {
   readonly problem: Problem
 
-  constructor(problem: Problem) {
-    super(problem.code)
+  constructor(problem: Problem, options?: ErrorOptions) {
+    super(problem.code, options)
     this.name = 'Refusal'
     this.problem = problem
   }

@@ -89,6 +89,7 @@ export const version = z.int32().min(1).optional()
 export const named = z.object({ id, name: z.string() })
 export type Named = z.output<typeof named>
 
+export const MAX_JSON_BYTES = 1024 * 1024
 export const MAX_UPLOAD_BYTES = 25 * 1024 * 1024
 
 export const PDF = 'application/pdf'

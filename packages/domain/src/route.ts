@@ -24,6 +24,8 @@ export interface Route {
   creates?: true
   /** Answers with an `ETag`, and with 304 when `If-None-Match` still holds. */
   etag?: true
+  /** Takes a secret that could be guessed, so failures are counted and then refused for a while. */
+  guessable?: true
   /** The refusals particular to this route. */
   errors?: readonly ErrorCode[]
 }

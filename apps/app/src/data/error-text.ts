@@ -1,6 +1,6 @@
 import { type Problem, Refusal } from '@crm/domain/errors'
 import { PLAIN_TEXT } from '@crm/domain/fields'
-import { t } from '@lingui/core/macro'
+import { plural, t } from '@lingui/core/macro'
 import { isOffline } from '../platform/connectivity'
 import { currentFormats } from '../platform/language'
 import { fieldErrorText } from './field-error-text'
@@ -31,9 +31,24 @@ export function problemText(problem: Problem): string {
     case 'not_found':
       return t`Not allowed`
     case 'too_large': {
-      const megabytes = Math.round(problem.maxBytes / 1024 / 1024)
-      return t`This is larger than the limit of ${megabytes} MB.`
+      const kilobytes = Math.round(problem.maxBytes / 1024)
+      const megabytes = Math.round(kilobytes / 1024)
+      return kilobytes < 1024
+        ? t`This is larger than the limit of ${kilobytes} kB.`
+        : t`This is larger than the limit of ${megabytes} MB.`
     }
+    case 'too_many_requests': {
+      const minutes = Math.ceil(problem.retryAfterSeconds / 60)
+      return plural(minutes, {
+        one: 'Too many attempts. Try again in a minute.',
+        other: 'Too many attempts. Try again in # minutes.',
+      })
+    }
+    case 'unavailable':
+    case 'storage_unavailable':
+      return t`The server cannot do this for the moment. Nothing was lost: try again shortly.`
+    case 'storage_full':
+      return t`The server’s disk is full, so nothing can be saved. Tell whoever runs it.`
     case 'internal_error':
     case 'idempotency_key_reused':
       return t`Something went wrong. Try again.`

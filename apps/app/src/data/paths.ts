@@ -33,6 +33,7 @@ export const paths = {
   newTemplate: '/templates/new',
   template: (id: string) => `/templates/${id}`,
   outbox: '/outbox',
+  audit: '/audit',
   portal: '/portal',
   portalInbox: '/portal/inbox',
   purchase: links.purchase,

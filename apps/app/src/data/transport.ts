@@ -69,7 +69,10 @@ export async function send<R extends Route>(
     })
     .catch((error: unknown) => {
       const problem = error instanceof FetchError && problemOf(error)
-      throw problem ? new Refusal(problem) : new Unreachable('The server did not answer', { cause: error })
+      // Without its database the server is as good as away, and a write may or may not have gone through.
+      throw problem && problem.code !== 'unavailable'
+        ? new Refusal(problem)
+        : new Unreachable('The server did not answer', { cause: error })
     })
   followServerClock(headers.get('date'))
   // A hotel's sign-in page answers any address with success.

@@ -36,6 +36,7 @@ export const screens: Registry = {
   NewTemplate: { path: 'templates/new', component: lazy(() => import('../screens/new-template')) },
   Template: { path: 'templates/:templateId', component: lazy(() => import('../screens/template')) },
   Outbox: { path: 'outbox', component: lazy(() => import('../screens/outbox')) },
+  Audit: { path: 'audit', component: lazy(() => import('../screens/audit')) },
   Settings: { path: 'settings', component: lazy(() => import('../screens/settings')) },
 }
 
@@ -55,7 +56,7 @@ export const tabs = {
   ContactsTab: ['Contacts', 'Contact'],
   SalesTab: ['Sales', 'Sale'],
   InboxTab: ['Inbox'],
-  MoreTab: ['More', 'Users', 'Templates', 'NewTemplate', 'Template', 'Outbox', 'Settings'],
+  MoreTab: ['More', 'Users', 'Templates', 'NewTemplate', 'Template', 'Outbox', 'Audit', 'Settings'],
 } as const satisfies Record<string, ScreenName[]>
 
 /** The screens that cover the tabs, or have none. */

@@ -32,6 +32,7 @@ export type ScreenParams = {
   NewTemplate: undefined
   Template: { templateId: string }
   Outbox: undefined
+  Audit: undefined
   Settings: undefined
 }
 

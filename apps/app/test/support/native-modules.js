@@ -96,6 +96,7 @@ jest.mock('expo-file-system', () => ({
 
 require('react-native-gesture-handler/jestSetup')
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'))
+jest.mock('@react-native-community/datetimepicker', () => () => null)
 jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }))
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }))
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }))

@@ -40,6 +40,8 @@ export async function startApp() {
   AppState.addEventListener.mockReturnValue({ remove() {} })
   Linking.getInitialURL.mockResolvedValue(globalThis.device.link)
   View.prototype.measureInWindow = (measured) => measured(0, 0, 390, 44)
+  // The server and its socket act when they please, outside any `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false
   const { App } = require('../../src/app')
   await testing.render(require('react').createElement(App))
 }
@@ -55,13 +57,19 @@ export async function signIn({ email }) {
 export const see = (text) => testing.screen.findAllByText(text, {}, WAIT)
 export const isShown = (text) => testing.screen.queryAllByText(text).length > 0
 export const until = (expectation) => testing.waitFor(expectation, WAIT)
-export const controls = (name) => testing.screen.queryAllByRole(/button|link|tab|radio|checkbox/, { name })
 
-/** The last of that name, which is the one in the topmost sheet. */
+/** Those in the topmost sheet, if one is open. */
+export function controls(name) {
+  const sheet = testing.screen.container.queryAll((view) => view.type === 'Modal').at(-1)
+  return (sheet ? testing.within(sheet) : testing.screen).queryAllByRole(/button|link|tab|radio|checkbox/, {
+    name,
+  })
+}
+
 export async function control(name) {
   await until(async () => {
     await layOut()
-    expect(controls(name)).not.toEqual([])
+    if (controls(name).length === 0) throw new Error(`No control is named ${name}`)
   })
   return controls(name).at(-1)
 }

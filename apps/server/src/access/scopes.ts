@@ -143,6 +143,12 @@ export function visibleMessages(reader: Reader) {
     )
 }
 
+export function visibleAuditEntries({ db, actor }: Reader) {
+  return db
+    .selectFrom('auditEntries')
+    .where(scope(actor, 'auditEntries', { admin: ALL, staff: NONE, partner: NONE, client: NONE }))
+}
+
 export function visibleOutbox({ db, actor }: Reader) {
   return db
     .selectFrom('outbox')

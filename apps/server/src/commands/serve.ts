@@ -2,9 +2,11 @@ import { renderUnicodeCompact } from 'uqr'
 import { type App, openApp } from '../app.ts'
 import { hasOrganization, setUpLink } from '../features/accounts/setup-codes.ts'
 import { EVERY_INTERFACE } from '../platform/address.ts'
+import type { Monitor } from '../platform/monitoring.ts'
 import { systemClock } from '../platform/runtime.ts'
 import { readSettings } from '../platform/settings.ts'
 import { StartupError } from '../platform/startup-error.ts'
+import { listenForCommands } from './control-socket.ts'
 
 interface Options {
   lan?: boolean
@@ -39,7 +41,12 @@ async function listen(app: App, { lan }: Options): Promise<void> {
     throw new StartupError(`Cannot listen: ${reason}. Set another PORT or HOST.`, { cause })
   }
   await runtime.startJobs()
-  closeWhenAsked(app)
+  const stopCommands = runtime.settings.databaseUrl ? undefined : await listenForCommands(runtime)
+  closeWhenAsked(async () => {
+    await stopCommands?.()
+    await app.close()
+  })
+  exitOnCrash(runtime.monitor)
 
   const work = runtime.newWork()
   const { address } = work
@@ -50,9 +57,17 @@ async function listen(app: App, { lan }: Options): Promise<void> {
 }
 
 /** Running requests finish first. `disconnect` comes when the launcher was killed outright. */
-function closeWhenAsked(app: App): void {
+function closeWhenAsked(closeAll: () => Promise<void>): void {
   let closing: Promise<void> | undefined
-  const close = () => void (closing ??= app.close().then(() => process.exit()))
+  const close = () => void (closing ??= closeAll().then(() => process.exit()))
   for (const event of ['SIGINT', 'SIGTERM', 'disconnect']) process.on(event, close)
   if (process.send && !process.connected) close()
+}
+
+// Node's own report would print the error whole, with any row that it quotes.
+function exitOnCrash(monitor: Monitor): void {
+  process.on('uncaughtException', (error) => {
+    monitor.report(error, 'process')
+    void monitor.close().finally(() => process.exit(1))
+  })
 }

@@ -58,6 +58,7 @@ export function write<R extends SignedInRoute, Prepared = undefined>(
 ): Endpoint {
   async function answer(exchange: Exchange) {
     const context = contextOf(exchange)
+    await exchange.runtime.checkDiskSpace()
     const input = await inputOf(route, exchange)
     const idempotency = idempotencyOf(route, exchange.request, input)
 
@@ -86,10 +87,10 @@ export function direct<R extends Route>(
   return { route, answer: async (exchange) => handler(exchange, await inputOf(route, exchange)) }
 }
 
-async function inputOf<R extends Route>(route: R, { request }: Exchange): Promise<Input<R>> {
+async function inputOf<R extends Route>(route: R, { request, reply }: Exchange): Promise<Input<R>> {
   const { params, query, body } = request
   // Fastify has already parsed each part with this route's schemas.
-  return { params, query, body, file: route.upload && (await readUpload(request)) } as Input<R>
+  return { params, query, body, file: route.upload && (await readUpload(request, reply)) } as Input<R>
 }
 
 // After any other failure the commit may have gone through unseen, so the files stay.
@@ -105,7 +106,7 @@ async function discardingFilesIfRefused<Result>(
   try {
     return await work({ ...context, files: { ...context.files, put } })
   } catch (error) {
-    if (error instanceof Refusal) await Promise.all(stored.map((key) => context.files.remove(key)))
+    if (error instanceof Refusal) await Promise.allSettled(stored.map((key) => context.files.remove(key)))
     throw error
   }
 }

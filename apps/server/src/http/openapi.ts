@@ -71,7 +71,11 @@ function success({ output }: Route) {
 }
 
 function problems(route: Route) {
-  const codes: ErrorCode[] = [...(route.errors ?? []), 'internal_error']
+  const codes: ErrorCode[] = [...(route.errors ?? []), 'internal_error', 'unavailable']
+  if (route.access !== 'public' || route.guessable) codes.push('too_many_requests')
+  if (route.method !== 'GET') codes.push('storage_full')
+  if (route.upload || route.output === 'file' || route.errors?.includes('text_not_printable'))
+    codes.push('storage_unavailable')
   if (route.access !== 'public') codes.push('signed_out', 'not_allowed', 'not_found')
   if (route.body || route.query) codes.push('malformed_request', 'invalid_fields')
   if (route.body || route.upload) codes.push('too_large')

@@ -1,4 +1,5 @@
 import { Refusal } from '@crm/domain/errors'
+import { MAX_JSON_BYTES } from '@crm/domain/fields'
 import cookie from '@fastify/cookie'
 import multipart from '@fastify/multipart'
 import { create as contentDisposition } from 'content-disposition'
@@ -16,10 +17,16 @@ import { sha256 } from '../platform/secrets.ts'
 import { authenticate } from './authenticate.ts'
 import { serveChannel } from './channel/serve-channel.ts'
 import type { Endpoint } from './endpoint.ts'
+import { slowingGuesses } from './guessing.ts'
 import { requestSchema, serveOpenApi, successStatus } from './openapi.ts'
-import { MAX_JSON_BYTES, sendProblem } from './problems.ts'
+import { sendProblem } from './problems.ts'
+import { userRateLimit } from './rate-limit.ts'
+import { API_HEADERS, checkOrigin, protectPages } from './security.ts'
 import { validatorCompiler } from './validation.ts'
 import { serveWebApp } from './web-app.ts'
+
+/** Long enough for the largest upload on a weak mobile link. */
+const REQUEST_TIMEOUT_MS = 10 * 60_000
 
 export async function createHttpServer(runtime: Runtime, endpoints: Endpoint[], webRoot: string) {
   const loggerInstance: FastifyBaseLogger = runtime.log
@@ -28,6 +35,8 @@ export async function createHttpServer(runtime: Runtime, endpoints: Endpoint[], 
     // Addresses carry search text and invitation codes.
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_JSON_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: runtime.settings.trustProxy ?? false,
     frameworkErrors: (_error, request, reply) =>
       sendProblem({ runtime, request, reply }, new Refusal({ code: 'not_found' })),
   })
@@ -37,33 +46,59 @@ export async function createHttpServer(runtime: Runtime, endpoints: Endpoint[], 
     sendProblem({ runtime, request, reply }, error),
   )
   acceptEmptyJson(app)
+  await protectPages(app, runtime.settings)
+  const limitRate = await userRateLimit(app, runtime.settings.rateLimitPerMinute)
   await app.register(cookie)
   await app.register(multipart)
   await serveOpenApi(app)
   await serveChannel(app, runtime)
   await serveWebApp(app, webRoot)
-  for (const endpoint of endpoints) mount(app, runtime, endpoint)
+  if (runtime.log.isLevelEnabled('info')) logRequests(app)
+  for (const endpoint of endpoints) mount(app, runtime, endpoint, limitRate)
   return app
 }
 
-function mount(app: FastifyInstance, runtime: Runtime, { route, answer }: Endpoint): void {
+function mount(
+  app: FastifyInstance,
+  runtime: Runtime,
+  { route, answer }: Endpoint,
+  limitRate: (request: FastifyRequest) => Promise<void>,
+): void {
+  // These set or take the session's cookie.
+  const usesCookie = /^\/(auth\/|setup)/.test(route.path)
   app.route({
     method: route.method,
     url: `/api${route.path}`,
     config: { route },
+    helmet: false,
     schema: requestSchema(route),
     async onRequest(request, reply) {
-      reply.headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' })
+      reply.headers(API_HEADERS)
       // The app counts "in 5 days" from this, not from a device clock that may be wrong.
       reply.header('date', runtime.clock().toUTCString())
-      if (route.access !== 'public') await authenticate(runtime, request, route.access)
+      if (usesCookie) checkOrigin(request, runtime.settings)
+      if (route.access === 'public') return
+      await authenticate(runtime, request, route.access)
+      await limitRate(request)
     },
     async handler(request, reply) {
-      const result = await answer({ runtime, request, reply })
+      const exchange = { runtime, request, reply }
+      const result = await (route.guessable
+        ? slowingGuesses(exchange, () => answer(exchange))
+        : answer(exchange))
       if (route.output === 'file') return sendDownload(reply, result as Download)
       if (route.etag) return sendUnlessKnown(request, reply, result)
       return reply.status(successStatus(route)).send(result)
     },
+  })
+}
+
+function logRequests(app: FastifyInstance): void {
+  app.addHook('onResponse', async ({ log, method, routeOptions, actor }, { statusCode, elapsedTime }) => {
+    log.info(
+      { method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime), role: actor?.role },
+      'request',
+    )
   })
 }
 

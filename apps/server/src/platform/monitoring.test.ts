@@ -30,6 +30,9 @@ test('a fault reaches Sentry with its route and role, and nothing personal', asy
   expect((await admin.try.post('/contacts?q=searched-text', contact)).status).toBe(500)
 
   await expect.poll(() => sentry.requests.length).toBe(1)
+  expect((await fetch(server.url)).headers.get('content-security-policy')).toContain(
+    `connect-src 'self' http://${sentry.host};`,
+  )
   const [request] = sentry.requests
   const event = JSON.parse(request.text.split('\n')[2])
   expect(event.tags).toEqual({ role: 'admin' })

@@ -12,24 +12,15 @@ const FLUSH_MS = 2000
 
 export async function openMonitor(dsn: string | undefined, log: Log): Promise<Monitor> {
   const sentry = dsn === undefined ? undefined : await openSentry(dsn)
-  const monitor: Monitor = {
+  return {
     report(error, place, role) {
       log.error({ err: error, place }, 'a fault occurred')
       sentry?.capture(error, place, role)
     },
     async close() {
-      process.off('uncaughtException', crash)
       await sentry?.close()
     },
   }
-
-  function crash(error: Error): void {
-    monitor.report(error, 'process')
-    void monitor.close().finally(() => process.exit(1))
-  }
-
-  if (sentry) process.on('uncaughtException', crash)
-  return monitor
 }
 
 // A client of our own, with no integration: the usual ones collect requests, queries and console lines.

@@ -1,14 +1,15 @@
 import { mkdirSync } from 'node:fs'
-import { join } from 'node:path'
 import { sql } from 'kysely'
 import { addressOf } from './address.ts'
 import { openDatabase } from './database/database.ts'
 import type { Listener } from './database/engine.ts'
-import { diskFileStore } from './file-store.ts'
+import { migrate } from './database/migrate.ts'
+import { diskSpaceCheck } from './disk-space.ts'
 import { type Job, openJobs } from './jobs.ts'
 import { createLog } from './log.ts'
 import { openMailer } from './mailer.ts'
 import { openMonitor } from './monitoring.ts'
+import { openFileStore } from './open-file-store.ts'
 import { openPushService } from './push-service.ts'
 import { loadSecret } from './secrets.ts'
 import type { Settings } from './settings.ts'
@@ -26,8 +27,8 @@ export type Runtime = Awaited<ReturnType<typeof openRuntime>>
 export async function openRuntime(settings: Settings, clock: Clock, jobs: Job[]) {
   createDataFolder(settings.dataDir)
   const log = createLog(settings.logLevel)
-  const { db, engine, close: closeDatabase } = await openDatabase(settings, log)
-  const files = diskFileStore(join(settings.dataDir, 'files'))
+  const files = await openFileStore(settings)
+  const { db, engine, close: closeDatabase } = await openDatabase(settings, log, migrate)
   const tokens = await createTokens(await loadSecret(db, 'token-key'))
   const monitor = await openMonitor(settings.sentryDsn, log)
   const runner = await openJobs(engine, [...jobs, ...upkeepJobs(engine.upkeep)], monitor)
@@ -49,6 +50,9 @@ export async function openRuntime(settings: Settings, clock: Clock, jobs: Job[])
     clock,
     tokens,
     newWork,
+    // With both the database and the files elsewhere, this machine's disk holds nothing.
+    checkDiskSpace:
+      settings.databaseUrl && settings.s3 ? () => Promise.resolve() : diskSpaceCheck(settings.dataDir),
     hearSignals: (listener: Listener) => engine.listen(SIGNAL_CHANNEL, listener),
     /** The port may be known only once the server listens. */
     listensOn: (host: string, port: number) => (address = addressOf({ ...settings, host, port })),
@@ -61,7 +65,7 @@ export async function openRuntime(settings: Settings, clock: Clock, jobs: Job[])
   }
 }
 
-function createDataFolder(dataDir: string): void {
+export function createDataFolder(dataDir: string): void {
   try {
     mkdirSync(dataDir, { recursive: true, mode: 0o700 })
   } catch (cause) {

@@ -1,8 +1,10 @@
-import { resolve } from 'node:path'
+import { join, resolve } from 'node:path'
 import { z } from 'zod'
 import { StartupError } from './startup-error.ts'
 
 const url = (protocol: RegExp, example: string) => z.url({ protocol, error: `must look like ${example}` })
+
+const ipRange = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])
 
 const environment = z.object({
   PORT: z
@@ -21,6 +23,25 @@ const environment = z.object({
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host/database')
     .optional(),
+  BACKUP_DIR: z.string().optional(),
+  S3_BUCKET: z.string().optional(),
+  S3_ENDPOINT: url(/^https?$/, 'https://s3.example.com').optional(),
+  S3_REGION: z.string().default('us-east-1'),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
+  TRUST_PROXY: z
+    .string()
+    .transform((given) => given.split(/\s*,\s*/))
+    .refine(
+      (proxies) => proxies.every((proxy) => ipRange.safeParse(proxy).success),
+      'must list the addresses or ranges of your proxies, like 127.0.0.1,10.0.0.0/8',
+    )
+    .optional(),
+  RATE_LIMIT_PER_MINUTE: z
+    .string()
+    .regex(/^[1-9]\d*$/, 'must be a number above 0')
+    .transform(Number)
+    .default(6000),
   SMTP_URL: url(/^smtps?$/, 'smtps://user:password@mail.example.com').optional(),
   MAIL_FROM: z.email('must be an e-mail address').optional(),
   EXPO_PUSH: z.stringbool('must be true or false').default(false),
@@ -46,6 +67,10 @@ export function readSettings(variables: Record<string, string | undefined>) {
     publicUrl: data.PUBLIC_URL,
     dataDir: resolve(data.DATA_DIR),
     databaseUrl: data.DATABASE_URL,
+    backupDir: backupDirOf(data),
+    s3: s3Of(data),
+    trustProxy: data.TRUST_PROXY,
+    rateLimitPerMinute: data.RATE_LIMIT_PER_MINUTE,
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,
     expoPush: data.EXPO_PUSH,
@@ -56,4 +81,28 @@ export function readSettings(variables: Record<string, string | undefined>) {
     /** Only the `demo` command turns this on: no variable can. */
     demo: false,
   }
+}
+
+// Half a setting must not quietly keep files on one machine's disk.
+function s3Of(given: z.output<typeof environment>) {
+  const {
+    S3_BUCKET: bucket,
+    S3_ENDPOINT: endpoint,
+    S3_ACCESS_KEY_ID: accessKeyId,
+    S3_SECRET_ACCESS_KEY: secretAccessKey,
+  } = given
+  if (bucket && accessKeyId && secretAccessKey)
+    return { bucket, endpoint, region: given.S3_REGION, credentials: { accessKeyId, secretAccessKey } }
+  if (bucket ?? endpoint ?? accessKeyId ?? secretAccessKey)
+    throw new StartupError(
+      'S3_BUCKET, S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY: set all three, or no S3 setting',
+    )
+  return undefined
+}
+
+function backupDirOf({ BACKUP_DIR, DATA_DIR }: z.output<typeof environment>): string {
+  const folder = resolve(BACKUP_DIR ?? join(DATA_DIR, 'backups'))
+  // Its `files` folder would be the live one, which pruning would then empty.
+  if (folder === resolve(DATA_DIR)) throw new StartupError('BACKUP_DIR: must not be DATA_DIR itself')
+  return folder
 }

@@ -1,6 +1,7 @@
 import { forgetEndedSessions } from '../features/accounts/sessions.ts'
 import { expireOptions } from '../features/options/expire-options.ts'
 import { expireRegistrations } from '../features/registrations/expire-registrations.ts'
+import { forgetOldAttempts } from '../http/attempts.ts'
 import { forgetOldIdempotencyKeys } from '../http/idempotency.ts'
 import type { Job } from '../platform/jobs.ts'
 import { transact } from '../platform/work.ts'
@@ -14,5 +15,6 @@ export const expiryJob: Job = {
     await transact(work, (tx) => expireRegistrations(tx))
     await forgetEndedSessions(work)
     await forgetOldIdempotencyKeys(work)
+    await forgetOldAttempts(work)
   },
 }

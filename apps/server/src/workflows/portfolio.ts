@@ -51,7 +51,7 @@ async function handOver(
     toId,
   )
   await handOverContacts(tx, fromId, toId)
-  await audit(tx, 'portfolioHandedOver', fromId, { toUserId: toId })
+  await audit(tx, 'portfolioHandedOver', fromId, { colleague: { from: null, to: colleague.name } })
   return fromId
 }
 

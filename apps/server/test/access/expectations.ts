@@ -99,6 +99,7 @@ export const expectations = [
   ],
   ['GET /me/quota', '403 403 403 200 200 403 403 403 401 401'],
   ['POST /devices', done(EVERYONE), () => ({ body: { token: 'ExponentPushToken[phone]' } })],
+  ['GET /audit', ADMINS, () => ({ query: 'limit=200' })],
   ['GET /outbox', ADMINS, () => ({ query: 'limit=200' })],
   // This server has no SMTP.
   [

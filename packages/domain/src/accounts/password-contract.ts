@@ -10,6 +10,7 @@ export const changePassword = defineRoute({
   summary: 'Change the signed-in user’s password, which ends their other sessions',
   access: EVERYONE,
   body: z.object({ currentPassword: z.string().min(1).max(200), password: newPassword }),
+  guessable: true,
   errors: ['password_wrong'],
 })
 
@@ -19,6 +20,7 @@ export const forgotPassword = defineRoute({
   summary: 'Mail a reset link to each account with this e-mail. The answer never says whether there is one',
   access: 'public',
   body: z.object({ email }),
+  errors: ['too_many_requests'],
 })
 
 export const resetPassword = defineRoute({
@@ -28,6 +30,7 @@ export const resetPassword = defineRoute({
   access: 'public',
   body: z.object({ code, password: newPassword, browser }),
   output: session,
+  guessable: true,
   errors: ['code_invalid'],
 })
 

@@ -42,6 +42,7 @@ export const setUp = defineRoute({
   }),
   output: session,
   creates: true,
+  guessable: true,
   errors: ['code_invalid'],
 })
 
@@ -52,6 +53,7 @@ export const signIn = defineRoute({
   access: 'public',
   body: z.object({ email, password: z.string().min(1).max(200), orgId: id.optional(), browser }),
   output: session,
+  guessable: true,
   errors: ['wrong_credentials', 'choose_organization'],
 })
 
@@ -88,6 +90,7 @@ export const readInvitation = defineRoute({
     forBuyer: z.boolean(),
     emailInUse: z.boolean(),
   }),
+  guessable: true,
   errors: ['code_invalid'],
 })
 
@@ -98,6 +101,7 @@ export const acceptInvitation = defineRoute({
   access: 'public',
   body: z.object({ code, password: newPassword, email: optional(email), browser }),
   output: session,
+  guessable: true,
   errors: ['code_invalid', 'email_in_use', 'invitation_needs_sign_in'],
 })
 
@@ -107,6 +111,7 @@ export const linkInvitation = defineRoute({
   summary: 'Add the purchases of a buyer’s invitation to the signed-in client account',
   access: ['client'],
   body: z.object({ code }),
+  guessable: true,
   errors: ['code_invalid'],
 })
 

@@ -1,10 +1,11 @@
 import { z } from 'zod'
 import { ADMINS, TEAM } from '../accounts/roles.ts'
-import { id, instant, language, requiredText, version } from '../fields.ts'
+import { id, instant, language, MAX_JSON_BYTES, requiredText, version } from '../fields.ts'
 import { defineRoute, pageOf, pageQuery } from '../route.ts'
 import { templateKinds } from './contract.ts'
 
-export const MAX_TEMPLATE_LENGTH = 200_000
+/** In UTF-8. */
+export const MAX_TEMPLATE_BYTES = 200 * 1024
 
 const template = z.object({
   id,
@@ -33,7 +34,7 @@ export const listTemplates = defineRoute({
 export const templateFields = z.object({
   name: requiredText(120),
   kind: z.enum(templateKinds),
-  body: requiredText(MAX_TEMPLATE_LENGTH),
+  body: requiredText(MAX_JSON_BYTES),
   language: language.optional(),
   projectId: id.nullable().optional(),
   isDefault: z.boolean().optional(),
@@ -93,5 +94,5 @@ export const readTemplateFile = defineRoute({
   access: ADMINS,
   upload: true,
   output: z.object({ body: z.string() }),
-  errors: ['file_type_not_accepted', 'invalid_fields'],
+  errors: ['file_type_not_accepted'],
 })

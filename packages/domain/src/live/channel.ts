@@ -7,7 +7,7 @@ export const userTopic = (userId: string) => `user:${userId}`
 export const projectTopic = (projectId: string) => `project:${projectId}`
 
 /** What to read again. `access` means everything: the user's reach has changed. */
-export type Subject = 'stock' | 'contacts' | 'sales' | 'inbox' | 'settings' | 'access'
+export type Subject = 'stock' | 'contacts' | 'sales' | 'inbox' | 'settings' | 'audit' | 'access'
 
 /** The first two travel on the user's topic, and `unit` on a project's. */
 export interface ChannelEvents {

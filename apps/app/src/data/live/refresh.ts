@@ -11,6 +11,7 @@ const ROUTES: Record<Subject, string[]> = {
   sales: ['/me/quota', ...DEALS],
   inbox: ['/notifications'],
   settings: ['/users', '/templates', '/outbox', '/projects/:id/team'],
+  audit: ['/audit'],
   access: ['/'],
 }
 

@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro'
 import FileText from 'lucide-react-native/icons/file-text'
+import ScrollText from 'lucide-react-native/icons/scroll-text'
 import Send from 'lucide-react-native/icons/send'
 import Settings from 'lucide-react-native/icons/settings'
 import UserCog from 'lucide-react-native/icons/user-cog'
@@ -16,6 +17,7 @@ export function adminLinks() {
       screens: ['Templates', 'NewTemplate', 'Template'],
     },
     { label: t`Outbox`, icon: Send, href: paths.outbox, screens: ['Outbox'] },
+    { label: t`Audit trail`, icon: ScrollText, href: paths.audit, screens: ['Audit'] },
     { label: t`Settings`, icon: Settings, href: paths.settings, screens: ['Settings'] },
   ]
 }

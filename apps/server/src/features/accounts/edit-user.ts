@@ -5,11 +5,11 @@ import type { Body } from '@crm/domain/route'
 import { announceChange, type Tx } from '../../access/actor.ts'
 import { visibleUsers } from '../../access/scopes.ts'
 import { checkVersion, nextVersion } from '../../platform/database/sql.ts'
-import { audit, changesOf } from '../audit/record.ts'
+import { auditEdit, changesOf } from '../audit/record.ts'
 import { voidInvitation } from './invitations.ts'
 import { endSessionsOf } from './sessions.ts'
 import { voidResetCodes } from './set-password.ts'
-import { shareProjects } from './share-projects.ts'
+import { namesOfProjects, shareProjects } from './share-projects.ts'
 
 export async function editUser(tx: Tx, id: string, body: Body<typeof routes.editUser>): Promise<string> {
   const { version, projectIds, ...edit } = body
@@ -36,8 +36,14 @@ export async function editUser(tx: Tx, id: string, body: Body<typeof routes.edit
     .set({ ...edit, version: nextVersion })
     .where('id', '=', id)
     .execute()
+  const projects = await namesOfProjects(tx, id)
   if (projectIds !== undefined) await shareProjects(tx, user, projectIds)
-  await audit(tx, 'userEdited', id, { ...changesOf(user, edit), projectIds })
+  await auditEdit(
+    tx,
+    'userEdited',
+    id,
+    changesOf({ ...user, projects }, { ...edit, projects: await namesOfProjects(tx, id) }),
+  )
   tx.signal({ kind: 'access', orgId: user.orgId, userId: id })
   announceChange(tx, 'settings', { roles: 'admins' })
   return id

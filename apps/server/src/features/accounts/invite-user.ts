@@ -4,12 +4,12 @@ import { links } from '@crm/domain/links'
 import type { Body } from '@crm/domain/route'
 import { announceChange, type Tx } from '../../access/actor.ts'
 import { visibleUsers } from '../../access/scopes.ts'
-import { audit } from '../audit/record.ts'
+import { audit, changesOf } from '../audit/record.ts'
 import { toUser } from '../mail/recipients.ts'
 import { sendMail } from '../mail/send-mail.ts'
 import { createUser } from './create-user.ts'
 import { issueInvitation, voidInvitation } from './invitations.ts'
-import { shareProjects } from './share-projects.ts'
+import { namesOfProjects, shareProjects } from './share-projects.ts'
 
 export async function inviteUser(tx: Tx, body: Body<typeof routes.inviteUser>): Promise<string> {
   const { name, email, role, projectIds = null } = body
@@ -18,7 +18,12 @@ export async function inviteUser(tx: Tx, body: Body<typeof routes.inviteUser>): 
   const id = await createUser(tx, { orgId: tx.actor.orgId, name, email, role, optionQuota, allProjects })
   await shareProjects(tx, { id, role }, projectIds)
   await renewInvitation(tx, id)
-  await audit(tx, 'userInvited', id, { role, optionQuota, projectIds })
+  await audit(
+    tx,
+    'userInvited',
+    id,
+    changesOf({}, { role, optionQuota, projects: await namesOfProjects(tx, id) }),
+  )
   return id
 }
 

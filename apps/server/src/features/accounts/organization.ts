@@ -4,7 +4,7 @@ import type { Body } from '@crm/domain/route'
 import type { Reader, Tx } from '../../access/actor.ts'
 import { checkVersion, newId, nextVersion } from '../../platform/database/sql.ts'
 import type { WorkTx } from '../../platform/work.ts'
-import { audit, changesOf } from '../audit/record.ts'
+import { auditEdit, changesOf } from '../audit/record.ts'
 
 export async function createOrganization(
   tx: WorkTx,
@@ -31,7 +31,7 @@ export async function editOrganization(tx: Tx, { version, ...edit }: Body<typeof
     .set({ ...edit, version: nextVersion })
     .where('id', '=', organization.id)
     .execute()
-  await audit(tx, 'organizationEdited', organization.id, changesOf(organization, edit))
+  await auditEdit(tx, 'organizationEdited', organization.id, changesOf(organization, edit))
   tx.signal({ kind: 'access', orgId: organization.id })
   return organization.id
 }

@@ -20,7 +20,7 @@ export async function presentSession(exchange: Exchange, opened: OpenedSession):
       path: COOKIE_PATH,
       httpOnly: true,
       sameSite: 'strict',
-      secure: runtime.settings.publicUrl?.startsWith('https:') ?? false,
+      secure: runtime.settings.publicUrl?.startsWith('https:') || exchange.request.protocol === 'https',
       maxAge: SESSION_SECONDS,
     })
   }

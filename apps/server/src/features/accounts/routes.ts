@@ -4,8 +4,10 @@ import * as userRoutes from '@crm/domain/accounts/user-contract'
 import { refuse } from '@crm/domain/errors'
 import * as organizationRoutes from '@crm/domain/organization/contract'
 import { loadActor } from '../../access/actor.ts'
+import { countAttempt } from '../../http/attempts.ts'
 import { actorOfToken, bearerToken, contextOf } from '../../http/authenticate.ts'
 import { direct, read, write } from '../../http/endpoint.ts'
+import { addressKey } from '../../http/guessing.ts'
 import { transact } from '../../platform/work.ts'
 import { acceptInvitation, describeInvitation, linkInvitation } from './accept-invitation.ts'
 import { editMe, editUser } from './edit-user.ts'
@@ -53,9 +55,12 @@ export const accountEndpoints = [
     prepare: (context, { body }) => preparePasswordChange(context, body),
     change: (tx, _input, passwordHash) => setPassword(tx, tx.actor, passwordHash),
   }),
-  direct(passwordRoutes.forgotPassword, ({ runtime }, { body }) =>
-    transact(runtime.newWork(), (tx) => forgotPassword(tx, body.email)),
-  ),
+  direct(passwordRoutes.forgotPassword, async ({ runtime, request }, { body }) => {
+    await countAttempt(runtime.newWork(), [
+      { key: `reset from ${addressKey(request)}`, max: 60, minutes: 60 },
+    ])
+    await transact(runtime.newWork(), (tx) => forgotPassword(tx, body.email))
+  }),
   direct(passwordRoutes.resetPassword, async (exchange, { body }) =>
     presentSession(exchange, await resetPassword(exchange.runtime.newWork(), body)),
   ),

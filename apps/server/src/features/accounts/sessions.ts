@@ -3,6 +3,7 @@ import type { Tx } from '../../access/actor.ts'
 import { newId } from '../../platform/database/sql.ts'
 import { randomToken, sha256 } from '../../platform/secrets.ts'
 import type { Work, WorkTx } from '../../platform/work.ts'
+import { audit } from '../audit/record.ts'
 
 /** A session ends this long after it was last renewed. */
 export const SESSION_SECONDS = 30 * 24 * 60 * 60
@@ -17,10 +18,11 @@ export interface OpenedSession {
 }
 
 export async function openSession(
-  { db, now }: Store,
+  tx: WorkTx,
   user: { id: string; orgId: string },
   browser = false,
 ): Promise<OpenedSession> {
+  const { db, now } = tx
   const session = { id: newId(), browser }
   const refreshToken = randomToken()
   await db
@@ -34,6 +36,7 @@ export async function openSession(
       createdAt: now,
     })
     .execute()
+  await audit({ ...tx, actor: user }, 'signedIn', user.id)
   return { ...session, refreshToken }
 }
 

@@ -3,6 +3,7 @@ import { refuse } from '@crm/domain/errors'
 import type { Body } from '@crm/domain/route'
 import type { Context } from '../../access/actor.ts'
 import type { WorkTx } from '../../platform/work.ts'
+import { audit } from '../audit/record.ts'
 import { hashPassword, passwordFits } from './passwords.ts'
 import { endSessionsOf } from './sessions.ts'
 
@@ -13,6 +14,7 @@ export async function setPassword(
   passwordHash: string,
 ): Promise<void> {
   await tx.db.updateTable('users').set({ passwordHash }).where('id', '=', user.id).execute()
+  await audit({ ...tx, actor: user }, 'passwordChanged', user.id)
   await voidResetCodes(tx, user.id)
   await endSessionsOf(tx, user, user.sessionId)
 }

@@ -22,3 +22,20 @@ export async function shareProjects(tx: Tx, user: Person, projectIds: string[] |
     .values(projects.map(({ id }) => ({ orgId: tx.actor.orgId, userId: user.id, projectId: id })))
     .execute()
 }
+
+/** For the audit trail. `all` also stands for projects to come. */
+export async function namesOfProjects({ db }: Tx, userId: string): Promise<string[] | 'all'> {
+  const { allProjects } = await db
+    .selectFrom('users')
+    .select('allProjects')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow()
+  const shared = await db
+    .selectFrom('userProjects')
+    .innerJoin('projects', 'projects.id', 'projectId')
+    .select('name')
+    .where('userId', '=', userId)
+    .orderBy('name')
+    .execute()
+  return allProjects ? 'all' : shared.map(({ name }) => name)
+}

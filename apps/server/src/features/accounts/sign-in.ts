@@ -1,7 +1,7 @@
 import type * as routes from '@crm/domain/accounts/session-contract'
 import { refuse } from '@crm/domain/errors'
 import type { Body } from '@crm/domain/route'
-import type { Work } from '../../platform/work.ts'
+import { transact, type Work } from '../../platform/work.ts'
 import { hashPassword, passwordFits } from './passwords.ts'
 import { type OpenedSession, openSession } from './sessions.ts'
 
@@ -19,7 +19,17 @@ export async function signIn(work: Work, body: Body<typeof routes.signIn>): Prom
     const organizations = matching.map(({ orgId, orgName }) => ({ id: orgId, name: orgName }))
     refuse({ code: 'choose_organization', organizations })
   }
-  return openSession(work, matching[0] ?? refuse({ code: 'wrong_credentials' }), body.browser)
+  const { id, passwordHash } = matching[0] ?? refuse({ code: 'wrong_credentials' })
+  return transact(work, async (tx) => {
+    // A reset or a deactivation during the check above must end this session too.
+    const user = await tx.db
+      .selectFrom('users')
+      .select(['id', 'orgId'])
+      .where(({ and }) => and({ id, passwordHash, active: true }))
+      .forShare()
+      .executeTakeFirst()
+    return openSession(tx, user ?? refuse({ code: 'wrong_credentials' }), body.browser)
+  })
 }
 
 /** The accounts in use that have this address, across organizations unless one is given. */

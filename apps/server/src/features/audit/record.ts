@@ -1,40 +1,46 @@
-import type { Tx } from '../../access/actor.ts'
+import type { AuditAction, AuditValue } from '@crm/domain/audit/contract'
 import { newId } from '../../platform/database/sql.ts'
+import type { WorkTx } from '../../platform/work.ts'
 
-type Action =
-  | 'userInvited'
-  | 'userEdited'
-  | 'organizationEdited'
-  | 'invitationRevoked'
-  | 'passwordResetIssued'
-  | 'portfolioHandedOver'
-  | 'templateCreated'
-  | 'templateEdited'
-  | 'templateDeleted'
-  | 'buyerEmailChanged'
+export type Changes = Record<string, { from: AuditValue; to: AuditValue }>
+
+type Auditing = Pick<WorkTx, 'db' | 'now' | 'signal'> & { actor: { id: string; orgId: string } }
 
 /** Logs who changed what. A contact is named by `targetId` only: none of their values go in `changes`. */
-export async function audit(tx: Tx, action: Action, targetId: string, changes: object = {}): Promise<void> {
+export async function audit(
+  tx: Auditing,
+  action: AuditAction,
+  targetId: string,
+  changes: Changes = {},
+): Promise<void> {
+  const { id: byUserId, orgId } = tx.actor
   await tx.db
     .insertInto('auditEntries')
-    .values({
-      id: newId(),
-      orgId: tx.actor.orgId,
-      byUserId: tx.actor.id,
-      action,
-      targetId,
-      changes,
-      at: tx.now,
-    })
+    .values({ id: newId(), orgId, byUserId, action, targetId, changes, at: tx.now })
     .execute()
+  tx.signal({ kind: 'changed', orgId, subject: 'audit', roles: 'admins' })
+}
+
+/** Logs an edit, unless it changed nothing. */
+export async function auditEdit(
+  tx: Auditing,
+  action: AuditAction,
+  targetId: string,
+  changes: Changes,
+): Promise<void> {
+  if (Object.keys(changes).length > 0) await audit(tx, action, targetId, changes)
 }
 
 /** The fields that an edit really changes, each with its value before and after. */
-export function changesOf<Record extends object>(before: Record, edit: Partial<Record>) {
-  const fields = Object.keys(edit) as (keyof Record)[]
-  return Object.fromEntries(
-    fields
-      .filter((field) => edit[field] !== undefined && edit[field] !== before[field])
-      .map((field) => [field, { from: before[field], to: edit[field] }]),
+export function changesOf(before: object, edit: object): Changes {
+  const changes = Object.entries(edit).map(
+    ([field, to]) =>
+      [
+        field,
+        { from: (Reflect.get(before, field) ?? null) as AuditValue, to: to as AuditValue | undefined },
+      ] as const,
   )
+  return Object.fromEntries(
+    changes.filter(([, { from, to }]) => to !== undefined && JSON.stringify(to) !== JSON.stringify(from)),
+  ) as Changes
 }

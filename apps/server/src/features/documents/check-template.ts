@@ -1,4 +1,5 @@
 import { mergeFields } from '@crm/domain/documents/merge-fields'
+import { MAX_TEMPLATE_BYTES } from '@crm/domain/documents/template-contract'
 import { refuse } from '@crm/domain/errors'
 import { Tokenizer, TypeGuards } from 'liquidjs'
 import { liquid, parseTemplate } from './liquid.ts'
@@ -8,6 +9,7 @@ const LIST_ACCESSORS = new Set(['first', 'last', 'size'])
 
 /** Refuses a template that does not parse, or that names a field which no sale has. */
 export function checkTemplate(body: string): void {
+  checkTemplateSize(Buffer.byteLength(body))
   const template = parseTemplate(body)
   const loops = loopVariables(body)
   const unknown = liquid.variableSegmentsSync(template).filter(([root, ...rest]) => {
@@ -28,6 +30,10 @@ export function checkTemplate(body: string): void {
     fields: unknown.map((path) => path.join('.')),
     line: null,
   })
+}
+
+export function checkTemplateSize(bytes: number): void {
+  if (bytes > MAX_TEMPLATE_BYTES) refuse({ code: 'too_large', maxBytes: MAX_TEMPLATE_BYTES })
 }
 
 /** The lists that each loop variable runs over. Liquid's own analysis does not follow them. */

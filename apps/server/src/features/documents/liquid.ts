@@ -1,4 +1,4 @@
-import { MAX_TEMPLATE_LENGTH } from '@crm/domain/documents/template-contract'
+import { MAX_TEMPLATE_BYTES } from '@crm/domain/documents/template-contract'
 import { refuse } from '@crm/domain/errors'
 import { Drop, Liquid, LiquidError, type Template } from 'liquidjs'
 
@@ -22,7 +22,7 @@ export class Missing extends Drop {
 
 export const liquid = new Liquid({
   strictFilters: true,
-  parseLimit: MAX_TEMPLATE_LENGTH,
+  parseLimit: MAX_TEMPLATE_BYTES,
   renderLimit: 500,
   memoryLimit: 2_000_000,
   outputEscape: (value: Missing | string | number | boolean | undefined) =>

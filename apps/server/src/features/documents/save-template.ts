@@ -4,7 +4,7 @@ import type { Body } from '@crm/domain/route'
 import { announceChange, type Tx } from '../../access/actor.ts'
 import { visibleProjects } from '../../access/scopes.ts'
 import { checkVersion, newId, nextVersion } from '../../platform/database/sql.ts'
-import { audit, changesOf } from '../audit/record.ts'
+import { audit, auditEdit, changesOf } from '../audit/record.ts'
 import { checkTemplate } from './check-template.ts'
 import { getTemplate } from './templates.ts'
 
@@ -28,7 +28,12 @@ export async function createTemplate(tx: Tx, fields: Body<typeof routes.createTe
   }
   if (isDefault) await clearDefault(tx, template)
   await db.insertInto('templates').values(template).execute()
-  await audit(tx, 'templateCreated', template.id)
+  await audit(
+    tx,
+    'templateCreated',
+    template.id,
+    changesOf({ isDefault: false }, { name: fields.name, isDefault }),
+  )
   return template.id
 }
 
@@ -48,7 +53,7 @@ export async function editTemplate(
     .set({ ...edit, version: nextVersion, updatedAt: tx.now })
     .where('id', '=', id)
     .execute()
-  await audit(tx, 'templateEdited', id, changesOf(before, edit))
+  await auditEdit(tx, 'templateEdited', id, changesOf(before, edit))
   return id
 }
 
@@ -57,7 +62,7 @@ export async function deleteTemplate(tx: Tx, id: string): Promise<void> {
   const template = await getTemplate(tx, id)
   refuseIfNeeded(template)
   await tx.db.deleteFrom('templates').where('id', '=', id).execute()
-  await audit(tx, 'templateDeleted', id, changesOf<object>(template, { name: null, body: null }))
+  await audit(tx, 'templateDeleted', id, changesOf(template, { name: null, body: null }))
 }
 
 // Admins take turns, so that each language always has exactly one default contract.

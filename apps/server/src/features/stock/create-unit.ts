@@ -5,6 +5,7 @@ import { DEFAULT_VAT_RATE } from '@crm/domain/stock/units'
 import type { Tx } from '../../access/actor.ts'
 import { visibleProjects } from '../../access/scopes.ts'
 import { newId } from '../../platform/database/sql.ts'
+import { audit, changesOf } from '../audit/record.ts'
 import { announceUnit } from './announce-units.ts'
 import { homeToJoin, lockVisibleUnits, lotColumns, refuseRepeatedLot } from './unit-rules.ts'
 
@@ -34,6 +35,7 @@ export async function createUnit(
     })
     .execute()
     .catch(refuseRepeatedLot)
+  await audit(tx, 'unitCreated', id, changesOf({}, { price: fields.price }))
   await announceUnit(tx, id)
   return id
 }

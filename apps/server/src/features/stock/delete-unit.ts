@@ -1,5 +1,6 @@
 import { notFound } from '@crm/domain/errors'
 import type { Tx } from '../../access/actor.ts'
+import { audit, changesOf } from '../audit/record.ts'
 import { announceProject } from './announce-units.ts'
 import { lockVisibleUnits, refuseIfHasHistory } from './unit-rules.ts'
 
@@ -7,8 +8,12 @@ import { lockVisibleUnits, refuseIfHasHistory } from './unit-rules.ts'
 export async function deleteUnit(tx: Tx, id: string): Promise<void> {
   await lockVisibleUnits(tx, [id])
   await refuseIfHasHistory(tx, id)
-  const { projectId } =
-    (await tx.db.deleteFrom('units').where('id', '=', id).returning('projectId').executeTakeFirst()) ??
-    notFound()
+  const { projectId, ...unit } =
+    (await tx.db
+      .deleteFrom('units')
+      .where('id', '=', id)
+      .returning(['projectId', 'lot', 'price'])
+      .executeTakeFirst()) ?? notFound()
+  await audit(tx, 'unitDeleted', id, changesOf(unit, { lot: null, price: null }))
   announceProject(tx, projectId)
 }

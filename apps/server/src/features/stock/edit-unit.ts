@@ -6,7 +6,7 @@ import type { Tx } from '../../access/actor.ts'
 import { validate } from '../../http/validation.ts'
 import { checkVersion, nextVersion } from '../../platform/database/sql.ts'
 import type { Row } from '../../platform/database/tables.ts'
-import { changesOf } from '../audit/record.ts'
+import { auditEdit, changesOf } from '../audit/record.ts'
 import { announceProject, announceUnit } from './announce-units.ts'
 import { recordUnitEvent } from './record-unit-event.ts'
 import {
@@ -45,6 +45,7 @@ export async function editUnit(tx: Tx, id: string, { version, ...edit }: Body<ty
   if (changed.includes('withheld'))
     await tx.db.updateTable('units').set(touch).where('homeId', '=', id).execute()
   await logEdit(tx, before, after, changed)
+  await auditEdit(tx, 'unitRepriced', id, changesOf(before, { price: after.price, vatRate: after.vatRate }))
   await announceUnit(tx, id)
   if (after.withheld && !before.withheld) announceProject(tx, before.projectId)
   return id

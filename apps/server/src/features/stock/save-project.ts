@@ -5,6 +5,7 @@ import type * as routes from '@crm/domain/stock/project-contract'
 import type { Tx } from '../../access/actor.ts'
 import { visibleProjects } from '../../access/scopes.ts'
 import { checkVersion, newId, nextVersion } from '../../platform/database/sql.ts'
+import { auditEdit, changesOf } from '../audit/record.ts'
 import { announceProject } from './announce-units.ts'
 
 export async function createProject(tx: Tx, fields: Body<typeof routes.createProject>): Promise<string> {
@@ -33,6 +34,7 @@ export async function editProject(tx: Tx, id: string, { version, ...edit }: Body
     .set({ ...edit, searchText: projectSearchText({ ...project, ...edit }), version: nextVersion })
     .where('id', '=', id)
     .execute()
+  await auditEdit(tx, 'projectEdited', id, changesOf(project, edit))
   // Partners see a project only while it is no draft.
   if (edit.status && edit.status !== project.status) tx.signal({ kind: 'access', orgId: project.orgId })
   announceProject(tx, id)

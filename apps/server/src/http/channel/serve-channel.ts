@@ -5,6 +5,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify'
 import type { Runtime } from '../../platform/runtime.ts'
 import type { Signal } from '../../platform/signals.ts'
 import { actorOfToken, contextOf } from '../authenticate.ts'
+import { checkOrigin } from '../security.ts'
 import { Connection } from './connection.ts'
 import { SUBPROTOCOL, tokenOf } from './frames.ts'
 import { Hub } from './hub.ts'
@@ -34,6 +35,7 @@ export async function serveChannel(app: FastifyInstance, runtime: Runtime): Prom
   })
 
   async function onRequest(request: FastifyRequest): Promise<void> {
+    checkOrigin(request, runtime.settings)
     request.actor = (await actorOfToken(runtime, socketToken(request))) ?? refuse({ code: 'signed_out' })
   }
 

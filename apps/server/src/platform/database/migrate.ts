@@ -1,13 +1,34 @@
 import { sql } from 'kysely'
 import { type Migration, Migrator } from 'kysely/migration'
+import { StartupError } from '../startup-error.ts'
 import type { Db } from './database.ts'
 import { model } from './migrations/0001-model.ts'
 
 /** Applied in order, and never edited once released. */
 const scripts = { '0001-model': model }
 
-/** Brings the database up to date. Kysely holds an advisory lock, so servers can start together. */
-export async function migrate(db: Db): Promise<void> {
+export function isKnownVersion(version: string): boolean {
+  return Object.hasOwn(scripts, version)
+}
+
+/** The last migration that the database has had, or undefined for a new one. */
+export async function versionOf(db: Db): Promise<string | undefined> {
+  const { rows: found } = await sql`select where to_regclass('kysely_migration') is not null`.execute(db)
+  if (found.length === 0) return undefined
+  const { rows } = await sql<{
+    name: string
+  }>`select name from kysely_migration order by name desc limit 1`.execute(db)
+  return rows[0]?.name
+}
+
+/** Brings the database up to date, or to `version`. Kysely holds an advisory lock, so servers can start together. */
+export async function migrate(db: Db, version?: string): Promise<void> {
+  const current = await versionOf(db)
+  if (current !== undefined && !isKnownVersion(current)) {
+    throw new StartupError(
+      `The database was written by a newer release (migration ${current}). Run that release, or a later one. Nothing was changed.`,
+    )
+  }
   const migrations = Object.fromEntries(
     Object.entries(scripts).map(([name, script]) => [name, toMigration(script)]),
   )
@@ -15,7 +36,7 @@ export async function migrate(db: Db): Promise<void> {
     db: db.withoutPlugins(),
     provider: { getMigrations: async () => migrations },
   })
-  const { error } = await migrator.migrateToLatest()
+  const { error } = await (version === undefined ? migrator.migrateToLatest() : migrator.migrateTo(version))
   if (error) throw error
 }
 

@@ -1,4 +1,5 @@
 import type { Role } from '@crm/domain/accounts/roles'
+import type { AuditAction, AuditValue } from '@crm/domain/audit/contract'
 import type { Day } from '@crm/domain/calendar'
 import type { MaritalStatus } from '@crm/domain/contacts/contract'
 import type { Audience, DocumentKind, DocumentStatus, TemplateKind } from '@crm/domain/documents/contract'
@@ -47,6 +48,7 @@ interface SaleTerms {
 /** The schema as the migrations leave it, in camel case. */
 export interface Tables {
   secrets: { name: string; value: string }
+  attempts: { keyHash: string; count: number; expiresAt: Date }
   setupCodes: { codeHash: string; expiresAt: Date }
   organizations: Versioned & {
     id: string
@@ -298,5 +300,11 @@ export interface Tables {
     failure: string | null
     createdAt: Date
   }
-  auditEntries: Entity & { byUserId: string; action: string; targetId: string; changes: object; at: Date }
+  auditEntries: Entity & {
+    byUserId: string
+    action: AuditAction
+    targetId: string
+    changes: Record<string, { from: AuditValue; to: AuditValue }>
+    at: Date
+  }
 }

@@ -68,6 +68,9 @@ export function textOf(block: Block): string {
 
 const FONT_OF_TAG: Record<string, FontName> = { strong: 'strong', em: 'italic' }
 
+// pdfkit takes time and memory by the square of a word's length to break it.
+const LONGER_THAN_A_LINE = /[^ \n]{250}/gu
+
 function runsOf(inline: Token): Run[] {
   const runs: Run[] = []
   let font: FontName = 'regular'
@@ -84,5 +87,5 @@ function runsOf(inline: Token): Run[] {
     if (last?.font === font) last.text += text
     else if (text !== '') runs.push({ text, font })
   }
-  return runs
+  return runs.map((run) => ({ ...run, text: run.text.replace(LONGER_THAN_A_LINE, '$&\n') }))
 }

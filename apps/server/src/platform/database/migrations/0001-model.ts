@@ -7,6 +7,8 @@ create table secrets (name text primary key, value text not null);
 
 create table setup_codes (code_hash text primary key, expires_at timestamptz not null);
 
+create table attempts (key_hash text primary key, count int not null, expires_at timestamptz not null);
+
 create table organizations (
   id uuid primary key,
   name text not null,
@@ -593,4 +595,6 @@ create table audit_entries (
   foreign key (org_id, by_user_id) references users (org_id, id)
 );
 create index on audit_entries (org_id, at, id);
+create index on audit_entries (by_user_id, at, id);
+create index on audit_entries (org_id, action, at);
 `

@@ -1,0 +1,42 @@
+import { mailJob } from '../features/mail/deliver-mail.ts'
+import { optionEndJob } from '../features/options/expire-options.ts'
+import { checkBackup } from '../platform/backup/check-backup.ts'
+import { restore } from '../platform/backup/restore.ts'
+import { openDatabase } from '../platform/database/database.ts'
+import { createLog } from '../platform/log.ts'
+import { openFileStore } from '../platform/open-file-store.ts'
+import { createDataFolder, openRuntime, systemClock } from '../platform/runtime.ts'
+import type { Settings } from '../platform/settings.ts'
+import { transact, type WorkTx } from '../platform/work.ts'
+
+/** Gives the text to print. */
+export async function restoreBackup(settings: Settings, path: string): Promise<string> {
+  const backup = await checkBackup(path)
+  createDataFolder(settings.dataDir)
+  const files = await openFileStore(settings)
+  const database = await openDatabase(settings, createLog(settings.logLevel), (db) =>
+    restore(backup, db, files),
+  )
+  await database.close()
+
+  const runtime = await openRuntime(settings, systemClock, [mailJob, optionEndJob])
+  await transact(runtime.newWork(), setJobsAgain).finally(() => runtime.close())
+  const lost =
+    backup.lost.length > 0
+      ? `\nThese were already missing or damaged when it was made:\n${backup.lost.join('\n')}`
+      : ''
+  return `Restored the backup of ${backup.createdAt}, with ${backup.files.length} files.${lost}`
+}
+
+// The queue's own tables belong to its library and its version, so they are not in a backup.
+async function setJobsAgain(tx: WorkTx): Promise<void> {
+  const mails = await tx.db.selectFrom('outbox').select('id').where('status', '=', 'queued').execute()
+  for (const { id } of mails) await tx.jobs.enqueue(tx, mailJob, { mailId: id })
+  const options = await tx.db
+    .selectFrom('options')
+    .select(['id', 'expiresAt'])
+    .where('status', '=', 'active')
+    .execute()
+  for (const { id, expiresAt } of options)
+    await tx.jobs.enqueue(tx, optionEndJob, { optionId: id }, expiresAt)
+}

@@ -1,0 +1,52 @@
+import { dirname, join } from 'node:path'
+import { isKnownVersion } from '../database/migrate.ts'
+import { diskFileStore } from '../file-store.ts'
+import { sha256 } from '../secrets.ts'
+import { StartupError } from '../startup-error.ts'
+import { damaged, readArchive } from './archive.ts'
+import {
+  fileEntry,
+  FORMAT,
+  LOST_FILES,
+  MANIFEST,
+  type Manifest,
+  manifest as manifestSchema,
+} from './manifest.ts'
+
+export interface CheckedBackup extends Manifest {
+  path: string
+  lost: string[]
+}
+
+/** Reads a backup to its end, and a daily one's files too, before anything is done with it. */
+export async function checkBackup(path: string): Promise<CheckedBackup> {
+  const texts = new Map<string, string>()
+  for await (const { name, content } of readArchive(path))
+    if (name === MANIFEST || name === LOST_FILES) texts.set(name, content.toString())
+  const stated = JSON.parse(texts.get(MANIFEST) ?? '{}') as Partial<Manifest>
+  if ((stated.format ?? 0) > FORMAT || (stated.migration && !isKnownVersion(stated.migration))) {
+    throw new StartupError(
+      `${path} was written by a newer release. Restore it with that release, or a later one. Nothing was changed.`,
+    )
+  }
+  const { data: manifest } = manifestSchema.safeParse(stated)
+  if (!manifest) throw damaged(path)
+  const lost = JSON.parse(texts.get(LOST_FILES) ?? '[]') as string[]
+  const files = manifest.files.filter((file) => !lost.includes(fileEntry(file)))
+
+  for (const file of manifest.filesAre === 'beside' ? files : []) {
+    const content = await filesBeside(path)
+      .read(file)
+      .catch(() => undefined)
+    if (!content || sha256(content) !== file.sha256) {
+      throw new StartupError(
+        `A daily backup needs the folder “files” beside it, and ${join(dirname(path), fileEntry(file))} is missing or damaged. Nothing was changed.`,
+      )
+    }
+  }
+  return { ...manifest, files, path, lost }
+}
+
+export function filesBeside(path: string) {
+  return diskFileStore(join(dirname(path), 'files'))
+}
