@@ -83,7 +83,7 @@ test('clients carry on with the other server when one is killed, and find its fi
   await servers[0].stop('SIGKILL')
   await workload.untilMoreWrites(30)
   const acknowledged = await workload.stop()
-  for (const id of acknowledged.documents.map(({ id }): string => id))
+  for (const id of acknowledged.documents.map((document): string => document.id))
     expect((await admins[1].try.get(`/documents/${id}/file`)).status).toBe(200)
   await servers[1].stop()
   await expectNothingLost(environment, acknowledged)
