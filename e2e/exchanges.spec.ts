@@ -82,3 +82,18 @@ test('a contract says when a buyer’s name has changed since, and is made again
   await expect(page.getByText('The contract is out of date')).toBeHidden()
   await expect(page.getByText(/^Version 2/)).toBeVisible()
 })
+
+test('a mail’s link leads to the purchase even after its invitation was used', async ({
+  page,
+  org,
+  client,
+}) => {
+  const { sale, buyer } = await approvedSale(org, client)
+  const address = `/invitation?saleId=${sale.id}&code=AAAAAAAAAAAA`
+  await page.goto(address)
+  await button(page, 'Sign in').click()
+  await expect(field(page, 'E-mail')).toBeVisible()
+  await signIn(page, buyer)
+  await page.goto(address)
+  await expect(page).toHaveURL(`/portal?saleId=${sale.id}`)
+})

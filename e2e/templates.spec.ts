@@ -1,4 +1,4 @@
-import { expect, signIn, test } from './support/fixtures.ts'
+import { expect, PASSWORD, signIn, test } from './support/fixtures.ts'
 import { button, downloadedText, field, link, pickFile } from './support/screen.ts'
 
 test('an admin uploads a body, inserts a field, previews it, and is told of an unknown one', async ({
@@ -34,4 +34,27 @@ test('an admin uploads a body, inserts a field, previews it, and is told of an u
   await button(page, 'Save').click()
   await link(page, /Welcome letter/).click()
   await expect(field(page, 'Text')).toHaveValue('{{ buyer.name }}')
+})
+
+test('a template being typed outlives the end of the session, and is gone once discarded', async ({
+  page,
+  org,
+  client,
+}) => {
+  await signIn(page, org.admin)
+  await page.goto('/templates')
+  await link(page, 'New template').click()
+  await field(page, 'Text').fill('A long letter')
+
+  const { resetCode } = await org.admin.post(`/users/${org.admin.id}/password-reset`)
+  await client().post('/auth/reset-password', { code: resetCode, password: PASSWORD })
+  await field(page, 'E-mail').fill(org.admin.email)
+  await field(page, 'Password').fill(PASSWORD)
+  await page.keyboard.press('Enter')
+  await expect(field(page, 'Text')).toHaveValue('A long letter')
+
+  await page.getByRole('main').getByRole('link', { name: 'Templates' }).filter({ visible: true }).click()
+  await button(page, 'Discard').click()
+  await link(page, 'New template').click()
+  await expect(field(page, 'Text')).toHaveValue('')
 })

@@ -58,6 +58,7 @@ export const errorStatus = {
   step_date_out_of_range: 422,
   step_needs_confirmation: 422,
   sale_not_approved: 422,
+  sale_cancelled: 422,
   merge_fields_missing: 422,
   template_invalid: 422,
   text_not_printable: 422,

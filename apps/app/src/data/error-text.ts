@@ -145,6 +145,8 @@ export function problemText(problem: Problem): string {
     }
     case 'step_needs_confirmation':
       return t`This step needs your confirmation.`
+    case 'sale_cancelled':
+      return t`This sale is cancelled.`
     case 'sale_not_approved':
       return t`The reservation must be approved first.`
     case 'merge_fields_missing': {

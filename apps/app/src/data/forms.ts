@@ -8,6 +8,7 @@ import type { z } from 'zod'
 import { useWrite } from './actions'
 import { errorText } from './error-text'
 import { fieldErrorText } from './field-error-text'
+import { useResumedValues } from './resumed-values'
 import { isRefusal, type RouteInput, type RouteResult } from './transport'
 
 type RouteWithBody = Route & { body: z.ZodType<FieldValues, FieldValues> }
@@ -21,6 +22,8 @@ interface FormOptions<R extends RouteWithBody> {
   schema?: z.ZodType
   /** Refusals that belong under a field. Any other is the form's `failure`. */
   fieldOf?: Partial<Record<ErrorCode, Path<FormValues<R>>>>
+  /** For a long form with no secret: what is typed outlives an interruption. */
+  resumable?: true
   onDone: (result: RouteResult<R>) => void
 }
 
@@ -33,6 +36,7 @@ export function useRouteForm<R extends RouteWithBody>(route: R, options: FormOpt
   const [done, setDone] = useState<{ result: RouteResult<R> } | null>(null)
   const sending = useRef(false)
   const { isDirty, isSubmitting } = form.formState
+  useResumedValues(form, options.resumable && JSON.stringify([route.method, route.path, params]))
 
   // Called after the render in which the form stops being unsaved, so that it can navigate away.
   const finish = useEffectEvent((result: RouteResult<R>) => options.onDone(result))

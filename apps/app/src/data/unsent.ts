@@ -1,5 +1,6 @@
 import { observable, reaction, runInAction } from 'mobx'
 import { preferences } from '../platform/preferences'
+import { forgetTypedValues } from './resumed-values'
 import { session } from './session'
 
 export interface QueuedNote {
@@ -42,6 +43,7 @@ export function changeUnsent(change: (before: Unsent) => Partial<Unsent>): void 
 
 export function discardUnsent(userId: string): void {
   preferences.remove(keyOf(userId))
+  forgetTypedValues()
 }
 
 /** A text that stays when its screen is left, for an `observer` component. */

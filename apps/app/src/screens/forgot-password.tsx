@@ -5,7 +5,7 @@ import { useRouteForm } from '../data/forms'
 import { paths } from '../data/paths'
 import { session } from '../data/session'
 import { WelcomeFrame } from '../features/accounts/welcome-frame'
-import { useLanguage } from '../platform/language'
+import { currentLanguage, useLanguage } from '../platform/language'
 import { Button } from '../ui/button'
 import { Form } from '../ui/form/form'
 import { TextField } from '../ui/form/text-field'
@@ -15,7 +15,7 @@ export default function ForgotPasswordScreen() {
   useLanguage()
   const [askedFor, setAskedFor] = useState<string>()
   const form = useRouteForm(forgotPassword, {
-    defaultValues: { email: '' },
+    defaultValues: { email: '', language: currentLanguage() },
     onDone: (): void => setAskedFor(form.getValues('email')),
   })
   const sendsMail = session.server?.sendsMail

@@ -6,6 +6,7 @@ import { isRefusal } from '../data/transport'
 import { AcceptInvitation } from '../features/accounts/accept-invitation'
 import { CodeForm } from '../features/accounts/code-form'
 import { OpenInAppButton } from '../features/accounts/open-in-app-button'
+import { SpentInvitation } from '../features/accounts/spent-invitation'
 import { useGoHome } from '../features/accounts/use-go-home'
 import { WelcomeFrame } from '../features/accounts/welcome-frame'
 import { useLanguage } from '../platform/language'
@@ -40,6 +41,8 @@ export default function InvitationScreen({ route, navigation }: ScreenProps<'Inv
   }
 
   const refused = isRefusal(read.error, 'code_invalid')
+  const saleId = route.params?.saleId
+  if (refused && saleId) return <SpentInvitation saleId={saleId} />
   return (
     <WelcomeFrame title={t`Your invitation`}>
       {refused && <Notice tone="red" text={read.failure ?? undefined} />}

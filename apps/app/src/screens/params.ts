@@ -8,7 +8,7 @@ export type ScreenParams = {
   ForgotPassword: undefined
   ResetPassword: { code?: string } | undefined
   SetUp: { code?: string } | undefined
-  Invitation: { code?: string } | undefined
+  Invitation: { code?: string; saleId?: string } | undefined
   Portal: { saleId?: string } | undefined
   PortalInbox: undefined
   Reserve: { unitId: string; saleId?: string }

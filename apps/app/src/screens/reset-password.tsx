@@ -1,6 +1,7 @@
 import { resetPassword } from '@crm/domain/accounts/password-contract'
 import { t } from '@lingui/core/macro'
 import { useRouteForm } from '../data/forms'
+import { paths } from '../data/paths'
 import { session } from '../data/session'
 import { enter } from '../features/accounts/enter'
 import { useGoHome } from '../features/accounts/use-go-home'
@@ -49,6 +50,9 @@ export default function ResetPasswordScreen({ route }: ScreenProps<'ResetPasswor
         />
         <Button kind="primary" label={t`Save and sign in`} pending={form.pending} onPress={form.submit} />
       </Form>
+      {form.formState.errors.code && !session.user && (
+        <Button label={t`Ask for a new link`} href={paths.forgotPassword} />
+      )}
       <Button
         kind="quiet"
         label={session.user ? t`Back to my account` : t`Back to sign in`}

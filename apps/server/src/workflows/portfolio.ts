@@ -30,7 +30,8 @@ async function handOver(
 ) {
   await getUser(tx, fromId)
   const colleague = await getUser(tx, toId)
-  if (toId === fromId || !isTeam(colleague) || !colleague.active) refuseField('userId', 'invalid')
+  if (toId === fromId || !isTeam(colleague) || !colleague.active || !colleague.joined)
+    refuseField('userId', 'invalid')
 
   const before = await dealsOf(tx, fromId)
   const locked = await lockUnits(

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { email } from '../fields.ts'
+import { email, language } from '../fields.ts'
 import { defineRoute } from '../route.ts'
 import { ADMINS, EVERYONE } from './roles.ts'
 import { browser, code, newPassword, session } from './session-contract.ts'
@@ -19,7 +19,11 @@ export const forgotPassword = defineRoute({
   path: '/auth/forgot-password',
   summary: 'Mail a reset link to each account with this e-mail. The answer never says whether there is one',
   access: 'public',
-  body: z.object({ email }),
+  body: z.object({
+    email,
+    /** The mail's, unless the user has chosen one. */
+    language: language.optional(),
+  }),
   errors: ['too_many_requests'],
 })
 

@@ -105,7 +105,7 @@ export const requestFile = defineRoute({
   body: z.object({ name: requiredText(150), dueOn: day }),
   output: saleDocument,
   creates: true,
-  errors: ['sale_not_approved'],
+  errors: ['sale_not_approved', 'sale_cancelled'],
 })
 
 export const provideFile = defineRoute({
@@ -128,7 +128,7 @@ export const reviewFile = defineRoute({
     .object({ accepted: z.boolean(), reason: optional(text(1000)) })
     .refine(({ accepted, reason }) => accepted || reason, { path: ['reason'], message: 'required' }),
   output: saleDocument,
-  errors: ['request_changed'],
+  errors: ['request_changed', 'sale_cancelled'],
 })
 
 export const remindOfRequest = defineRoute({

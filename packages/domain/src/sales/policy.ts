@@ -30,7 +30,7 @@ export function actionsOnSale(person: Person, { step, userId, approvedOn }: Sale
     // Buyers see the current version only, and it must stay the one that they signed.
     replaceContract: team && (pending || step === 'approved'),
     uploadDocument: true,
-    requestFile: team && approvedOn !== null,
+    requestFile: team && approvedOn !== null && step !== 'cancelled',
   })
 }
 

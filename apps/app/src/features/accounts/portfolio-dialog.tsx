@@ -26,7 +26,7 @@ export function PortfolioDialog({
   const portfolio = useRead(getPortfolio, { params: { id } })
   const colleagues =
     useList(listUsers, {}, { whole: true }).items?.filter(
-      (other) => isTeam(other) && other.active && other.id !== id,
+      (other) => isTeam(other) && other.active && other.joined && other.id !== id,
     ) ?? []
   const form = useRouteForm(handOverPortfolio, {
     params: { id },

@@ -33,6 +33,7 @@ export function ContactDialog({ contact, typedName = '', onSaved, onClose }: Con
   const [company, setCompany] = useState(Boolean(contact?.companyName))
   const [unfolded, setUnfolded] = useState(contact !== undefined)
   const form = useRouteForm(contact ? editContact : createContact, {
+    resumable: true,
     params: contact && { id: contact.id },
     defaultValues: contact ? valuesOf(contact) : startFrom(typedName),
     schema: company ? companySchema : newContact,

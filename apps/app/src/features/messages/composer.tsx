@@ -1,3 +1,4 @@
+import type { Audience } from '@crm/domain/documents/contract'
 import { audiencesOf } from '@crm/domain/documents/policy'
 import { MAX_MESSAGE_LENGTH, postMessage } from '@crm/domain/messages/contract'
 import type { Sale } from '@crm/domain/sales/contract'
@@ -18,11 +19,21 @@ import { audienceChoices } from '../documents/labels'
 /** Who will read it stays in view while it is written, and starts as narrow as it can be. */
 export const Composer = observer(function Composer({ sale }: { sale: Sale }) {
   const { role } = useMe()
-  const [text, setText] = draftAt(`message:${sale.id}`)
-  const [audience, setAudience] = useState(audiencesOf[role][0])
+  const draftFor = (readers: Audience) => draftAt(`message:${sale.id}:${readers}`)
+  const [audience, setAudience] = useState(
+    () => audiencesOf[role].find((readers) => draftFor(readers)[0] !== '') ?? audiencesOf[role][0],
+  )
+  const [text, setText] = draftFor(audience)
   const post = useWrite(postMessage)
   const choices = audienceChoices(role, sale)
   const tooLong = text.length > MAX_MESSAGE_LENGTH
+
+  function address(readers: Audience) {
+    setText('')
+    draftFor(readers)[1](text)
+    setAudience(readers)
+  }
+
   return (
     <Stack gap={8}>
       <Input
@@ -39,7 +50,7 @@ export const Composer = observer(function Composer({ sale }: { sale: Sale }) {
       <Row spread wrap>
         <Stack style={{ flexShrink: 1 }}>
           {choices.length > 1 && (
-            <Toggle label={t`Who can read it`} choices={choices} value={audience} onChange={setAudience} />
+            <Toggle label={t`Who can read it`} choices={choices} value={audience} onChange={address} />
           )}
         </Stack>
         <Button

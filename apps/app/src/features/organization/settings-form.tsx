@@ -23,6 +23,7 @@ export function SettingsForm({
   back?: { label: string; href: string }
 }) {
   const form = useRouteForm(editOrganization, {
+    resumable: true,
     defaultValues: organization,
     schema: organizationSettings,
     onDone(saved): void {

@@ -33,6 +33,7 @@ import { templateKindLabel } from './labels'
 export function TemplateForm({ template }: { template?: Template }) {
   const leave = useGoBack(paths.templates)
   const form = useRouteForm(template ? editTemplate : createTemplate, {
+    resumable: true,
     params: template && { id: template.id },
     defaultValues: template ?? {
       name: '',

@@ -37,7 +37,10 @@ export async function resetPassword(
   })
 }
 
-export async function forgotPassword(tx: WorkTx, email: string): Promise<void> {
+export async function forgotPassword(
+  tx: WorkTx,
+  { email, language }: Body<typeof routes.forgotPassword>,
+): Promise<void> {
   if (!tx.mailer) return
   for (const account of await accountsWithEmail(tx, email)) {
     const open = await tx.db
@@ -47,7 +50,7 @@ export async function forgotPassword(tx: WorkTx, email: string): Promise<void> {
       .where('expiresAt', '>', tx.now)
       .execute()
     if (open.length < MAX_OPEN_CODES)
-      await mailResetCode(tx, account, { name: account.orgName, language: account.orgLanguage })
+      await mailResetCode(tx, account, { name: account.orgName, language: language ?? account.orgLanguage })
   }
 }
 

@@ -59,7 +59,7 @@ export const accountEndpoints = [
     await countAttempt(runtime.newWork(), [
       { key: `reset from ${addressKey(request)}`, max: 60, minutes: 60 },
     ])
-    await transact(runtime.newWork(), (tx) => forgotPassword(tx, body.email))
+    await transact(runtime.newWork(), (tx) => forgotPassword(tx, body))
   }),
   direct(passwordRoutes.resetPassword, async (exchange, { body }) =>
     presentSession(exchange, await resetPassword(exchange.runtime.newWork(), body)),

@@ -13,7 +13,7 @@ async function openRequest() {
   const request = await office.staff.post(`/sales/${sale.id}/requests`, ASKED)
   const uploadsFor = async (user) =>
     (await user.get(`/sales/${sale.id}/documents`)).items.filter(({ kind }) => kind === 'upload')
-  return { ...office, buyer, uploadsFor, path: `/documents/${request.id}` }
+  return { ...office, sale, buyer, uploadsFor, path: `/documents/${request.id}` }
 }
 
 test('a request is answered, refused with a reason, answered again and accepted', async () => {
@@ -56,6 +56,15 @@ test('a withdrawn request leaves the portal', async () => {
   const { staff, buyer, path, uploadsFor } = await openRequest()
   await staff.delete(path)
   expect(await uploadsFor(buyer)).toEqual([])
+})
+
+test('a cancelled sale asks for nothing more', async () => {
+  const { admin, staff, sale, buyer, uploadsFor } = await openRequest()
+  await admin.post(`/sales/${sale.id}/steps`, { to: 'cancelled', reason: 'other', confirm: true })
+  expect(await uploadsFor(buyer)).toEqual([])
+  expect(await refusal(staff.try.post(`/sales/${sale.id}/requests`, ASKED))).toMatchObject({
+    code: 'sale_cancelled',
+  })
 })
 
 test('a request needs an approved sale and a day to come, and a couple’s one address gets one mail', async () => {

@@ -90,6 +90,13 @@ export async function withdrawRequest(tx: Tx, id: string): Promise<void> {
   await tellReaders(tx, request)
 }
 
+export async function withdrawOpenRequests({ db }: Tx, saleId: string): Promise<void> {
+  await db
+    .deleteFrom('documents')
+    .where(({ and }) => and({ saleId, status: 'requested' }))
+    .execute()
+}
+
 async function lockRequest(tx: Tx, id: string, action: routes.DocumentAction): Promise<Row<'documents'>> {
   const request =
     (await visibleDocuments(tx).selectAll().where('id', '=', id).forNoKeyUpdate().executeTakeFirst()) ??

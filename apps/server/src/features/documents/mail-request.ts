@@ -10,14 +10,15 @@ import { sendMail } from '../mail/send-mail.ts'
 export async function mailRequest(tx: Tx, request: Row<'documents'>): Promise<void> {
   const { org, email: replyTo } = tx.actor
   const { saleId, refusalReason: reason } = request
-  const { approvedOn, ...place } = await tx.db
+  const { approvedOn, step, ...place } = await tx.db
     .selectFrom('sales')
     .innerJoin('units', 'units.id', 'sales.unitId')
     .innerJoin('projects', 'projects.id', 'sales.projectId')
-    .select(['approvedOn', 'lot', 'projects.name as project'])
+    .select(['approvedOn', 'step', 'lot', 'projects.name as project'])
     .where('sales.id', '=', saleId)
     .executeTakeFirstOrThrow()
   if (approvedOn === null) refuse({ code: 'sale_not_approved' })
+  if (step === 'cancelled') refuse({ code: 'sale_cancelled' })
   const buyers = await tx.db
     .selectFrom('saleBuyers')
     .innerJoin('contacts', 'contacts.id', 'saleBuyers.contactId')
@@ -34,7 +35,7 @@ export async function mailRequest(tx: Tx, request: Row<'documents'>): Promise<vo
     if (!to) continue
     const path = buyer.hasAccount
       ? links.purchase(saleId)
-      : links.invitation((await openInvitationOf(tx, buyer.id)).code)
+      : links.invitationTo(saleId, (await openInvitationOf(tx, buyer.id)).code)
     if (reason === null) await sendMail(tx, to, { kind: 'fileRequested', facts, path, replyTo })
     else await sendMail(tx, to, { kind: 'fileRefused', facts: { ...facts, reason }, path, replyTo })
   }

@@ -5,6 +5,7 @@ import { holdAt, type SaleStep } from '@crm/domain/sales/steps'
 import { today, type Tx } from '../../access/actor.ts'
 import { checkVersion, nextVersion } from '../../platform/database/sql.ts'
 import type { Row } from '../../platform/database/tables.ts'
+import { withdrawOpenRequests } from '../documents/file-requests.ts'
 import { tellReaders } from '../inbox/notify-readers.ts'
 import { setHolder } from '../stock/holder.ts'
 import { saleEvents } from './events.ts'
@@ -41,6 +42,7 @@ export async function changeStep(tx: Tx, id: string, request: Body<typeof routes
   )
   if (move === 'approve') await inviteBuyers(tx, sale.buyerContactIds)
   if (after.step === 'submitted') await voidBuyerInvitations(tx, sale.buyerContactIds)
+  if (after.step === 'cancelled') await withdrawOpenRequests(tx, id)
   await notifySale(tx, id, move === 'stepBack' ? 'stepUndone' : 'stepReached')
   return id
 }

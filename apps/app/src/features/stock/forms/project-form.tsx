@@ -22,6 +22,7 @@ export function ProjectForm({
   onSaved: (project: Project) => void
 }) {
   const form = useRouteForm(project ? editProject : createProject, {
+    resumable: true,
     params: project && { id: project.id },
     defaultValues: project ?? { name: '', city: '', status: 'launched' },
     schema: projectFields,

@@ -33,6 +33,7 @@ export function UnitForm({ project, unit: given, onSaved }: UnitFormProps) {
   const addsAnother = useRef(false)
 
   const form = useRouteForm(unit ? editUnit : createUnit, {
+    resumable: true,
     params: { id: unit?.id ?? project.id },
     defaultValues:
       unit ?? blankUnit({ building: project.buildings.length === 1 ? project.buildings[0] : null }),
