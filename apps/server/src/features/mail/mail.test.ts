@@ -51,7 +51,7 @@ beforeEach(async () => {
   await deliver()
 })
 
-const codeIn = ({ text }) => /https:\/\/crm\.example\.com\/[a-z-]+\?code=(\w+)/.exec(text)[1]
+const codeIn = ({ text }) => /https:\/\/crm\.example\.com\/[a-z-]+\?\S*code=(\w+)/.exec(text)[1]
 const invite = (admin, fields = {}) =>
   admin.post('/users', { name: 'Inès', email: uniqueEmail(), role: 'staff', ...fields })
 
