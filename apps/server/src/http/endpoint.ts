@@ -14,6 +14,8 @@ import { readUpload } from './upload.ts'
 /** A route with the code that answers it. */
 export interface Endpoint {
   route: Route
+  /** It changes nothing, whatever its method. */
+  reads?: true
   answer: (exchange: Exchange) => Promise<unknown>
 }
 
@@ -38,7 +40,11 @@ export function read<R extends SignedInRoute>(
   route: R,
   handler: (context: Context, input: Input<R>) => Promise<Answer<R>>,
 ): Endpoint {
-  return { route, answer: async (exchange) => handler(contextOf(exchange), await inputOf(route, exchange)) }
+  return {
+    route,
+    reads: true,
+    answer: async (exchange) => handler(contextOf(exchange), await inputOf(route, exchange)),
+  }
 }
 
 type Write<R extends Route, Prepared> = {

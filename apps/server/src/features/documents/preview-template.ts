@@ -36,7 +36,7 @@ export async function previewTemplate(
   return { name: `${name.replace(/[/\\]/g, '-')}.pdf`, contentType: PDF, content }
 }
 
-function sampleSale({ org, name }: Actor, day: Day): PrintedFacts {
+export function sampleSale({ org, name }: Actor, day: Day): PrintedFacts {
   const household = {
     lastName: 'Martin',
     companyName: null,
