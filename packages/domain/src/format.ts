@@ -1,4 +1,5 @@
-import { type Day, parseQuarter } from './calendar.ts'
+import type { Day } from './calendar.ts'
+import { parseQuarter } from './days.ts'
 import type { Language } from './fields.ts'
 
 /** Amounts and dates, written alike on screens and in documents. */

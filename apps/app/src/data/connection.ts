@@ -1,4 +1,4 @@
-import { getHealth } from '@crm/domain/organization/contract'
+import { getHealth } from '@crm/domain/organization/health'
 import { addNetworkStateListener } from 'expo-network'
 import { AppState } from 'react-native'
 import { setOffline } from '../platform/connectivity'

@@ -1,4 +1,5 @@
-import { type Day, dayOf, daysBetween, DEFAULT_TIME_ZONE } from '@crm/domain/calendar'
+import type { Day } from '@crm/domain/calendar'
+import { dayOf, daysBetween, DEFAULT_TIME_ZONE } from '@crm/domain/days'
 import { plural, t } from '@lingui/core/macro'
 import { currentFormats } from '../platform/language'
 import { now } from './clock'

@@ -1,4 +1,5 @@
 import { when } from 'mobx'
+import { afterFirstScreen } from './first-screen'
 import { session } from './session'
 
 type Report = (error: unknown, place?: string) => void
@@ -10,10 +11,12 @@ export function startMonitoring(): () => void {
   return when(
     () => Boolean(session.server?.sentryDsn),
     () => {
-      sentry = import('../platform/sentry').then(
-        ({ startSentry }) => startSentry(session.server?.sentryDsn ?? '', () => session.user?.role),
-        () => undefined,
-      )
+      sentry = afterFirstScreen()
+        .then(() => import('../platform/sentry'))
+        .then(
+          ({ startSentry }) => startSentry(session.server?.sentryDsn ?? '', () => session.user?.role),
+          () => undefined,
+        )
     },
   )
 }

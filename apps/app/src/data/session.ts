@@ -1,5 +1,5 @@
 import { type Me, refreshSession, type Session } from '@crm/domain/accounts/session-contract'
-import { getHealth, type Health } from '@crm/domain/organization/contract'
+import { getHealth, type Health } from '@crm/domain/organization/health'
 import { makeAutoObservable, observableRef, reaction, runInAction } from 'mobx'
 import { credential, sessionNotes } from '../platform/credential'
 import { forgetDownloads } from '../platform/files'

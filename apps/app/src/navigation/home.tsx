@@ -1,13 +1,11 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { Fragment } from 'react'
 import { useLanguage } from '../platform/language'
 import { useTheme } from '../ui/theme'
+import { Stack, Tabs } from './navigators'
 import { type ScreenName, stackableScreens, tabs } from './screens'
 import { Sidebar } from './sidebar'
-import { Stack, stackOptions, stackScreen } from './stack'
+import { stackOptions, stackScreen } from './stack'
 import { TabBar } from './tab-bar'
-
-const Tabs = createBottomTabNavigator()
 
 /** The five tabs of everyone who sells: a bar on phones, a sidebar at a desk. */
 export function Home() {

@@ -16,7 +16,8 @@ import { Arrivals } from './arrivals'
 import { Home } from './home'
 import { notePlace } from './last-place'
 import { addressOf, linking } from './linking'
-import { Stack, stackOptions, stackScreen } from './stack'
+import { Stack } from './navigators'
+import { stackOptions, stackScreen } from './stack'
 
 const PRODUCT = 'New Home Sales'
 

@@ -1,5 +1,4 @@
 import { t } from '@lingui/core/macro'
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native'
 import Search from 'lucide-react-native/icons/search'
 import { useMe } from '../data/me'
@@ -17,10 +16,11 @@ import { Text } from '../ui/text'
 import { makeStyles, radius } from '../ui/theme'
 import { Touchable } from '../ui/touchable'
 import { type MenuEntry, useMenu } from './menu'
+import type { TabBarProps } from './navigators'
 import { tabOf } from './screens'
 
 /** The tabs at a desk, with More opened out. */
-export function Sidebar(props: BottomTabBarProps) {
+export function Sidebar(props: TabBarProps) {
   const styles = useStyles()
   const me = useMe()
   const tab = props.state.routes[props.state.index]

@@ -1,9 +1,7 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack'
-import { type ComponentType, type ReactElement, Suspense } from 'react'
+import type { ComponentType, ReactElement } from 'react'
+import { Stack } from './navigators'
 import { ScreenBoundary } from './screen-boundary'
 import { type ScreenName, screens } from './screens'
-
-export const Stack = createNativeStackNavigator()
 
 export const stackOptions = { headerShown: false }
 
@@ -29,9 +27,5 @@ function recordOf({ params = {} }: { params?: object }): string {
 }
 
 function layout({ children }: { children: ReactElement }) {
-  return (
-    <ScreenBoundary>
-      <Suspense>{children}</Suspense>
-    </ScreenBoundary>
-  )
+  return <ScreenBoundary>{children}</ScreenBoundary>
 }

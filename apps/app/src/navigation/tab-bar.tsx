@@ -1,4 +1,3 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
 import { View } from 'react-native'
 import { Badge } from '../ui/chip'
 import { Icon } from '../ui/icon'
@@ -6,8 +5,9 @@ import { Text } from '../ui/text'
 import { makeStyles } from '../ui/theme'
 import { Touchable } from '../ui/touchable'
 import { useMenu } from './menu'
+import type { TabBarProps } from './navigators'
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+export function TabBar({ state, navigation, insets }: TabBarProps) {
   const styles = useStyles()
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>

@@ -4,16 +4,16 @@ import { i18n } from '@lingui/core'
 import { getLocales } from 'expo-localization'
 import { useSyncExternalStore } from 'react'
 import { Platform } from 'react-native'
-import { messages as en } from '../locales/en.po'
-import { messages as fr } from '../locales/fr.po'
+import { fetchCode } from './fetch-code'
 import { preferences } from './preferences'
 
 const KEY = 'language'
 
-i18n.load({ en, fr })
-activate(
-  [preferences.get(KEY), ...getLocales().map(({ languageCode }) => languageCode)].find(isLanguage) ?? 'en',
-)
+const catalogs = { en: () => import('../locales/en.po'), fr: () => import('../locales/fr.po') }
+
+let wanted =
+  [preferences.get(KEY), ...getLocales().map(({ languageCode }) => languageCode)].find(isLanguage) ?? 'en'
+void activate(wanted)
 
 export function currentLanguage(): Language {
   return isLanguage(i18n.locale) ? i18n.locale : 'en'
@@ -26,7 +26,12 @@ export function currentFormats(): Formats {
 /** The app follows the device until someone chooses. */
 export function chooseLanguage(language: Language): void {
   preferences.set(KEY, language)
-  activate(language)
+  wanted = language
+  void activate(language)
+}
+
+export function useLanguageLoaded(): boolean {
+  return useSyncExternalStore(onLanguageChange, () => isLanguage(i18n.locale))
 }
 
 export function useLanguage(): Language {
@@ -37,8 +42,10 @@ function onLanguageChange(listener: () => void) {
   return i18n.on('change', listener)
 }
 
-function activate(language: Language): void {
-  i18n.activate(language)
+async function activate(language: Language): Promise<void> {
+  const { messages } = await fetchCode(catalogs[language])
+  if (language !== wanted) return
+  i18n.loadAndActivate({ locale: language, messages })
   if (Platform.OS === 'web') document.documentElement.lang = language
 }
 

@@ -1,4 +1,4 @@
-import { getHealth } from '@crm/domain/organization/contract'
+import { getHealth } from '@crm/domain/organization/health'
 import { t } from '@lingui/core/macro'
 import { useState } from 'react'
 import { paths } from '../data/paths'

@@ -12,7 +12,7 @@ import { ProjectCard } from '../features/stock/project-card'
 import { Button, IconButton } from '../ui/button'
 import { Grid } from '../ui/grid'
 import { Row } from '../ui/layout'
-import { ListState } from '../ui/list'
+import { ListState } from '../ui/list-state'
 import { Screen } from '../ui/screen'
 import { useTheme } from '../ui/theme'
 

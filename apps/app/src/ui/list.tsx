@@ -1,23 +1,12 @@
 import { LegendList } from '@legendapp/list/react-native'
-import { t } from '@lingui/core/macro'
-import SearchX from 'lucide-react-native/icons/search-x'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
-import { Card } from './card'
 import { Stack } from './layout'
+import { ListState, type ListStateProps } from './list-state'
 import { useEdgeToEdge } from './scroll'
-import { EmptyState, type EmptyStateProps, Pending, type Reading } from './states'
 import { type Column, type Sorting, TableCells, TableHead } from './table'
 import { makeStyles, radius, useTheme } from './theme'
 import { Touchable } from './touchable'
-
-interface ListStateProps {
-  list: Reading & { items?: readonly unknown[]; outdated?: boolean }
-  /** Shown when there is nothing at all yet. */
-  empty: EmptyStateProps
-  /** Given while a filter is on: no rows then means no match. */
-  onClearFilters?: (() => void) | false
-}
 
 interface ListProps<Item, Sort> extends ListStateProps {
   list: ListStateProps['list'] & { items?: readonly Item[]; loadMore: () => void }
@@ -91,21 +80,6 @@ export function List<Item extends { id: string }, Sort>(props: ListProps<Item, S
         </>
       }
     />
-  )
-}
-
-/** What a list without rows shows: loading, a failure, no match or nothing yet. */
-export function ListState({ list, empty, onClearFilters }: ListStateProps) {
-  if (!list.items || list.outdated) return <Pending failure={list.failure} retry={list.retry} />
-  const noMatch = onClearFilters && {
-    icon: SearchX,
-    title: t`No match`,
-    action: { label: t`Clear filters`, kind: 'secondary' as const, onPress: onClearFilters },
-  }
-  return (
-    <Card>
-      <EmptyState {...(noMatch || empty)} />
-    </Card>
   )
 }
 

@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { email, id, language, optional, requiredText, text } from '../fields.ts'
-import { legalRules, organizationSettings } from '../organization/contract.ts'
+import { legalRules, organizationName } from '../organization/fields.ts'
 import { defineRoute } from '../route.ts'
 import { EVERYONE, roles } from './roles.ts'
 
@@ -32,7 +32,7 @@ export const setUp = defineRoute({
   access: 'public',
   body: z.object({
     code,
-    orgName: organizationSettings.shape.name,
+    orgName: organizationName,
     legalRules,
     language: language.optional(),
     name: requiredText(120),

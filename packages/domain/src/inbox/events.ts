@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { cents, id } from '../fields.ts'
-import { saleSteps } from '../sales/steps.ts'
+import { saleSteps } from '../sales/step-names.ts'
 
 export const notificationTypes = ['option', 'sale', 'step', 'message', 'registration'] as const
 export type NotificationType = (typeof notificationTypes)[number]

@@ -1,15 +1,15 @@
 import { z } from 'zod'
 import { ADMINS, SELLERS } from '../accounts/roles.ts'
 import { isTimeZone } from '../calendar.ts'
-import { id, instant, language, requiredText, version } from '../fields.ts'
+import { id, instant, language, version } from '../fields.ts'
 import { defineRoute } from '../route.ts'
+import { legalRules, organizationName } from './fields.ts'
 
-/** `france` adds French off-plan law to the product's own rules. */
-export const legalRules = z.enum(['france', 'none'])
-export type LegalRules = z.output<typeof legalRules>
+export type { LegalRules } from './fields.ts'
+export { getHealth } from './health.ts'
 
 export const organizationSettings = z.object({
-  name: requiredText(120),
+  name: organizationName,
   optionDays: z.int().min(1).max(90),
   registrationDays: z.int().min(1).max(730),
   timeZone: z.string().max(60).refine(isTimeZone, 'time_zone_invalid'),
@@ -36,25 +36,4 @@ export const editOrganization = defineRoute({
   body: organizationSettings.partial().extend({ version }),
   output: organization,
   errors: ['stale_version'],
-})
-
-const health = z.object({
-  status: z.literal('ok'),
-  demo: z.boolean(),
-  /** Without SMTP, mail stays in the outbox. */
-  sendsMail: z.boolean(),
-  /** Whether phones are notified while the app is closed. */
-  sendsPush: z.boolean(),
-  /** Where the app reports its crashes, if anywhere. */
-  sentryDsn: z.string().nullable(),
-})
-
-export type Health = z.output<typeof health>
-
-export const getHealth = defineRoute({
-  method: 'GET',
-  path: '/health',
-  summary: 'Check that the server and its database answer, and learn what it is set up for',
-  access: 'public',
-  output: health,
 })

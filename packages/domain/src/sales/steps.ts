@@ -1,12 +1,8 @@
 import { addToDay, type Day, lastDayOfQuarter } from '../calendar.ts'
 import type { Hold } from '../stock/units.ts'
+import { type Milestone, milestones, type SaleStep } from './step-names.ts'
 
-/** A sale's step names the last milestone that it reached. */
-export const milestones = ['submitted', 'approved', 'signed', 'loanOffer', 'notaryDeed', 'delivered'] as const
-export type Milestone = (typeof milestones)[number]
-
-export const saleSteps = [...milestones, 'cancelled'] as const
-export type SaleStep = (typeof saleSteps)[number]
+export * from './step-names.ts'
 
 export const financings = ['cash', 'loan'] as const
 export type Financing = (typeof financings)[number]

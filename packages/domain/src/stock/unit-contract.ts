@@ -3,7 +3,7 @@ import { ADMINS, EVERYONE, SELLERS } from '../accounts/roles.ts'
 import { cents, id, instant, named, optional, requiredText, text, version } from '../fields.ts'
 import { option } from '../options/contract.ts'
 import { anyOf, defineRoute, pageOf, pageQuery, sortOrder } from '../route.ts'
-import { saleSteps } from '../sales/steps.ts'
+import { saleSteps } from '../sales/step-names.ts'
 import { isAnnex, type UnitType, unitStatuses, unitTypes } from './units.ts'
 
 const area = z.number().min(0).max(100_000).multipleOf(0.01)

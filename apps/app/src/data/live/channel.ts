@@ -37,7 +37,7 @@ export class LiveUpdates {
 
   constructor(user: Me, onNotification: (payload: ChannelEvents['notification']) => void) {
     this.#user = user
-    this.#snapshots = user.role === 'client' ? undefined : SnapshotSync.start(user.id)
+    this.#snapshots = user.role === 'client' ? undefined : new SnapshotSync(user.id)
     const own = this.#socket.channel(userTopic(user.id))
     own.on('changed', ({ subject }: ChannelEvents['changed']) => this.#changed(subject))
     own.on('notification', (payload: ChannelEvents['notification']) => {

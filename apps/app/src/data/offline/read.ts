@@ -4,7 +4,6 @@ import { api } from '../api'
 import { checkConnection } from '../connection'
 import { session } from '../session'
 import { type RouteInput, type RouteResult, Unreachable } from '../transport'
-import { recall } from './recall'
 
 /** Reads from the server, or from the snapshots while the banner says that the app is offline. */
 export async function readOrRecall<R extends Route>(route: R, input: RouteInput<R>): Promise<RouteResult<R>> {
@@ -16,7 +15,8 @@ export async function readOrRecall<R extends Route>(route: R, input: RouteInput<
       if (!isOffline()) throw error
     }
   }
-  const recalled = session.user && (await recall(route, input, session.user))
+  const offline = await import('./recall').catch(() => undefined)
+  const recalled = session.user && (await offline?.recall(route, input, session.user))
   if (!recalled) throw new Unreachable('This is not kept on the device')
   return recalled as RouteResult<R>
 }

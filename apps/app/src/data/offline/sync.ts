@@ -2,6 +2,7 @@ import { getContactsSnapshot, getProjectSnapshot } from '@crm/domain/offline/con
 import { api } from '../api'
 import { now } from '../clock'
 import { isRefusal } from '../transport'
+import { onOwnWrite } from './own-writes'
 import {
   type Catalog,
   CONTACTS,
@@ -16,32 +17,24 @@ import {
 const AFTER_OTHERS_MS = 30_000
 const AFTER_OWN_MS = 1000
 
-let running: SnapshotSync | undefined
-
-/** What users have just done is what they will look for first when the network goes. */
-export function snapshotsFollowOwnWrite(): void {
-  running?.syncWithin(AFTER_OWN_MS)
-}
-
 /** Keeps one user's snapshots current. */
 export class SnapshotSync {
   readonly #userId: string
   readonly #stale = new Set<SnapshotName>()
+  readonly #stopListening = onOwnWrite(() => this.syncWithin(AFTER_OWN_MS))
+  #stopped = false
   #names: SnapshotName[] | undefined
   #turn = Promise.resolve()
   #next: { at: number; timer: ReturnType<typeof setTimeout> } | undefined
 
-  private constructor(userId: string) {
+  constructor(userId: string) {
     this.#userId = userId
-  }
-
-  static start(userId: string): SnapshotSync {
-    return (running = new SnapshotSync(userId))
   }
 
   stop(): void {
     clearTimeout(this.#next?.timer)
-    if (running === this) running = undefined
+    this.#stopListening()
+    this.#stopped = true
   }
 
   /** Checks every snapshot, and drops those of the projects that the user has lost. */
@@ -58,7 +51,7 @@ export class SnapshotSync {
 
   syncWithin(delayMs: number): void {
     const at = Date.now() + delayMs
-    if (running !== this || (this.#next && this.#next.at <= at)) return
+    if (this.#stopped || (this.#next && this.#next.at <= at)) return
     clearTimeout(this.#next?.timer)
     const timer = setTimeout(() => {
       this.#next = undefined
@@ -81,7 +74,7 @@ export class SnapshotSync {
     }
     try {
       for (const name of names)
-        if (running === this && this.#stale.delete(name)) await this.#fetch(name, catalog)
+        if (!this.#stopped && this.#stale.delete(name)) await this.#fetch(name, catalog)
       catalog.asOf = asOf
     } finally {
       await writeCatalog(this.#userId, catalog)

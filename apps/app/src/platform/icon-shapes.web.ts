@@ -1,0 +1,10 @@
+// What icons are drawn with in a browser, which needs no library for SVG. See metro.config.js.
+export const Svg = 'svg'
+export const G = 'g'
+export const Path = 'path'
+export const Circle = 'circle'
+export const Ellipse = 'ellipse'
+export const Rect = 'rect'
+export const Line = 'line'
+export const Polyline = 'polyline'
+export const Polygon = 'polygon'
