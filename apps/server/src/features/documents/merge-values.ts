@@ -5,7 +5,7 @@ import type { Language } from '@crm/domain/fields'
 import { formats } from '@crm/domain/format'
 import { sum } from '@crm/domain/money'
 import { vatBreakdown } from '@crm/domain/sales/terms'
-import { compassPoints } from '@crm/domain/stock/units'
+import { compassPoints, isAnnex } from '@crm/domain/stock/units'
 import type { PrintedFacts } from './facts.ts'
 import { words } from './words.ts'
 
@@ -80,7 +80,7 @@ function buyerValues(contact: PrintedFacts['buyers'][number], language: Language
 
 function unitValues(line: PrintedFacts['lines'][number], language: Language): MergeRecord<'unit'> {
   const format = formats[language]
-  const { types, compass, groundFloor } = words[language]
+  const { types, compass, groundFloor, included } = words[language]
   const point = compassPoints.find((known) => known === line.orientation)
   return {
     lot: line.lot,
@@ -91,7 +91,7 @@ function unitValues(line: PrintedFacts['lines'][number], language: Language): Me
     surfaceM2: format.number(line.surfaceM2),
     outdoorM2: line.outdoorM2 === null ? null : format.number(line.outdoorM2),
     orientation: point ? compass[point] : line.orientation,
-    price: format.money(line.price),
+    price: line.price === 0 && isAnnex(line.type) ? included : format.money(line.price),
     vatRate: format.percent(line.vatRate),
   }
 }

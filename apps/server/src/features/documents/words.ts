@@ -9,6 +9,7 @@ interface Words {
   marital: Record<MaritalStatus, string>
   financing: Record<Financing, string>
   groundFloor: string
+  included: string
   draft: string
   draftName: string
   sample: string
@@ -37,6 +38,7 @@ export const words: Record<Language, Words> = {
     },
     financing: { cash: 'cash', loan: 'loan' },
     groundFloor: 'Ground',
+    included: 'Included',
     draft: 'DRAFT · Legal details or annexes are missing. Not for signature.',
     draftName: 'draft',
     sample: 'PREVIEW · Made-up buyers, lots and prices',
@@ -62,6 +64,7 @@ export const words: Record<Language, Words> = {
     },
     financing: { cash: 'comptant', loan: 'prêt' },
     groundFloor: 'RDC',
+    included: 'Inclus',
     draft: 'PROJET · Des mentions légales ou des annexes manquent. Ne pas signer.',
     draftName: 'projet',
     sample: 'APERÇU · Acquéreurs, lots et prix fictifs',

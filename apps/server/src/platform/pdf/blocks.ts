@@ -71,6 +71,9 @@ const FONT_OF_TAG: Record<string, FontName> = { strong: 'strong', em: 'italic' }
 // pdfkit takes time and memory by the square of a word's length to break it.
 const LONGER_THAN_A_LINE = /[^ \n]{250}/gu
 
+// A value such as “Erdre S.A.” brings its own full stop to the end of a sentence.
+const DOUBLED_FULL_STOP = /(?<!\.)\.\.(?=\s|$)/g
+
 function runsOf(inline: Token): Run[] {
   const runs: Run[] = []
   let font: FontName = 'regular'
@@ -87,5 +90,8 @@ function runsOf(inline: Token): Run[] {
     if (last?.font === font) last.text += text
     else if (text !== '') runs.push({ text, font })
   }
-  return runs.map((run) => ({ ...run, text: run.text.replace(LONGER_THAN_A_LINE, '$&\n') }))
+  return runs.map((run) => ({
+    ...run,
+    text: run.text.replace(DOUBLED_FULL_STOP, '.').replace(LONGER_THAN_A_LINE, '$&\n'),
+  }))
 }

@@ -8,8 +8,9 @@ export const INK = { text: '#1B2321', muted: '#5C6663', accent: '#123F3A', tint:
 
 const BODY = 10.5
 const CELL_PADDING = { x: 8, y: 5 }
-const BOX = { gap: 14, height: 104, padding: 10 }
+const BOX = { gap: 14, roomToSign: 64, padding: 10 }
 const BOX_WIDTH = (WIDTH - BOX.gap) / 2
+const BOX_TEXT = { size: 9.5, width: BOX_WIDTH - 2 * BOX.padding }
 
 export function drawBlocks(pdf: Pdf, blocks: Block[]): void {
   for (const [index, block] of blocks.entries()) {
@@ -86,32 +87,42 @@ function drawTable(pdf: Pdf, rows: Cell[][]): void {
 }
 
 function drawBoxes(pdf: Pdf, boxes: Run[][]): void {
+  const height = boxHeight(pdf, boxes)
   let top = pdf.y
   for (const [index, runs] of boxes.entries()) {
     const column = index % 2
     if (column === 0) {
-      keepTogether(pdf, BOX.height)
+      keepTogether(pdf, height)
       top = pdf.y
     }
     const x = MARGIN + column * (BOX_WIDTH + BOX.gap)
-    pdf.roundedRect(x, top, BOX_WIDTH, BOX.height, 6).lineWidth(0.75).stroke(INK.line).fontSize(9.5)
-    drawRuns(pdf, runs, { x: x + BOX.padding, y: top + BOX.padding - 2, width: BOX_WIDTH - 2 * BOX.padding })
-    pdf.y = top + BOX.height + BOX.gap
+    pdf.roundedRect(x, top, BOX_WIDTH, height, 6).lineWidth(0.75).stroke(INK.line).fontSize(BOX_TEXT.size)
+    drawRuns(pdf, runs, { x: x + BOX.padding, y: top + BOX.padding - 2, width: BOX_TEXT.width })
+    pdf.y = top + height + BOX.gap
   }
 }
 
-/** A heading stays with the start of its section, and with all of a section to sign. */
+function boxHeight(pdf: Pdf, boxes: Run[][]): number {
+  pdf.font('regular').fontSize(BOX_TEXT.size)
+  return (
+    Math.max(...boxes.map((runs) => pdf.heightOfString(plain(runs), { width: BOX_TEXT.width }))) +
+    BOX.roomToSign
+  )
+}
+
+/** A heading stays with the start of its section, and with the table or the boxes that its first sentence brings in. */
 function heightUnderHeading(pdf: Pdf, [first, second]: Block[]): number {
   if (!first) return 0
-  const height =
-    second?.kind === 'signatures' ? heightOf(pdf, first) + heightOf(pdf, second) : heightOf(pdf, first)
-  return Math.min(height, first.kind === 'paragraph' && second?.kind !== 'signatures' ? 5 * BODY : 300)
+  const bringsIn = second?.kind === 'signatures' || second?.kind === 'table'
+  const height = heightOf(pdf, first) + (bringsIn ? heightOf(pdf, second) : 0)
+  return Math.min(height, first.kind === 'paragraph' && !bringsIn ? 5 * BODY : 300)
 }
 
 function heightOf(pdf: Pdf, block: Block): number {
   pdf.font('regular').fontSize(BODY)
   if (block.kind === 'table') return block.rows.reduce((total, cells) => total + rowHeight(pdf, cells), 0)
-  if (block.kind === 'signatures') return Math.ceil(block.boxes.length / 2) * (BOX.height + BOX.gap)
+  if (block.kind === 'signatures')
+    return Math.ceil(block.boxes.length / 2) * (boxHeight(pdf, block.boxes) + BOX.gap)
   return pdf.heightOfString(plain(block.runs), { width: WIDTH })
 }
 

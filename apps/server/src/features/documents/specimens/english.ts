@@ -9,9 +9,11 @@ Preliminary contract for an off-plan sale, under articles L261-15 and R261-25 to
 
 {% for b in buyers %}
 **{% if buyers.size > 1 %}Buyer {{ forloop.index }}{% else %}The Buyer{% endif %}:** {{ b.name }}
-{%- if b.companyName %}{% if b.siren %}, registered under SIREN {{ b.siren }}{% endif %}{% if b.signatory %}, represented by {{ b.signatory }}{% endif %}
-{%- else %}{% if b.birthDate %}, born on {{ b.birthDate }}{% if b.birthPlace %} in {{ b.birthPlace }}{% endif %}{% endif %}{% if b.maritalStatus %}, {{ b.maritalStatus }}{% endif %}{% endif %}
-{%- if b.address %}, of {{ b.address }}{% if b.postcode or b.city %},{% endif %}{% if b.postcode %} {{ b.postcode }}{% endif %}{% if b.city %} {{ b.city }}{% endif %}{% endif %}.
+{%- if b.companyName %}{% if b.siren %}, registered under SIREN {{ b.siren }}{% endif %}
+{%- else %}{% if b.birthDate or b.birthPlace %}, born{% endif %}{% if b.birthDate %} on {{ b.birthDate }}{% endif %}{% if b.birthPlace %} in {{ b.birthPlace }}{% endif %}{% if b.maritalStatus %}, {{ b.maritalStatus }}{% endif %}{% endif %}
+{%- if b.address %}, of {{ b.address }}{% if b.postcode or b.city %},{% endif %}{% if b.postcode %} {{ b.postcode }}{% endif %}{% if b.city %} {{ b.city }}{% endif %}
+{%- elsif b.city %}, of {{ b.city }}{% endif %}
+{%- if b.companyName and b.signatory %}, represented by {{ b.signatory }}{% endif %}.
 {% if b.email %}E-mail: {{ b.email }}{% if b.phone %} · {% endif %}{% endif %}{% if b.phone %}Phone: {{ b.phone }}{% endif %}
 {% endfor %}
 {% if buyers.size > 1 %}They are together called the Buyer, and are jointly and severally bound.{% endif %}
@@ -27,16 +29,14 @@ The Seller is building {{ project.name }}{% if project.address %}, at {{ project
 {% for u in units -%}
 | {{ u.lot }} | {{ u.type }} | {{ u.building | default: "–" }} | {{ u.floor | default: "–" }} | {% if u.surfaceM2 == "0" %}–{% else %}{{ u.surfaceM2 }} m²{% endif %} | {{ u.price }} |
 {% endfor %}
-{% if unit.mainRooms %}Lot {{ unit.lot }} has {{ unit.mainRooms }} main room{% if unit.mainRooms != "1" %}s{% endif %} and a living area of about {{ unit.surfaceM2 }} m². {% endif %}{% if unit.outdoorM2 %}It has {{ unit.outdoorM2 }} m² of outdoor space. {% endif %}{% if unit.orientation %}It faces {{ unit.orientation }}. {% endif %}Areas are taken from the plans and may vary slightly once built.
+{% if unit.mainRooms %}Lot {{ unit.lot }} has {{ unit.mainRooms }} main room{% if unit.mainRooms != "1" %}s{% endif %} and a living area of about {{ unit.surfaceM2 }} m². {% endif %}{% if unit.outdoorM2 and unit.outdoorM2 != "0" %}The home has {{ unit.outdoorM2 }} m² of outdoor space. {% endif %}{% if unit.orientation %}Orientation: {{ unit.orientation }}. {% endif %}Areas are taken from the plans and may vary slightly once built.
 
 ## 3. Price
 
+{% if sale.hasDiscount %}The list price is {{ sale.price }} with VAT. After a discount of {{ sale.discount }}, the price is:{% endif %}
+
 | | Amount |
 | --- | ---: |
-{% if sale.hasDiscount -%}
-| List price with VAT | {{ sale.price }} |
-| Discount | −{{ sale.discount }} |
-{% endif -%}
 | Price before VAT | {{ sale.priceBeforeVat }} |
 {% for line in vatLines -%}
 | VAT at {{ line.rate }} | {{ line.vat }} |

@@ -9,16 +9,18 @@ Contrat préliminaire à une vente en l’état futur d’achèvement, régi par
 
 {% for b in buyers %}
 **{% if buyers.size > 1 %}Réservataire {{ forloop.index }}{% else %}Le Réservataire{% endif %} :** {{ b.name }}
-{%- if b.companyName %}{% if b.siren %}, immatriculée sous le SIREN {{ b.siren }}{% endif %}{% if b.signatory %}, représentée par {{ b.signatory }}{% endif %}
-{%- else %}{% if b.birthDate %}, né(e) le {{ b.birthDate }}{% if b.birthPlace %} à {{ b.birthPlace }}{% endif %}{% endif %}{% if b.maritalStatus %}, {{ b.maritalStatus }}{% endif %}{% endif %}
-{%- if b.address %}, {% if b.companyName %}dont le siège est{% else %}demeurant{% endif %} {{ b.address }}{% if b.postcode or b.city %},{% endif %}{% if b.postcode %} {{ b.postcode }}{% endif %}{% if b.city %} {{ b.city }}{% endif %}{% endif %}.
+{%- if b.companyName %}{% if b.siren %}, immatriculée sous le SIREN {{ b.siren }}{% endif %}
+{%- else %}{% if b.birthDate or b.birthPlace %}, né(e){% endif %}{% if b.birthDate %} le {{ b.birthDate }}{% endif %}{% if b.birthPlace %} ${inTown('b.birthPlace')}{% endif %}{% if b.maritalStatus %}, {{ b.maritalStatus }}{% endif %}{% endif %}
+{%- if b.address %}, {% if b.companyName %}dont le siège est{% else %}demeurant{% endif %} {{ b.address }}{% if b.postcode or b.city %},{% endif %}{% if b.postcode %} {{ b.postcode }}{% endif %}{% if b.city %} {{ b.city }}{% endif %}
+{%- elsif b.city %}, {% if b.companyName %}dont le siège est{% else %}demeurant{% endif %} ${inTown('b.city')}{% endif %}
+{%- if b.companyName and b.signatory %}, représentée par {{ b.signatory }}{% endif %}.
 {% if b.email %}E-mail : {{ b.email }}{% if b.phone %} · {% endif %}{% endif %}{% if b.phone %}Téléphone : {{ b.phone }}{% endif %}
 {% endfor %}
 {% if buyers.size > 1 %}Ils sont désignés ensemble comme le Réservataire et s’engagent solidairement.{% endif %}
 
 ## 1. Objet
 
-Le Réservant réalise le programme {{ project.name }}, situé {% if project.address %}{{ project.address }}, {% if project.postcode %}{{ project.postcode }} {% endif %}{% else %}à {% endif %}{{ project.city }}. Il réserve au Réservataire la faculté d’acquérir avant leur achèvement les biens ci-dessous, et s’interdit de les proposer à quiconque pendant la durée du contrat.
+Le Réservant réalise le programme {{ project.name }}, situé {% if project.address %}{{ project.address }}, {% if project.postcode %}{{ project.postcode }} {% endif %}{{ project.city }}{% else %}${inTown('project.city')}{% endif %}. Il réserve au Réservataire la faculté d’acquérir avant leur achèvement les biens ci-dessous, et s’interdit de les proposer à quiconque pendant la durée du contrat.
 
 ## 2. Les biens réservés
 
@@ -27,16 +29,14 @@ Le Réservant réalise le programme {{ project.name }}, situé {% if project.add
 {% for u in units -%}
 | {{ u.lot }} | {{ u.type }} | {{ u.building | default: "–" }} | {{ u.floor | default: "–" }} | {% if u.surfaceM2 == "0" %}–{% else %}{{ u.surfaceM2 }} m²{% endif %} | {{ u.price }} |
 {% endfor %}
-{% if unit.mainRooms %}Le lot {{ unit.lot }} comprend {{ unit.mainRooms }} {% if unit.mainRooms == "1" %}pièce principale{% else %}pièces principales{% endif %}, pour une surface habitable d’environ {{ unit.surfaceM2 }} m². {% endif %}{% if unit.outdoorM2 %}Il dispose d’un espace extérieur de {{ unit.outdoorM2 }} m². {% endif %}{% if unit.orientation %}Exposition : {{ unit.orientation }}. {% endif %}Les surfaces sont relevées sur les plans et peuvent varier légèrement à la construction.
+{% if unit.mainRooms %}Le lot {{ unit.lot }} comprend {{ unit.mainRooms }} {% if unit.mainRooms == "1" %}pièce principale{% else %}pièces principales{% endif %}, pour une surface habitable d’environ {{ unit.surfaceM2 }} m². {% endif %}{% if unit.outdoorM2 and unit.outdoorM2 != "0" %}Le logement dispose d’un espace extérieur de {{ unit.outdoorM2 }} m². {% endif %}{% if unit.orientation %}Exposition : {{ unit.orientation }}. {% endif %}Les surfaces sont relevées sur les plans et peuvent varier légèrement à la construction.
 
 ## 3. Prix
 
+{% if sale.hasDiscount %}Le prix de grille est de {{ sale.price }} TTC. Après une remise de {{ sale.discount }}, le prix s’établit ainsi :{% endif %}
+
 | | Montant |
 | --- | ---: |
-{% if sale.hasDiscount -%}
-| Prix de grille TTC | {{ sale.price }} |
-| Remise | −{{ sale.discount }} |
-{% endif -%}
 | Prix hors taxes | {{ sale.priceBeforeVat }} |
 {% for line in vatLines -%}
 | TVA à {{ line.rate }} | {{ line.vat }} |
@@ -102,6 +102,11 @@ Nous vous prions d’agréer nos salutations distinguées.
 {{ sale.ownerName }}
 {{ organization.name }}, le {{ document.date }}
 `
+
+/** `à Nantes`, but `au Havre` and `aux Sables-d’Olonne`. */
+function inTown(field: string): string {
+  return `{{ ${field} | prepend: "à " | replace_first: "à Le ", "au " | replace_first: "à Les ", "aux " }}`
+}
 
 /** A line never breaks before a colon or a unit. */
 function withFrenchSpacing(text: string): string {
