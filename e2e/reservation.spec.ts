@@ -132,3 +132,30 @@ test('a parking that goes while the wizard is open is never dropped silently', a
   await expect(page).toHaveURL(/\/sales\//)
   expect((await org.admin.get('/sales')).items).toMatchObject([{ price: 300_000_00 }])
 })
+
+test('a deal that waits for a discount is left without a warning, and comes back with its typed loan', async ({
+  page,
+  org,
+}) => {
+  const { unit } = await staffWithOption(page, org)
+  await page.goto(`/units/${unit.id}`)
+  await link(page, /^Reserve$/).click()
+  await goOn(page, 'price', 'financing')
+  await page.getByRole('radio', { name: 'With a loan' }).click()
+  await field(page, 'Loan amount').fill('0')
+  await goOn(page, 'deposit')
+  await expect(page.getByRole('alert')).toHaveText('Enter the amount borrowed, or choose Cash.')
+  await field(page, 'Loan amount').fill('123000')
+  await button(page, 'Back').click()
+  await field(page, 'Discount').fill('40000')
+  await button(page, 'Request approval').click()
+  await expect(shown(page, 'Waiting for an admin')).toBeVisible()
+  await button(page, 'Close').click()
+  await expect(page).toHaveURL(`/units/${unit.id}`)
+
+  const [request] = (await org.admin.get('/discount-requests')).items
+  await org.admin.post(`/discount-requests/${request.id}/decision`, { approved: true })
+  await link(page, /^Reserve$/).click()
+  await goOn(page, 'price', 'financing')
+  await expect(field(page, 'Loan amount')).toHaveValue('€123,000')
+})

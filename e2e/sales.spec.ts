@@ -129,3 +129,53 @@ test('cancelling takes a reason and frees the unit, and the list filters by step
   await expect(link(page, /Hélène Lefèvre/)).toBeVisible()
   await expect(link(page, /Paul Guérin/)).toBeHidden()
 })
+
+test('a step with a half-typed date is refused, not recorded as today', async ({ page, org }) => {
+  const { sale, staff } = await submittedSale(org)
+  await org.admin.post(`/sales/${sale.id}/steps`, { to: 'approved' })
+  await signIn(page, staff)
+  await page.goto(`/sales/${sale.id}`)
+  await button(page, 'Record signature').click()
+  await dialog(page).getByLabel('Date').press('Backspace')
+  await button(dialog(page), 'Record signature').click()
+  await expect(dialog(page).getByRole('alert')).toHaveText('This is required.')
+  expect((await staff.get(`/sales/${sale.id}`)).step).toBe('approved')
+})
+
+test('an approval left open cannot undo the signature that a colleague records meanwhile', async ({
+  page,
+  org,
+}) => {
+  const { sale } = await submittedSale(org)
+  await signIn(page, org.admin)
+  await page.goto(`/sales/${sale.id}`)
+  await button(page, 'Approve reservation').click()
+  for (const to of ['approved', 'signed']) await org.admin.post(`/sales/${sale.id}/steps`, { to })
+
+  await expect(dialog(page)).toContainText('This sale has just moved to “Signed”.')
+  await expect(button(dialog(page), 'Approve reservation')).toBeHidden()
+  await button(page, 'Back to the sale').click()
+  await expect(dialog(page)).toBeHidden()
+  expect((await org.admin.get(`/sales/${sale.id}`)).step).toBe('signed')
+})
+
+test('the history shows a long note whole, and the timeline a step that was skipped', async ({
+  page,
+  org,
+}) => {
+  const unit = await org.addUnit(await org.addProject())
+  const terms = reservation(unit, await addContact(org.admin), { financing: 'loan', loanAmount: 200_000_00 })
+  const sale = await org.admin.post('/sales', terms)
+  await org.admin.post(`/sales/${sale.id}/send-back`, {
+    note: 'Lower the deposit.\nAdd the spouse.\nMove the deed.',
+  })
+  await org.admin.patch(`/sales/${sale.id}`, terms)
+  for (const to of ['approved', 'signed', 'notaryDeed'])
+    await org.admin.post(`/sales/${sale.id}/steps`, { to, confirm: true })
+  await signIn(page, org.admin)
+  await page.goto(`/sales/${sale.id}?tab=history`)
+
+  await expect(shown(page, 'Not recorded')).toBeVisible()
+  const note = page.getByText('Move the deed.')
+  expect(await note.evaluate((text) => text.scrollHeight - text.clientHeight)).toBeLessThan(2)
+})

@@ -108,3 +108,31 @@ test('a form opened by its address is not dropped by a visit to another tab', as
   if (wide) await button(page, 'Keep editing').click()
   await expect(field(page, 'City')).toHaveValue('Brest')
 })
+
+test('what was typed for a home is neither kept nor in the way once the unit is a parking', async ({
+  page,
+  org,
+}) => {
+  await signIn(page, org.admin)
+  await page.goto(`/projects/${(await org.addProject()).id}/units/new`)
+  await fillUnit(page, 'P1')
+  await field(page, 'Outdoor surface').fill('none')
+  await choose(page, 'Orientation', 'South')
+  await choose(page, 'Type', 'Parking')
+  await button(page, 'Save').click()
+  await expect(link(page, /P1/)).toBeVisible()
+  expect((await org.admin.get('/units')).items).toMatchObject([{ outdoorM2: null, orientation: null }])
+})
+
+test('a chosen plan is not dropped without a question, and can be taken back', async ({ page, org }) => {
+  const unit = await org.addUnit(await org.addProject())
+  await signIn(page, org.admin)
+  await page.goto(`/units/${unit.id}/edit`)
+  await pickFile(page, button(page, 'Choose a plan'), 'plan.png', png())
+  await expect(shown(page, 'plan.png')).toBeVisible()
+  await openTab(page, 'Stock')
+  await button(page, 'Keep editing').click()
+  await button(page, 'Remove plan.png').click()
+  await openTab(page, 'Stock')
+  await expect(page).toHaveURL('/stock')
+})

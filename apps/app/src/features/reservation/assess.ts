@@ -92,7 +92,10 @@ function unfinishedFields(values: WizardValues, deedDay: Day | undefined): Messa
   return {
     buyers: unless(values.buyers.length > 0, t`Choose at least one buyer.`),
     discount: unless(!Number.isNaN(values.discount)),
-    loanAmount: unless(values.financing === 'cash' || Boolean(values.loanAmount)),
+    loanAmount: unless(
+      values.financing === 'cash' || Boolean(values.loanAmount),
+      t`Enter the amount borrowed, or choose Cash.`,
+    ),
     deposit: unless(values.deposit !== null && !Number.isNaN(values.deposit)),
     plannedDeedOn: unless(deedDay !== undefined),
   }

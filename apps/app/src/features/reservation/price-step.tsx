@@ -38,7 +38,7 @@ export function PriceStep({ wizard }: { wizard: Wizard }) {
   )
 }
 
-function Approval({ wizard: { deal, unitId, sale, values } }: { wizard: Wizard }) {
+function Approval({ wizard: { deal, unitId, sale, entered } }: { wizard: Wizard }) {
   const request = useWrite(requestDiscount)
   const status = deal.request?.status
   const {
@@ -76,7 +76,7 @@ function Approval({ wizard: { deal, unitId, sale, values } }: { wizard: Wizard }
         pending={request.pending}
         onPress={() =>
           request.run({ body: { unitId, contactId, amount, annexUnitIds, saleId: sale?.id } }, ({ id }) =>
-            keepDealOfRequest(id, { ...values, deposit: null, loanAmount: null }),
+            keepDealOfRequest(id, entered),
           )
         }
       />

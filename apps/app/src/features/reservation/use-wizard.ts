@@ -5,7 +5,14 @@ import { useForm, type UseFormReturn } from 'react-hook-form'
 import { useFile, useWrite } from '../../data/actions'
 import { errorText } from '../../data/error-text'
 import { assess, fieldOfProblem, type Situation } from './assess'
-import { valuesOfQuote, valuesOfSale, type WizardField, wizardSteps, type WizardValues } from './values'
+import {
+  isKeptForRequest,
+  valuesOfQuote,
+  valuesOfSale,
+  type WizardField,
+  wizardSteps,
+  type WizardValues,
+} from './values'
 
 export type Wizard = ReturnType<typeof useWizard>
 
@@ -21,8 +28,11 @@ export function useWizard(unitId: string, situation: Situation, onSubmitted: (sa
   })
   const values = form.watch()
   const deal = assess(values, situation)
-  useOffer(form, 'deposit', deal.depositRange.usual)
-  useOffer(form, 'loanAmount', Math.floor(Math.max(0, deal.netPrice - deal.depositRange.usual) / 100) * 100)
+  const usualLoan = Math.floor(Math.max(0, deal.netPrice - deal.depositRange.usual) / 100) * 100
+  const deposit = useOffer(form, 'deposit', deal.depositRange.usual)
+  const loanAmount = useOffer(form, 'loanAmount', usualLoan)
+  const entered = { ...values, deposit, loanAmount }
+  const kept = !sale && deal.request?.status === 'pending' && isKeptForRequest(deal.request.id, entered)
 
   const [index, setIndex] = useState(0)
   const [tried, setTried] = useState(false)
@@ -80,6 +90,8 @@ export function useWizard(unitId: string, situation: Situation, onSubmitted: (sa
     unitId,
     form,
     values,
+    /** The values, less the amounts that are only offered. */
+    entered,
     deal,
     index,
     failure,
@@ -88,7 +100,7 @@ export function useWizard(unitId: string, situation: Situation, onSubmitted: (sa
     back: () => goTo(index - 1),
     blocked: wizardSteps[index]?.fields.some((field) => deal.broken[field]),
     errorOf: (field: WizardField) => deal.broken[field] ?? (tried ? deal.unfinished[field] : undefined),
-    unsaved: submitted === null && Object.keys(form.formState.touchedFields).length + index > 0,
+    unsaved: submitted === null && !kept && Object.keys(form.formState.touchedFields).length + index > 0,
     previewing: contract.pending,
     preview() {
       if (checked()) contract.open({ body: { ...deal.body, unitId, saleId: sale?.id } })
@@ -96,7 +108,7 @@ export function useWizard(unitId: string, situation: Situation, onSubmitted: (sa
   }
 }
 
-/** Fills a field with a sensible amount, which follows the other entries until the user types their own. */
+/** Fills a field with an amount that follows the other entries until the user types their own, which it gives. */
 function useOffer(
   { getValues, setValue }: UseFormReturn<WizardValues>,
   field: 'deposit' | 'loanAmount',
@@ -107,4 +119,5 @@ function useOffer(
     if (getValues(field) === previous.current) setValue(field, offer)
     previous.current = offer
   }, [getValues, setValue, field, offer])
+  return getValues(field) === offer ? null : getValues(field)
 }

@@ -34,6 +34,10 @@ function dealOfRequest(requestId: string): WizardValues | undefined {
   return unsent().deals[requestId] as WizardValues | undefined
 }
 
+export function isKeptForRequest(requestId: string, values: WizardValues): boolean {
+  return JSON.stringify(dealOfRequest(requestId)) === JSON.stringify(values)
+}
+
 export function valuesOfSale(sale: Sale): WizardValues {
   const { discount, financing, loanAmount, deposit, plannedDeedOn } = sale
   const buyers = sale.buyers.map(({ id, name }) => ({ id, name }))

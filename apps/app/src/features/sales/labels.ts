@@ -1,5 +1,5 @@
 import { buyerNames } from '@crm/domain/contacts/names'
-import type { Sale, SaleSummary } from '@crm/domain/sales/contract'
+import type { Sale, SaleEvent, SaleSummary } from '@crm/domain/sales/contract'
 import type { CancelReason, Milestone, SaleStep } from '@crm/domain/sales/steps'
 import { t } from '@lingui/core/macro'
 import { currentFormats } from '../../platform/language'
@@ -46,6 +46,13 @@ export function cancelReasonLabel(reason: CancelReason): string {
     sellerDecision: t`Seller’s decision`,
     other: t`Another reason`,
   }[reason]
+}
+
+/** An event's reason and note. “Another reason” explains nothing, so it is left out. */
+export function explanationOf({ reason, note }: SaleEvent): string | undefined {
+  return (
+    [reason && reason !== 'other' && cancelReasonLabel(reason), note].filter(Boolean).join(' · ') || undefined
+  )
 }
 
 export function buyersLabel({ buyers }: Pick<SaleSummary, 'buyers'>): string {

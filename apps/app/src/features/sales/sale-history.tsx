@@ -4,25 +4,26 @@ import { t } from '@lingui/core/macro'
 import { dayAndTime, shortDay } from '../../data/dates'
 import { Divided } from '../../ui/card'
 import { Item } from '../../ui/item'
+import { Stack } from '../../ui/layout'
 import { Text } from '../../ui/text'
-import { cancelReasonLabel, stepLabel } from './labels'
+import { explanationOf, stepLabel } from './labels'
 
 export function SaleHistory({ sale }: { sale: Sale }) {
   return (
     <Divided>
       {[...sale.events].reverse().map((event) => {
-        const { byName, reason, note } = event
+        const { byName } = event
         const moment = dayAndTime(event.at)
-        const detail = [reason && cancelReasonLabel(reason), note, t`Entered by ${byName}, ${moment}`]
-          .filter(Boolean)
-          .join(' · ')
+        const explanation = explanationOf(event)
         return (
-          <Item
-            key={event.id}
-            title={titleOf(event)}
-            detail={detail}
-            trailing={<Text color="muted">{shortDay(event.on)}</Text>}
-          />
+          <Stack key={event.id}>
+            <Item
+              title={titleOf(event)}
+              detail={t`Entered by ${byName}, ${moment}`}
+              trailing={<Text color="muted">{shortDay(event.on)}</Text>}
+            />
+            {explanation !== undefined && <Text style={{ paddingBottom: 10 }}>{explanation}</Text>}
+          </Stack>
         )
       })}
     </Divided>

@@ -3,7 +3,7 @@ import { t } from '@lingui/core/macro'
 import { currentFormats } from '../../platform/language'
 import { Notice } from '../../ui/notice'
 import { MissingDetails } from '../stock/missing-details'
-import { cancelReasonLabel } from './labels'
+import { explanationOf } from './labels'
 
 export function SaleNotices({ sale }: { sale: Sale }) {
   if (sale.step === 'cancelled') return <CancelledNotice sale={sale} />
@@ -23,14 +23,13 @@ export function SaleNotices({ sale }: { sale: Sale }) {
 }
 
 export function CancelledNotice({ sale }: { sale: Sale }) {
-  const { reason, note, fromStep } = sale.events.at(-1) ?? {}
+  const event = sale.events.at(-1)
   const day = currentFormats().longDay(sale.stepOn)
-  const why = [reason && cancelReasonLabel(reason), note].filter(Boolean).join(' · ')
   return (
     <Notice
       tone="red"
-      title={fromStep === 'submitted' ? t`Rejected on ${day}` : t`Cancelled on ${day}`}
-      text={why || undefined}
+      title={event?.fromStep === 'submitted' ? t`Rejected on ${day}` : t`Cancelled on ${day}`}
+      text={event && explanationOf(event)}
     />
   )
 }

@@ -38,7 +38,10 @@ export function stepBackTo(to: Milestone): StepChange {
   return {
     to,
     title: t`Undo the last step`,
-    effect: t`The sale goes back to “${step}”. The history keeps both entries.`,
+    effect:
+      to === 'submitted'
+        ? t`The sale waits for approval again, and leaves the buyers’ portal until then.`
+        : t`The sale goes back to “${step}”. The history keeps both entries.`,
     done: t`Step undone`,
   }
 }
@@ -46,7 +49,13 @@ export function stepBackTo(to: Milestone): StepChange {
 export function cancellation({ step }: Sale): StepChange {
   const effect = t`The unit becomes available again. This cannot be undone.`
   if (step === 'submitted')
-    return { to: 'cancelled', effect, title: t`Reject reservation`, done: t`Reservation rejected` }
+    return {
+      to: 'cancelled',
+      effect,
+      title: t`Reject reservation`,
+      done: t`Reservation rejected`,
+      readers: t`The team and the sale’s partner, if any, will read it.`,
+    }
   const confirmation =
     step === 'notaryDeed'
       ? t`The deed is signed. I confirm that this sale has been legally undone.`
@@ -56,6 +65,7 @@ export function cancellation({ step }: Sale): StepChange {
     effect,
     confirmation,
     dated: true,
+    readers: t`Only the team will read it. The buyers and any partner see the reason.`,
     title: t`Cancel sale`,
     done: t`Sale cancelled`,
   }

@@ -1,6 +1,8 @@
+import { day } from '@crm/domain/fields'
 import { changeStep, type Sale } from '@crm/domain/sales/contract'
 import { cancelReasons, type SaleStep } from '@crm/domain/sales/steps'
 import { t } from '@lingui/core/macro'
+import { useState } from 'react'
 import { today } from '../../data/dates'
 import { useRouteForm } from '../../data/forms'
 import { toast } from '../../platform/toast'
@@ -9,8 +11,9 @@ import { DayField } from '../../ui/form/day-field'
 import { FormDialog } from '../../ui/form/form'
 import { SelectField } from '../../ui/form/select-field'
 import { TextField } from '../../ui/form/text-field'
+import { Notice } from '../../ui/notice'
 import { Text } from '../../ui/text'
-import { cancelReasonLabel } from './labels'
+import { cancelReasonLabel, stepLabel } from './labels'
 
 export interface StepChange {
   to: SaleStep
@@ -22,6 +25,8 @@ export interface StepChange {
   confirmation?: string
   /** Approving and stepping back happen now; the other steps may have happened earlier. */
   dated?: boolean
+  /** Who will read the reason and the comment of a cancellation. */
+  readers?: string
 }
 
 export function StepDialog({
@@ -33,7 +38,7 @@ export function StepDialog({
   change: StepChange
   onClose: () => void
 }) {
-  const { to, title, effect, done, confirmation, dated } = change
+  const { to, title, effect, done, confirmation, dated, readers } = change
   const cancels = to === 'cancelled'
   const form = useRouteForm(changeStep, {
     params: { id: sale.id },
@@ -45,6 +50,8 @@ export function StepDialog({
       note: '',
       confirm: false,
     },
+    // The route takes no date for today, and a half-typed one reads as none.
+    schema: dated ? changeStep.body.extend({ on: day }) : undefined,
     fieldOf: { step_date_out_of_range: 'on', step_needs_confirmation: 'confirm' },
     onDone() {
       toast.success(done)
@@ -52,14 +59,21 @@ export function StepDialog({
     },
   })
   const { control } = form
+  // From another step, the same request could undo what a colleague has recorded.
+  const [openedAt] = useState(sale.step)
+  const overtaken = sale.step !== openedAt && !form.pending
+  const step = stepLabel(sale.step)
 
   return (
     <FormDialog
       title={title}
-      form={form}
-      submit={{ label: title, kind: cancels ? 'danger' : 'primary' }}
+      form={overtaken ? { ...form, submit: onClose, failure: null } : form}
+      submit={
+        overtaken ? { label: t`Back to the sale` } : { label: title, kind: cancels ? 'danger' : 'primary' }
+      }
       onClose={onClose}
     >
+      {overtaken && <Notice tone="amber" text={t`This sale has just moved to “${step}”.`} />}
       {effect !== undefined && <Text>{effect}</Text>}
       {cancels && (
         <SelectField
@@ -72,7 +86,15 @@ export function StepDialog({
         />
       )}
       {dated && <DayField control={control} name="on" label={t`Date`} min={sale.stepOn} max={today()} />}
-      {cancels && <TextField control={control} name="note" kind="paragraph" label={t`Comment (optional)`} />}
+      {cancels && (
+        <TextField
+          control={control}
+          name="note"
+          kind="paragraph"
+          label={t`Comment (optional)`}
+          hint={readers}
+        />
+      )}
       {confirmation !== undefined && <CheckField control={control} name="confirm" label={confirmation} />}
     </FormDialog>
   )

@@ -11,9 +11,11 @@ export function stopsOf(
   sale: Sale,
   label: (step: Milestone, done: boolean) => string,
 ): (Stop & { step: Milestone })[] {
-  return sale.timeline.map(({ step, on }) => {
+  const lastDone = sale.timeline.findLastIndex(({ on }) => on !== null)
+  return sale.timeline.map(({ step, on }, index) => {
     const stop = { step, label: label(step, on !== null) }
     if (on) return { ...stop, state: 'done', note: shortDay(on) }
+    if (index < lastDone) return { ...stop, state: 'later', note: t`Not recorded` }
     if (step !== sale.nextStep)
       return { ...stop, state: 'later', note: sale.nextStep ? plannedFor(sale, step) : undefined }
     const day = shortDay(sale.stepDueOn ?? sale.plannedDeedOn)

@@ -28,6 +28,7 @@ export function UnitForm({ project, unit: given, onSaved }: UnitFormProps) {
   const [created, setCreated] = useState<Unit>()
   const unit = given ?? created
   const [plan, setPlanFile] = useState<PickedFile | null>(null)
+  const [planUnsent, setPlanUnsent] = useState(false)
   const [planError, setPlanError] = useState<string>()
   const upload = useWrite(setPlan)
   const addsAnother = useRef(false)
@@ -43,6 +44,7 @@ export function UnitForm({ project, unit: given, onSaved }: UnitFormProps) {
   })
 
   async function finish(saved: Unit) {
+    setPlanUnsent(false)
     try {
       if (plan) await upload.send({ params: { id: saved.id }, file: plan })
     } catch (error) {
@@ -64,8 +66,12 @@ export function UnitForm({ project, unit: given, onSaved }: UnitFormProps) {
     if (upload.pending) return
     addsAnother.current = another
     const type = form.getValues('type')
-    if (type && !isAnnex(type)) form.setValue('homeId', null)
-    else if (type) form.setValue('surfaceM2', form.getValues('surfaceM2') ?? 0)
+    // What was typed under another type is hidden now: it must neither be saved nor block the form.
+    if (type && isAnnex(type)) {
+      form.setValue('outdoorM2', null)
+      form.setValue('orientation', null)
+      form.setValue('surfaceM2', form.getValues('surfaceM2') ?? 0)
+    } else form.setValue('homeId', null)
     form.submit()
   }
 
@@ -76,6 +82,7 @@ export function UnitForm({ project, unit: given, onSaved }: UnitFormProps) {
       back={{ label: project.name, href: paths.project(project.id) }}
       form={{
         ...form,
+        unsaved: form.unsaved || planUnsent,
         pending: form.pending || upload.pending,
         progress: upload.progress,
         submit: () => submit(false),
@@ -91,6 +98,7 @@ export function UnitForm({ project, unit: given, onSaved }: UnitFormProps) {
           error={planError}
           onPick={(picked) => {
             setPlanFile(picked)
+            setPlanUnsent(picked !== null)
             setPlanError(undefined)
           }}
         />
