@@ -1,7 +1,7 @@
-import { type ComponentType, useEffect, useState } from 'react'
+import { type ComponentType, type FunctionComponent, useEffect, useState } from 'react'
 import { noteScreenDrawn } from '../data/first-screen'
 
-export type OnDemand<Props> = ComponentType<Props> & { fetch: () => Promise<void> }
+export type OnDemand<Props> = FunctionComponent<Props> & { fetch: () => Promise<void> }
 
 /** A screen whose code is fetched when it is wanted. React's `lazy` would hold it back for 300 ms each first time. */
 export function onDemand<Props extends object>(

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { toast as sonner, Toaster } from 'sonner-native'
 
-export type Toast = Record<'success' | 'error', (text: string) => void>
+export type Toast = Record<'success' | 'error', (text: string, more?: { description?: string }) => void>
 
 export interface ToastProviderProps {
   fontFamily: string

@@ -11,8 +11,8 @@ let becomeReady: (sonner: typeof Sonner) => void
 const ready = new Promise<typeof Sonner>((resolve) => (becomeReady = resolve))
 
 export const toast: Toast = {
-  success: (text) => void ready.then((sonner) => sonner.toast.success(text)),
-  error: (text) => void ready.then((sonner) => sonner.toast.error(text)),
+  success: (...words) => void ready.then((sonner) => sonner.toast.success(...words)),
+  error: (...words) => void ready.then((sonner) => sonner.toast.error(...words)),
 }
 
 export function ToastProvider({ fontFamily, fetchedAfter, children }: ToastProviderProps) {
