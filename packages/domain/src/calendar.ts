@@ -9,17 +9,31 @@ function zoned(moment: Date, timeZone: string): Temporal.ZonedDateTime {
   return Temporal.Instant.fromEpochMilliseconds(moment.getTime()).toZonedDateTimeISO(timeZone)
 }
 
+// Lists work out several days for each row, and Temporal's polyfill takes a hundred times as long as `Date`.
+const DAY_MS = 86_400_000
+const dayFormats = new Map<string, Intl.DateTimeFormat>()
+const dayAt = (time: number): Day => new Date(time).toISOString().slice(0, 10)
+
 export function dayOf(moment: Date, timeZone: string): Day {
-  return zoned(moment, timeZone).toPlainDate().toString()
+  const format =
+    dayFormats.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' })
+  dayFormats.set(timeZone, format)
+  const [month, day, year] = format.format(moment).split('/')
+  return `${year}-${month}-${day}`
 }
 
 /** Months and years end on the same day number, or on the month's last day. */
-export function addToDay(day: Day, period: { days?: number; months?: number; years?: number }): Day {
-  return Temporal.PlainDate.from(day).add(period).toString()
+export function addToDay(day: Day, { days = 0, months = 0, years = 0 }): Day {
+  const start = new Date(day)
+  const [year, month] = [start.getUTCFullYear() + years, start.getUTCMonth() + months]
+  return dayAt(
+    Math.min(Date.UTC(year, month, start.getUTCDate()), Date.UTC(year, month + 1, 0)) + days * DAY_MS,
+  )
 }
 
 export function daysBetween(from: Day, to: Day): number {
-  return Temporal.PlainDate.from(from).until(to).days
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS
 }
 
 /** The same time on the wall clock, also across a change to or from summer time. */
@@ -27,9 +41,15 @@ export function addCalendarDays(moment: Date, days: number, timeZone: string): D
   return new Date(zoned(moment, timeZone).add({ days }).epochMilliseconds)
 }
 
+const midnights = new Map<string, number>()
+
 export function endOfDay(day: Day, timeZone: string): Date {
-  const nextMidnight = Temporal.PlainDate.from(day).add({ days: 1 }).toZonedDateTime(timeZone)
-  return new Date(nextMidnight.epochMilliseconds - 1)
+  const key = `${day} ${timeZone}`
+  const nextMidnight =
+    midnights.get(key) ??
+    Temporal.PlainDate.from(day).add({ days: 1 }).toZonedDateTime(timeZone).epochMilliseconds
+  midnights.set(key, nextMidnight)
+  return new Date(nextMidnight - 1)
 }
 
 export const QUARTER = /^20\d\d-Q[1-4]$/
@@ -40,7 +60,7 @@ export function parseQuarter(quarter: string): { year: number; number: number } 
 
 export function lastDayOfQuarter(quarter: string): Day {
   const { year, number } = parseQuarter(quarter)
-  return Temporal.PlainDate.from({ year, month: number * 3, day: 31 }).toString()
+  return dayAt(Date.UTC(year, number * 3, 0))
 }
 
 export function isTimeZone(name: string): boolean {

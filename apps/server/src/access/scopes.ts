@@ -46,7 +46,7 @@ export function visibleProjects({ db, actor }: Reader) {
 export function visibleUnits(reader: Reader) {
   const { db, actor, now } = reader
   const reachable = inProjects(actor, 'units.projectId')
-  const onSale = sql<SqlBool>`${unitStatus(now)} <> 'withheld'`
+  const onSale = sql<SqlBool>`(not units.withheld or ${unitStatus(now)} <> 'withheld')`
   const bought = sql<SqlBool>`units.sale_id in (${purchases(actor)})`
   return db.selectFrom('units').where(
     scope(actor, 'units', {

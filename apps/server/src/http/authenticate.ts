@@ -1,7 +1,9 @@
 import type { Role } from '@crm/domain/accounts/roles'
 import { authorize, refuse } from '@crm/domain/errors'
 import type { FastifyRequest } from 'fastify'
-import { type Actor, type Context, loadActor } from '../access/actor.ts'
+import { type Actor, type Context } from '../access/actor.ts'
+import { loadActors } from '../access/load-actors.ts'
+import { batched } from '../platform/batched.ts'
 import type { Runtime } from '../platform/runtime.ts'
 
 declare module 'fastify' {
@@ -15,10 +17,13 @@ export function bearerToken(request: FastifyRequest): string | undefined {
 }
 
 export async function actorOfToken(runtime: Runtime, token: string | undefined): Promise<Actor | undefined> {
-  const work = runtime.newWork()
-  const sessionId = token && (await runtime.tokens.sessionIdOf(token, work.now))
-  return sessionId ? loadActor(work, sessionId) : undefined
+  const sessionId = token && (await runtime.tokens.sessionIdOf(token, runtime.clock()))
+  return sessionId ? actorOfSession(runtime, sessionId) : undefined
 }
+
+const actorOfSession = batched((runtime: Runtime, ids: readonly string[]) =>
+  loadActors(runtime.newWork(), ids),
+)
 
 /** Runs before the body is read, so that an outsider learns nothing from validation and uploads nothing. */
 export async function authenticate(

@@ -1,4 +1,5 @@
 import type { Transaction } from 'kysely'
+import { batched } from './batched.ts'
 import type { Db } from './database/database.ts'
 import type { Tables } from './database/tables.ts'
 import type { FileStore } from './file-store.ts'
@@ -33,14 +34,25 @@ export type InTransaction<Outer extends Work> = Omit<Outer, 'db' | 'files'> & {
 }
 export type WorkTx = InTransaction<Work>
 
-export function transact<Outer extends Work, Result>(
+export async function transact<Outer extends Work, Result>(
   work: Outer,
   change: (tx: InTransaction<Outer>) => Promise<Result>,
 ): Promise<Result> {
-  return work.db.transaction().execute(async (db) => {
-    const signals: Signal[] = []
-    const result = await change({ ...work, db, signal: (signal) => void signals.push(signal) })
+  const signals: Signal[] = []
+  const hints: Signal[] = []
+  const signal = (given: Signal) => void (given.kind === 'changed' ? hints : signals).push(given)
+  const committed = await work.db.transaction().execute(async (db) => {
+    const result = await change({ ...work, db, signal })
     await sendSignals(db, signals)
     return result
   })
+  // Transactions that NOTIFY commit one at a time. A mere "read again" needs no order, so it follows the commit.
+  if (hints.length > 0)
+    await sendHints(work.db, hints).catch((error: unknown) => work.report(error, 'signals'))
+  return committed
 }
+
+const sendHints = batched(async (db: Db, batch: readonly Signal[][]) => {
+  await sendSignals(db, batch.flat())
+  return batch.map(() => undefined)
+})

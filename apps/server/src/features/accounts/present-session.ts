@@ -1,6 +1,6 @@
 import type { Me, Session } from '@crm/domain/accounts/session-contract'
-import { refuse } from '@crm/domain/errors'
-import { type Actor, loadActor } from '../../access/actor.ts'
+import { type Actor } from '../../access/actor.ts'
+import { loadActor } from '../../access/load-actors.ts'
 import type { Exchange } from '../../http/endpoint.ts'
 import { type OpenedSession, SESSION_SECONDS } from './sessions.ts'
 
@@ -10,7 +10,7 @@ const COOKIE_PATH = '/api/auth'
 export async function presentSession(exchange: Exchange, opened: OpenedSession): Promise<Session> {
   const { runtime, reply } = exchange
   const work = runtime.newWork()
-  const actor = (await loadActor(work, opened.id)) ?? refuse({ code: 'signed_out' })
+  const actor = await loadActor(work, opened.id)
   const token = await runtime.tokens.sign(
     { sid: opened.id, uid: actor.id, orgId: actor.orgId, role: actor.role },
     work.now,

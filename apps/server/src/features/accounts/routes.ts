@@ -3,7 +3,7 @@ import * as sessionRoutes from '@crm/domain/accounts/session-contract'
 import * as userRoutes from '@crm/domain/accounts/user-contract'
 import { refuse } from '@crm/domain/errors'
 import * as organizationRoutes from '@crm/domain/organization/contract'
-import { loadActor } from '../../access/actor.ts'
+import { loadActor } from '../../access/load-actors.ts'
 import { countAttempt } from '../../http/attempts.ts'
 import { actorOfToken, bearerToken, contextOf } from '../../http/authenticate.ts'
 import { direct, read, write } from '../../http/endpoint.ts'
@@ -47,8 +47,7 @@ export const accountEndpoints = [
   read(sessionRoutes.getMe, async ({ actor }) => presentMe(actor)),
   write(sessionRoutes.editMe, {
     change: (tx, { body }) => editMe(tx, body),
-    present: async (context) =>
-      presentMe((await loadActor(context, context.actor.sessionId)) ?? refuse({ code: 'signed_out' })),
+    present: async (context) => presentMe(await loadActor(context, context.actor.sessionId)),
   }),
 
   write(passwordRoutes.changePassword, {

@@ -4,7 +4,8 @@ import { searchKeys } from '@crm/domain/contacts/search'
 import type { Body, Output } from '@crm/domain/route'
 import { sql } from 'kysely'
 import type { Reader } from '../../access/actor.ts'
-import { summaries, summarize } from './queries.ts'
+import { visibleContacts } from '../../access/scopes.ts'
+import { SUMMARY, summarize } from './queries.ts'
 
 type Answer = Output<typeof routes.findDuplicates>
 
@@ -22,12 +23,13 @@ export async function findDuplicates(
   const same = sql<
     Answer['contacts'][number]['same']
   >`case when email = ${email} then 'email' when phone = ${phone} then 'phone' else 'name' end`
-  const found = summaries(reader)
+  const found = visibleContacts(reader)
+    .select(SUMMARY)
     .select(same.as('same'))
     .where(({ or, eb }) => or([eb('email', '=', email), eb('phone', '=', phone), eb('sortName', '=', name)]))
     .orderBy(sql`(${same}) = 'name'`)
     .orderBy('id')
     .limit(5)
   const rows = await (exceptId ? found.where('id', '<>', exceptId) : found).execute()
-  return { contacts: rows.map((row) => ({ ...summarize(row), same: row.same })) }
+  return { contacts: rows.map(summarize) }
 }

@@ -5,97 +5,92 @@ import { contactSearchWords } from '@crm/domain/contacts/search'
 import { notFound } from '@crm/domain/errors'
 import { SNAPSHOT_LIMITS } from '@crm/domain/offline/contract'
 import type { Query } from '@crm/domain/route'
-import { type InferResult, sql } from 'kysely'
+import { type InferResult, sql, type SqlBool } from 'kysely'
 import type { Reader } from '../../access/actor.ts'
 import { visibleContacts, visibleNotes } from '../../access/scopes.ts'
 import { paginate } from '../../platform/database/paginate.ts'
-import { hasEveryWord, isAnyOf } from '../../platform/database/sql.ts'
+import { hasEveryWord, isoTime } from '../../platform/database/sql.ts'
 
 /** Any sale names the contact, or once did. */
 export const isBuyer = sql<boolean>`exists (select from sale_revision_buyers where contact_id = contacts.id)`
 
+type Filters = Pick<Query<typeof listContacts>, 'owner' | 'q'>
+
 export function findContacts(reader: Reader, query: Query<typeof listContacts>) {
-  let found = summaries(reader)
-  if (query.owner === 'mine') found = found.where('ownerId', '=', reader.actor.id)
-  if (query.q) found = found.where(hasEveryWord(sql.ref('searchText'), contactSearchWords(query.q)))
-  return paginate(reader, found, query, {
-    by: [query.sort === 'name' ? 'sortName' : 'createdAt', 'id'],
+  return paginate(reader, filteredContacts(reader, query).select(SUMMARY), query, {
+    by: [query.sort === 'name' ? 'sortName' : 'contacts.createdAt', 'id'],
     order: query.order,
+    scattered: Boolean(query.q) && !hasOneOwner(reader, query),
     present: summarize,
   })
 }
 
+export function filteredContacts(reader: Reader, filters: Filters) {
+  const { owner, q } = filters
+  // One user's contacts are read faster than the index of everyone's, which an expression cannot use.
+  const text = hasOneOwner(reader, filters) ? sql`search_text || ''` : sql.ref('searchText')
+  let found = visibleContacts(reader)
+  if (owner === 'mine') found = found.where('ownerId', '=', reader.actor.id)
+  return q ? found.where(hasEveryWord(text, contactSearchWords(q))) : found
+}
+
+function hasOneOwner({ actor }: Reader, { owner }: Filters): boolean {
+  return owner === 'mine' || actor.role === 'partner'
+}
+
 export async function getContact(reader: Reader, id: string): Promise<Contact> {
-  const [contact] = await withNotes(reader, await details(reader).where('id', '=', id).execute())
-  return contact ?? notFound()
+  return present(reader, (await details(reader).where('id', '=', id).executeTakeFirst()) ?? notFound())
 }
 
 export async function ownContactsSnapshot(reader: Reader) {
   const { contacts: limit, notesPerContact } = SNAPSHOT_LIMITS
-  const rows = await details(reader)
+  const rows = await details(reader, notesPerContact)
     .where('ownerId', '=', reader.actor.id)
-    .orderBy('createdAt', 'desc')
+    .orderBy('contacts.createdAt', 'desc')
     .orderBy('id', 'desc')
-    .limit(limit + 1)
+    .limit(sql.lit(limit + 1))
     .execute()
-  return {
-    contacts: await withNotes(reader, rows.slice(0, limit), notesPerContact),
-    truncated: rows.length > limit,
-  }
-}
-
-function details(reader: Reader) {
-  return summaries(reader)
-    .select(['siren', 'signatory', 'address', 'city', 'birthDate', 'birthPlace', 'maritalStatus'])
-    .select(['language', 'source', 'version', isBuyer.as('buys')])
-}
-
-async function withNotes(
-  reader: Reader,
-  rows: InferResult<ReturnType<typeof details>>,
-  maxNotes?: number,
-): Promise<Contact[]> {
-  const written = await notes(reader)
-    .select('contactId')
-    .where(
-      isAnyOf(
-        'contactId',
-        rows.map(({ id }) => id),
-      ),
-    )
-    .orderBy('at', 'desc')
-    .orderBy('contactNotes.id', 'desc')
-    .execute()
-  const notesOf = Map.groupBy(written, ({ contactId }) => contactId)
-  return rows.map(({ buys, ...contact }) => ({
-    ...contact,
-    ...summarize(contact),
-    notes: (notesOf.get(contact.id) ?? []).slice(0, maxNotes).map(presentNote),
-    actions: actionsOnContact(reader.actor, { ...contact, isBuyer: buys }),
-  }))
+  return { contacts: rows.slice(0, limit).map((row) => present(reader, row)), truncated: rows.length > limit }
 }
 
 export async function getNote(reader: Reader, id: string): Promise<Note> {
-  return presentNote((await notes(reader).where('contactNotes.id', '=', id).executeTakeFirst()) ?? notFound())
+  return (await notes(reader).where('id', '=', id).executeTakeFirst())?.note ?? notFound()
 }
 
-export function summaries(reader: Reader) {
+export const SUMMARY = [
+  ...(['id', 'orgId', 'ownerId', 'firstName', 'lastName', 'companyName', 'email', 'phone'] as const),
+  ...(['postcode', 'budget'] as const),
+  isoTime('contacts.createdAt').as('createdAt'),
+  sql<string>`(select name from users where id = contacts.owner_id)`.as('ownerName'),
+]
+
+export function summarize<Row extends Omit<ContactSummary, 'name'>>(row: Row) {
+  return Object.assign(row, { name: contactName(row) })
+}
+
+function details(reader: Reader, maxNotes: number | null = null) {
+  const written = notes(reader)
+    .where(sql<SqlBool>`contact_id = contacts.id`)
+    .modifyEnd(sql`order by at desc, id desc limit ${sql.lit(maxNotes)}`)
   return visibleContacts(reader)
-    .select(['id', 'orgId', 'ownerId', 'firstName', 'lastName', 'companyName', 'email', 'phone'])
-    .select(['postcode', 'budget', 'createdAt'])
-    .select(sql<string>`(select name from users where id = contacts.owner_id)`.as('ownerName'))
+    .select(SUMMARY)
+    .select(['siren', 'signatory', 'address', 'city', 'birthDate', 'birthPlace', 'maritalStatus'])
+    .select(['language', 'source', 'version', isBuyer.as('isBuyer')])
+    .select(sql<Note[]>`to_json(array${written})`.as('notes'))
 }
 
-export function summarize(row: InferResult<ReturnType<typeof summaries>>[number]): ContactSummary {
-  return { ...row, name: contactName(row), createdAt: row.createdAt.toISOString() }
+function present({ actor }: Reader, row: InferResult<ReturnType<typeof details>>[number]): Contact {
+  return Object.assign<Omit<Contact, 'actions'>, Pick<Contact, 'actions'>, object>(
+    summarize(row),
+    { actions: actionsOnContact(actor, row) },
+    { isBuyer: undefined },
+  )
 }
 
 function notes(reader: Reader) {
-  return visibleNotes(reader)
-    .innerJoin('users', 'users.id', 'contactNotes.authorId')
-    .select(['contactNotes.id', 'text', 'at', 'users.name as authorName'])
+  return visibleNotes(reader).select(NOTE)
 }
 
-function presentNote({ id, text, authorName, at }: InferResult<ReturnType<typeof notes>>[number]): Note {
-  return { id, text, authorName, at: at.toISOString() }
-}
+const NOTE = sql<Note>`json_build_object(
+  'id', id, 'text', text, 'at', ${isoTime('at')}, 'authorName', (select name from users where id = author_id)
+)`.as('note')

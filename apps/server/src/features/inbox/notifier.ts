@@ -1,5 +1,6 @@
 import { eventKinds, type NotificationEvent, type NotificationParams } from '@crm/domain/inbox/events'
 import type { Tx } from '../../access/actor.ts'
+import { insertMany } from '../../platform/database/insert-many.ts'
 import { newId } from '../../platform/database/sql.ts'
 import type { WorkTx } from '../../platform/work.ts'
 import { pushJob, saveDevice } from './push.ts'
@@ -27,7 +28,7 @@ const local: Notifier = {
   async deliver(tx, notice, userIds) {
     const { orgId, event, targetId } = notice
     const records = userIds.map((userId) => ({ ...notice, id: newId(), userId, at: tx.now }))
-    await tx.db.insertInto('notifications').values(records).execute()
+    await insertMany(tx.db, 'notifications', records)
     tx.signal({ kind: 'notification', orgId, userIds, payload: { ...eventKinds[event], targetId } })
     return records.map(({ id }) => id)
   },

@@ -3,7 +3,7 @@ import type { Language } from '@crm/domain/fields'
 import type { listNotifications, Notification } from '@crm/domain/inbox/contract'
 import { eventKinds } from '@crm/domain/inbox/events'
 import type { Query } from '@crm/domain/route'
-import type { InferResult } from 'kysely'
+import { type InferResult, sql } from 'kysely'
 import type { Reader } from '../../access/actor.ts'
 import { visibleNotifications } from '../../access/scopes.ts'
 import { paginate } from '../../platform/database/paginate.ts'
@@ -11,7 +11,9 @@ import { wordNotification } from './wording.ts'
 
 export function findNotifications(reader: Reader, query: Query<typeof listNotifications>) {
   const language = query.language ?? languageOf(reader)
-  const found = notifications(reader).$if(query.unread === true, (all) => all.where('read', '=', false))
+  const found = notifications(reader).$if(query.unread === true, (all) =>
+    all.where('read', '=', sql.lit(false)),
+  )
   return paginate(reader, found, query, {
     by: ['notifications.at', 'notifications.id'],
     order: 'desc',
@@ -30,10 +32,11 @@ function languageOf({ actor }: Reader): Language {
 
 function notifications(reader: Reader) {
   return visibleNotifications(reader)
-    .innerJoin('projects', 'projects.id', 'notifications.projectId')
-    .leftJoin('users as author', 'author.id', 'notifications.byUserId')
     .select(['notifications.id', 'userId', 'event', 'params', 'targetId', 'byUserId', 'read', 'at'])
-    .select(['projects.name as projectName', 'author.name as byName'])
+    .select([
+      sql<string>`(select name from projects where id = project_id)`.as('projectName'),
+      sql<string | null>`(select name from users where id = by_user_id)`.as('byName'),
+    ])
 }
 
 function present(

@@ -15,6 +15,7 @@ export function findMail(context: Context, query: PageQuery) {
   return paginate(context, found, query, {
     by: ['createdAt', 'id'],
     order: 'desc',
+    scattered: Boolean(query.q),
     present: (row) => present(context, row),
   })
 }

@@ -11,13 +11,8 @@ export async function announceOption(
   option: Row<'options'>,
   event: NotificationEvent & UnitEventKind,
   byUserId: string | null,
+  units: Row<'units'>[],
 ): Promise<void> {
-  const units = await tx.db
-    .selectFrom('optionLines')
-    .innerJoin('units', 'units.id', 'optionLines.unitId')
-    .select(['units.id', 'units.orgId', 'units.lot'])
-    .where('optionLines.optionId', '=', option.id)
-    .execute()
   await recordUnitEvent(tx, units, { kind: event, byUserId, optionId: option.id })
 
   const { orgId, projectId, unitId } = option

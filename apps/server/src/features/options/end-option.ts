@@ -21,5 +21,13 @@ export async function endOption(
     .where('status', '=', 'active')
     .returningAll()
     .executeTakeFirst()
-  if (ended) await announceOption(tx, ended, events[status], byUserId)
+  if (!ended) return
+  // The caller may have locked only an annex of the option's home.
+  const units = await tx.db
+    .selectFrom('optionLines')
+    .innerJoin('units', 'units.id', 'optionLines.unitId')
+    .selectAll('units')
+    .where('optionLines.optionId', '=', optionId)
+    .execute()
+  await announceOption(tx, ended, events[status], byUserId, units)
 }

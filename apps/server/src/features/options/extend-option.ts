@@ -9,6 +9,6 @@ export async function extendOption(tx: Tx, id: string, days: number): Promise<st
   const expiresAt = addCalendarDays(option.expiresAt, days, tx.actor.org.timeZone)
   await tx.db.updateTable('options').set({ expiresAt }).where('id', '=', id).execute()
   await holdForOption(tx, { ...option, expiresAt }, units)
-  await announceOption(tx, option, 'optionExtended', tx.actor.id)
+  await announceOption(tx, option, 'optionExtended', tx.actor.id, units)
   return id
 }

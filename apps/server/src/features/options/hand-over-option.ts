@@ -6,12 +6,12 @@ import { lockOption } from './lock-option.ts'
 
 /** The new holder alone can then reserve. A partner stays the introducer, and gets their quota back. */
 export async function handOverOption(tx: Tx, id: string, userId: string): Promise<string> {
-  const { option } = await lockOption(tx, id, 'handOver')
+  const { option, units } = await lockOption(tx, id, 'handOver')
   const member = await projectTeam(tx.db, option).select('id').where('id', '=', userId).executeTakeFirst()
   if (!member) notFound()
   if (userId === option.userId) return id
 
   await tx.db.updateTable('options').set({ userId }).where('id', '=', id).execute()
-  await announceOption(tx, { ...option, userId }, 'optionHandedOver', tx.actor.id)
+  await announceOption(tx, { ...option, userId }, 'optionHandedOver', tx.actor.id, units)
   return id
 }

@@ -16,8 +16,13 @@ export async function placeOption(tx: Tx, body: Body<typeof routes.placeOption>)
   const { actor, db, now } = tx
   const { orgId } = actor
   const { unitId, contactId, comment = '' } = body
-  const visible = await visibleUnits(tx).select('id').where('id', '=', unitId).executeTakeFirst()
-  const units = await lockUnits(tx, [(visible ?? notFound()).id])
+  const seen = await visibleUnits(tx)
+    .select(['hold', 'heldUntil', 'withheld', 'homeId'])
+    .where('id', '=', unitId)
+    .executeTakeFirst()
+  // At a launch most come too late, and are told so without queueing for the lock.
+  for (const refuseEarly of [refuseIfAttached, refuseUnlessAvailable]) refuseEarly(seen ?? notFound(), now)
+  const units = await lockUnits(tx, [unitId])
   const unit = units.find(({ id }) => id === unitId) ?? notFound()
   const quota = await lockQuota(tx)
   const contact = await lockContact(tx, contactId)
@@ -51,7 +56,7 @@ export async function placeOption(tx: Tx, body: Body<typeof routes.placeOption>)
     )
     .execute()
   await holdForOption(tx, option, units)
-  await announceOption(tx, option, 'optionPlaced', actor.id)
+  await announceOption(tx, option, 'optionPlaced', actor.id, units)
   return option.id
 }
 

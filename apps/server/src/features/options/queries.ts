@@ -3,25 +3,27 @@ import { notFound } from '@crm/domain/errors'
 import type { listOptions, Option } from '@crm/domain/options/contract'
 import { actionsOnOption } from '@crm/domain/options/policy'
 import type { Query } from '@crm/domain/route'
-import { wordsOf } from '@crm/domain/search-text'
 import { type InferResult, sql } from 'kysely'
 import type { Reader } from '../../access/actor.ts'
+import { namesUnitOrContact } from '../../access/deal-search.ts'
 import { visibleOptions, visibleUsers } from '../../access/scopes.ts'
 import { optionStatus } from '../../access/statuses.ts'
 import { paginate } from '../../platform/database/paginate.ts'
-import { hasEveryWord } from '../../platform/database/sql.ts'
+import { isAnyOf } from '../../platform/database/sql.ts'
 
 export function findOptions(reader: Reader, query: Query<typeof listOptions>) {
-  let found = options(reader)
+  let found = visibleOptions(reader)
   if (query.contactId) found = found.where('options.contactId', '=', query.contactId)
   if (query.unitId) found = found.where('options.unitId', '=', query.unitId)
-  if (query.status) found = found.where(optionStatus(reader.now), 'in', query.status)
-  if (query.q) {
-    found = found.where(
-      hasEveryWord(sql`concat_ws(' ', units.lot_search, contacts.sort_name)`, wordsOf(query.q)),
-    )
-  }
-  return paginate(reader, found, query, {
+  // The stored status has an index, and differs only while a lapsed option is still `active`.
+  if (query.status)
+    found = found
+      .where(isAnyOf('options.status', [...query.status, 'active']))
+      .where(optionStatus(reader.now), 'in', query.status)
+  if (query.q) found = found.where(namesUnitOrContact(reader, 'options', query.q))
+  return paginate(reader, options(reader, found), query, {
+    counted: found,
+    scattered: Boolean(query.q),
     by: ['options.createdAt', 'options.id'],
     order: 'desc',
     present: (row) => present(reader, row),
@@ -39,8 +41,8 @@ export async function getOption(reader: Reader, id: string): Promise<Option> {
 
 const frozenPrice = sql<number>`(select sum(price)::bigint from option_lines where option_id = options.id)`
 
-function options(reader: Reader) {
-  return visibleOptions(reader)
+function options(reader: Reader, found = visibleOptions(reader)) {
+  return found
     .innerJoin('units', 'units.id', 'options.unitId')
     .innerJoin('projects', 'projects.id', 'options.projectId')
     .innerJoin('users', 'users.id', 'options.userId')

@@ -3,19 +3,22 @@ import { notFound } from '@crm/domain/errors'
 import type { listRegistrations, Registration } from '@crm/domain/registrations/contract'
 import type { Query } from '@crm/domain/route'
 import { wordsOf } from '@crm/domain/search-text'
-import { type InferResult, sql } from 'kysely'
+import { type InferResult, sql, type SqlBool } from 'kysely'
 import type { Reader } from '../../access/actor.ts'
+import { contactsNamed } from '../../access/deal-search.ts'
 import { visibleRegistrations } from '../../access/scopes.ts'
 import { registrationStatus } from '../../access/statuses.ts'
 import { paginate } from '../../platform/database/paginate.ts'
-import { hasEveryWord } from '../../platform/database/sql.ts'
 import { type Claim, claimsOn, identityOf, isHeldByAnother } from './claims.ts'
 
 export function findRegistrations(reader: Reader, query: Query<typeof listRegistrations>) {
   const { contactId, projectId } = query
-  let found = registrations(reader).where(({ and }) => and({ contactId, projectId }))
-  if (query.q) found = found.where(hasEveryWord(sql.ref('sortName'), wordsOf(query.q)))
-  return paginate(reader, found, query, {
+  let found = visibleRegistrations(reader).where(({ and }) => and({ contactId, projectId }))
+  for (const word of query.q ? wordsOf(query.q) : [])
+    found = found.where(sql<SqlBool>`contact_id in ${contactsNamed(reader, word)}`)
+  return paginate(reader, registrations(reader, found), query, {
+    counted: found,
+    scattered: Boolean(query.q),
     by: ['registrations.createdAt', 'registrations.id'],
     order: 'desc',
     present,
@@ -41,8 +44,8 @@ export async function partnersHolding(reader: Reader, claim: Claim) {
   return { partners: claims.map(({ name, expiresAt }) => ({ name, until: expiresAt.toISOString() })) }
 }
 
-function registrations(reader: Reader) {
-  return visibleRegistrations(reader)
+function registrations(reader: Reader, found = visibleRegistrations(reader)) {
+  return found
     .innerJoin('projects', 'projects.id', 'registrations.projectId')
     .innerJoin('users', 'users.id', 'registrations.partnerId')
     .innerJoin('contacts', 'contacts.id', 'registrations.contactId')

@@ -3,23 +3,20 @@ import { notFound } from '@crm/domain/errors'
 import type { Query } from '@crm/domain/route'
 import type { DiscountRequest, listDiscountRequests } from '@crm/domain/sales/discount-contract'
 import { actionsOnDiscountRequest } from '@crm/domain/sales/policy'
-import { wordsOf } from '@crm/domain/search-text'
-import { type InferResult, sql } from 'kysely'
+import { type InferResult } from 'kysely'
 import type { Reader } from '../../access/actor.ts'
+import { namesUnitOrContact } from '../../access/deal-search.ts'
 import { visibleDiscountRequests } from '../../access/scopes.ts'
 import { paginate } from '../../platform/database/paginate.ts'
-import { hasEveryWord, isAnyOf } from '../../platform/database/sql.ts'
+import { isAnyOf } from '../../platform/database/sql.ts'
 
 export function findDiscountRequests(reader: Reader, query: Query<typeof listDiscountRequests>) {
-  let found = discountRequests(reader)
+  let found = visibleDiscountRequests(reader)
   if (query.unitId) found = found.where('unitId', '=', query.unitId)
   if (query.status) found = found.where(isAnyOf('discountRequests.status', query.status))
-  if (query.q) {
-    found = found.where(
-      hasEveryWord(sql`concat_ws(' ', units.lot_search, contacts.sort_name)`, wordsOf(query.q)),
-    )
-  }
-  return paginate(reader, found, query, {
+  if (query.q) found = found.where(namesUnitOrContact(reader, 'discountRequests', query.q))
+  return paginate(reader, discountRequests(reader, found), query, {
+    counted: found,
     by: ['discountRequests.createdAt', 'discountRequests.id'],
     order: 'desc',
     present: (row) => present(reader, row),
@@ -31,8 +28,8 @@ export async function getDiscountRequest(reader: Reader, id: string): Promise<Di
   return present(reader, row ?? notFound())
 }
 
-function discountRequests(reader: Reader) {
-  return visibleDiscountRequests(reader)
+function discountRequests(reader: Reader, found = visibleDiscountRequests(reader)) {
+  return found
     .innerJoin('units', 'units.id', 'discountRequests.unitId')
     .innerJoin('projects', 'projects.id', 'discountRequests.projectId')
     .innerJoin('contacts', 'contacts.id', 'discountRequests.contactId')

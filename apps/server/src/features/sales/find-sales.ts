@@ -6,23 +6,30 @@ import { saleSteps } from '@crm/domain/sales/steps'
 import { wordsOf } from '@crm/domain/search-text'
 import { type Expression, sql, type SqlBool } from 'kysely'
 import type { Reader } from '../../access/actor.ts'
+import { visibleSales } from '../../access/scopes.ts'
 import { paginate } from '../../platform/database/paginate.ts'
 import { contains, isAnyOf, rankIn } from '../../platform/database/sql.ts'
 import { presentSummary, saleSummaries } from './summaries.ts'
 
 export function findSales(reader: Reader, query: Query<typeof listSales>) {
-  let found = saleSummaries(reader)
+  const found = filteredSales(reader, query)
+  return paginate(reader, saleSummaries(reader, found), query, {
+    by: [...sortKeys[query.sort], 'sales.id'],
+    order: query.order,
+    counted: found,
+    scattered: Boolean(query.q),
+    present: (row) => presentSummary(reader, row),
+  })
+}
+
+export function filteredSales(reader: Reader, query: Partial<Query<typeof listSales>>) {
+  let found = visibleSales(reader)
   if (query.step) found = found.where(isAnyOf('sales.step', query.step))
   if (query.projectId) found = found.where('sales.projectId', '=', query.projectId)
   if (query.contactId) found = found.where(boughtBy(query.contactId))
   if (query.owner === 'mine')
     found = found.where(sql<SqlBool>`${reader.actor.id} in (sales.user_id, sales.partner_id)`)
-  if (query.q) found = found.where(matches(reader, query.q))
-  return paginate(reader, found, query, {
-    by: [...sortKeys[query.sort], 'sales.id'],
-    order: query.order,
-    present: (row) => presentSummary(reader, row),
-  })
+  return query.q ? found.where(matches(reader, query.q)) : found
 }
 
 const sortKeys: Record<SaleSort, (string | Expression<unknown>)[]> = {

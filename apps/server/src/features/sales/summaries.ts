@@ -7,8 +7,8 @@ import type { Reader } from '../../access/actor.ts'
 import { visibleSales } from '../../access/scopes.ts'
 
 /** The sales in scope, each with all that its summary needs. */
-export function saleSummaries(reader: Reader) {
-  return visibleSales(reader)
+export function saleSummaries(reader: Reader, sales = visibleSales(reader)) {
+  return sales
     .innerJoin('units', 'units.id', 'sales.unitId')
     .innerJoin('projects', 'projects.id', 'sales.projectId')
     .innerJoin('users as owner', 'owner.id', 'sales.userId')

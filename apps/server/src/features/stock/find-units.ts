@@ -3,12 +3,12 @@ import type { Query } from '@crm/domain/route'
 import { fold, withoutTheWordLot, wordsOf } from '@crm/domain/search-text'
 import type { listUnits, UnitSort, UnitSummary } from '@crm/domain/stock/unit-contract'
 import { unitTypes } from '@crm/domain/stock/units'
-import { type Expression, type InferResult, sql, type SqlBool } from 'kysely'
+import { type Expression, sql, type SqlBool } from 'kysely'
 import type { Reader } from '../../access/actor.ts'
 import { visibleUnits } from '../../access/scopes.ts'
 import { unitStatus } from '../../access/statuses.ts'
 import { paginate } from '../../platform/database/paginate.ts'
-import { contains, hasEveryWord, isAnyOf, rankIn } from '../../platform/database/sql.ts'
+import { contains, hasEveryWord, isAnyOf, isoTime, rankIn } from '../../platform/database/sql.ts'
 
 const sortKeys: Record<UnitSort, (string | Expression<unknown>)[]> = {
   lot: ['units.lotSort'],
@@ -19,27 +19,32 @@ const sortKeys: Record<UnitSort, (string | Expression<unknown>)[]> = {
 }
 
 export function findUnits(reader: Reader, query: Query<typeof listUnits>) {
-  const { projectId, type, floor, status, minPrice, maxPrice, q } = query
-  let found = unitSummaries(reader)
+  const found = filteredUnits(reader, query)
+  return paginate(reader, unitSummaries(reader, found), query, {
+    by: [...sortKeys[query.sort], 'units.id'],
+    order: query.order,
+    counted: found,
+    present: (unit): UnitSummary => unit,
+  })
+}
+
+export function filteredUnits(reader: Reader, filters: Partial<Query<typeof listUnits>>) {
+  const { projectId, type, floor, status, minPrice, maxPrice, q } = filters
+  let found = visibleUnits(reader)
   if (projectId) found = found.where('units.projectId', '=', projectId)
   if (type) found = found.where(isAnyOf('units.type', type))
   if (floor) found = found.where(isAnyOf('units.floor', floor))
   if (status) found = found.where(sql<SqlBool>`${unitStatus(reader.now)} = any(${status})`)
   if (minPrice !== undefined) found = found.where('units.price', '>=', minPrice)
   if (maxPrice !== undefined) found = found.where('units.price', '<=', maxPrice)
-  if (q) found = found.where(contains(sql.ref('units.lotSearch'), fold(q)))
-  return paginate(reader, found, query, {
-    by: [...sortKeys[query.sort], 'units.id'],
-    order: query.order,
-    present: summarizeUnit,
-  })
+  return q ? found.where(contains(sql.ref('units.lotSearch'), fold(q))) : found
 }
 
 /** Finds `A33`, and `A33 erdre` among the lots of that name. */
-export async function searchUnits(reader: Reader, typed: string, limit: number): Promise<UnitSummary[]> {
+export function searchUnits(reader: Reader, typed: string, limit: number): Promise<UnitSummary[]> {
   const words = wordsOf(withoutTheWordLot(typed))
   const lot = sql.ref('units.lotSearch')
-  const rows = await unitSummaries(reader)
+  return unitSummaries(reader)
     .where(({ or }) => or(words.map((word) => contains(lot, word))))
     .where(
       hasEveryWord(
@@ -52,30 +57,26 @@ export async function searchUnits(reader: Reader, typed: string, limit: number):
     .orderBy('units.id')
     .limit(limit)
     .execute()
-  return rows.map(summarizeUnit)
 }
 
-export function unitSummaries(reader: Reader) {
+export function unitSummaries(reader: Reader, units = visibleUnits(reader)) {
   const { actor, now } = reader
   const saleInView = isTeam(actor)
     ? sql`true`
     : sql`exists (select from sales where id = units.sale_id and partner_id = ${actor.id})`
-  return visibleUnits(reader)
-    .select(['units.id', 'projectId', 'lot', 'building', 'type', 'floor', 'surfaceM2', 'outdoorM2'])
-    .select(['orientation', 'price', 'vatRate', 'homeId', 'planFileId', 'updatedAt'])
+  return units
+    .select(SUMMARY)
     .select([
       unitStatus(now).as('status'),
-      sql<string>`(select name from projects where id = units.project_id)`.as('projectName'),
       sql<boolean>`coalesce(units.hold = 'pending' and ${saleInView}, false)`.as('reservationPending'),
     ])
 }
 
-export function summarizeUnit({
-  planFileId,
-  updatedAt,
-  ...unit
-}: InferResult<ReturnType<typeof unitSummaries>>[number]): UnitSummary {
+const SUMMARY = [
+  ...(['units.id', 'projectId', 'lot', 'building', 'type', 'floor', 'surfaceM2', 'outdoorM2'] as const),
+  ...(['orientation', 'price', 'vatRate', 'homeId'] as const),
+  isoTime('updatedAt').as('updatedAt'),
+  sql<string>`(select name from projects where id = units.project_id)`.as('projectName'),
   // The file's id makes a replaced plan a new address.
-  const planUrl = planFileId && `/api/units/${unit.id}/plan?v=${planFileId}`
-  return { ...unit, planUrl, updatedAt: updatedAt.toISOString() }
-}
+  sql<string | null>`'/api/units/' || units.id || '/plan?v=' || plan_file_id`.as('planUrl'),
+]

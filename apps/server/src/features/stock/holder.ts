@@ -13,13 +13,12 @@ export type Holder =
 export async function lockUnitRows(tx: WorkTx, unitIds: string[]): Promise<Row<'units'>[]> {
   const lock = tx.db
     .selectFrom('units')
-    .selectAll()
     .where(({ or }) => or([isAnyOf('id', unitIds), isAnyOf('homeId', unitIds)]))
     .orderBy('id')
     .forNoKeyUpdate()
   // A statement that waited for a lock does not see an annex attached meanwhile. The second one does.
-  await lock.execute()
-  return lock.execute()
+  await lock.select('id').execute()
+  return lock.selectAll().execute()
 }
 
 /** The units must be locked. */

@@ -2,8 +2,8 @@ import { notFound } from '@crm/domain/errors'
 import { missingLegalDetails } from '@crm/domain/french-law/contract-details'
 import type { PageQuery } from '@crm/domain/route'
 import { wordsOf } from '@crm/domain/search-text'
-import type { Project, ProjectSummary, UnitCounts } from '@crm/domain/stock/project-contract'
-import { annexTypes } from '@crm/domain/stock/units'
+import type { Project, ProjectSummary } from '@crm/domain/stock/project-contract'
+import { annexTypes, type UnitStatus } from '@crm/domain/stock/units'
 import { type InferResult, sql, type SqlBool } from 'kysely'
 import type { Reader } from '../../access/actor.ts'
 import { visibleProjects, visibleUnits } from '../../access/scopes.ts'
@@ -50,24 +50,30 @@ export async function getProject(reader: Reader, id: string): Promise<Project> {
   }
 }
 
+const isHome = sql`units.type not in (${sql.join(annexTypes.map((type) => sql.lit(type)))})`
+
 function projects(reader: Reader) {
+  // Grouped as the index `units_by_holder` is ordered, so a status is worked out for each group, not each home.
   const homes = visibleUnits(reader)
-    .select(unitStatus(reader.now).as('status'))
-    .where(sql<SqlBool>`units.project_id = projects.id`)
-    .where('units.type', 'not in', annexTypes)
-  const counts = sql<UnitCounts & { withheld: number }>`(select json_build_object(
-    'available', count(*) filter (where status = 'available'),
-    'optioned', count(*) filter (where status = 'optioned'),
-    'reserved', count(*) filter (where status = 'reserved'),
-    'sold', count(*) filter (where status in ('sold', 'delivered')),
-    'withheld', count(*) filter (where status = 'withheld')
-  ) from ${homes} as homes)`
+    .select([unitStatus(reader.now).as('status'), sql`count(*)`.as('size')])
+    .where(sql<SqlBool>`units.project_id = projects.id and ${isHome}`)
+    .groupBy(['hold', 'withheld', 'heldUntil'])
+  const counts = sql<Partial<Record<UnitStatus, number>> | null>`(
+    select json_object_agg(status, size) from (select status, sum(size) as size from ${homes} as homes group by 1) as totals
+  )`
   return visibleProjects(reader).selectAll('projects').select(counts.as('counts'))
 }
 
 function summarize(row: InferResult<ReturnType<typeof projects>>[number]): ProjectSummary {
   const { id, orgId, name, city, deliveryQuarter, status } = row
-  const { withheld: withheldCount, ...counts } = row.counts
+  const {
+    available = 0,
+    optioned = 0,
+    reserved = 0,
+    sold = 0,
+    delivered = 0,
+    withheld = 0,
+  } = row.counts ?? {}
   return {
     id,
     orgId,
@@ -75,8 +81,8 @@ function summarize(row: InferResult<ReturnType<typeof projects>>[number]): Proje
     city,
     deliveryQuarter,
     status,
-    counts,
-    withheldCount,
+    counts: { available, optioned, reserved, sold: sold + delivered },
+    withheldCount: withheld,
     createdAt: row.createdAt.toISOString(),
   }
 }

@@ -1,6 +1,6 @@
 import { SNAPSHOT_LIMITS } from '@crm/domain/offline/contract'
 import type { Reader } from '../../access/actor.ts'
-import { summarizeUnit, unitSummaries } from './find-units.ts'
+import { unitSummaries } from './find-units.ts'
 import { getProject } from './project-queries.ts'
 
 export async function projectSnapshot(reader: Reader, id: string) {
@@ -12,5 +12,5 @@ export async function projectSnapshot(reader: Reader, id: string) {
     .orderBy('id')
     .limit(limit + 1)
     .execute()
-  return { project, units: rows.slice(0, limit).map(summarizeUnit), truncated: rows.length > limit }
+  return { project, units: rows.slice(0, limit), truncated: rows.length > limit }
 }

@@ -3,7 +3,7 @@ import type { UnitEvent } from '@crm/domain/stock/unit-contract'
 import { sql } from 'kysely'
 import type { Reader } from '../../access/actor.ts'
 import { visibleUnitEvents, visibleUnits } from '../../access/scopes.ts'
-import { summarizeUnit, unitSummaries } from './find-units.ts'
+import { unitSummaries } from './find-units.ts'
 
 const HISTORY_LENGTH = 100
 
@@ -38,7 +38,7 @@ export async function getUnitRecord(reader: Reader, id: string) {
     .execute()
 
   return {
-    ...summarizeUnit(summary),
+    ...summary,
     planContentType,
     withheld,
     home: linked.find((unit) => unit.id === summary.homeId) ?? null,

@@ -1,3 +1,4 @@
+import type { Writable } from 'node:stream'
 import { id } from '@crm/domain/fields'
 import { type ChannelEvents, projectTopic, userTopic } from '@crm/domain/live/channel'
 import type { WebSocket } from '@fastify/websocket'
@@ -10,6 +11,8 @@ import { type Frame, parseFrame, type Ref, replyTo } from './frames.ts'
 
 // The client beats every 30 seconds, or every minute in a hidden tab.
 const SILENCE_MS = 150_000
+/** A launch sends each of hundreds of sockets dozens of events. Those this close together share one write. */
+const GATHER_MS = 50
 const MAX_UNSENT_BYTES = 1024 * 1024
 const MAX_WAITING_FRAMES = 2000
 const CLOSE = { malformed: 1003, signedOut: 4401, tryAgain: 1013 }
@@ -19,14 +22,21 @@ export class Connection {
   actor: Actor
   readonly #runtime: Runtime
   readonly #socket: WebSocket
+  readonly #wire: Writable
   readonly #token: string
   readonly #joins = new Map<string, Ref>()
   #turn = Promise.resolve()
   #waiting = 0
 
-  constructor(runtime: Runtime, socket: WebSocket, token: string, actor: Actor) {
+  constructor(
+    runtime: Runtime,
+    { socket, wire }: { socket: WebSocket; wire: Writable },
+    token: string,
+    actor: Actor,
+  ) {
     this.#runtime = runtime
     this.#socket = socket
+    this.#wire = wire
     this.#token = token
     this.actor = actor
     const silence = setTimeout(() => socket.terminate(), SILENCE_MS)
@@ -38,7 +48,12 @@ export class Connection {
   }
 
   push<Event extends keyof ChannelEvents>(topic: string, event: Event, payload: ChannelEvents[Event]): void {
-    if (this.#joins.has(topic)) this.#send([null, null, topic, event, payload])
+    if (!this.#joins.has(topic)) return
+    if (this.#wire.writableCorked === 0) {
+      this.#wire.cork()
+      setTimeout(() => this.#wire.uncork(), GATHER_MS)
+    }
+    this.#send([null, null, topic, event, payload])
   }
 
   /** Reads the user again, and drops the socket or the topics that are no longer theirs. */

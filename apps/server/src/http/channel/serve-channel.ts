@@ -41,7 +41,7 @@ export async function serveChannel(app: FastifyInstance, runtime: Runtime): Prom
 
   app.get(`${SOCKET_PATH}/websocket`, { websocket: true, onRequest }, (socket, request) => {
     const { actor } = contextOf({ runtime, request })
-    const connection = new Connection(runtime, socket, socketToken(request), actor)
+    const connection = new Connection(runtime, { socket, wire: request.socket }, socketToken(request), actor)
     const hub = hubs.get(actor.orgId) ?? new Hub()
     hubs.set(actor.orgId, hub)
     hub.add(connection)

@@ -1,7 +1,8 @@
-import { CamelCasePlugin, Kysely } from 'kysely'
+import { Kysely } from 'kysely'
 import type { Log } from '../log.ts'
 import type { Settings } from '../settings.ts'
 import type { Engine } from './engine.ts'
+import { readingCamelCase, writingSnakeCase } from './naming.ts'
 import type { Tables } from './tables.ts'
 
 export type Db = Kysely<Tables>
@@ -22,8 +23,8 @@ export async function openDatabase(
     ? await (await import('./postgres.ts')).connectPostgres(databaseUrl, log)
     : await (await import('./embedded.ts')).openEmbedded(dataDir)
   const db = new Kysely<Tables>({
-    dialect: engine.dialect,
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    dialect: writingSnakeCase(engine.dialect),
+    plugins: [readingCamelCase],
   })
   async function close() {
     await db.destroy()

@@ -3,52 +3,103 @@ import { MAX_TOTAL, type Page, type PageQuery, type SortOrder } from '@crm/domai
 import { type Expression, type SelectQueryBuilder, sql, type SqlBool } from 'kysely'
 import type { Db } from './database.ts'
 
-interface Listing<Row, Item> {
-  /** Columns or expressions, never null. The last must be unique. */
+interface Listing<Row, Item, DB, Table extends keyof DB> {
+  /** Columns or expressions, never null. The last is the record's id. */
   by: (string | Expression<unknown>)[]
   order: SortOrder
   present: (row: Row) => Item
+  /** The same rows as the query's, without the joins that only add names. */
+  counted?: SelectQueryBuilder<DB, Table, object>
+  /** For a text search in a large table, whose matches may all lie at the far end of the sort's index. */
+  scattered?: boolean
 }
 
 /** One page of a query. The cursor holds the last row's sort keys, so a deep page costs what the first does. */
-export async function paginate<DB, Table extends keyof DB, Row, Item>(
+export async function paginate<DB, Table extends keyof DB, Row, Item, Plain, Main extends keyof Plain>(
   { db }: { db: Db },
   query: SelectQueryBuilder<DB, Table, Row>,
   { limit, cursor }: PageQuery,
-  { by, order, present }: Listing<Row, Item>,
+  { by, order, present, counted, scattered }: Listing<Row, Item, Plain, Main>,
 ): Promise<Page<Item>> {
   const keys = by.map((key) => (typeof key === 'string' ? sql.ref(key) : key))
-  let page = query
-    .select(sql<string[]>`array[${sql.join(keys.map((key) => sql`(${key})::text`))}]`.as('sortKeys'))
-    .limit(limit + 1)
-  for (const key of keys) page = page.orderBy(key, order)
-  if (cursor) {
-    const after = sql.join(decodeCursor(cursor, keys.length))
-    page = page.where(sql<SqlBool>`(${sql.join(keys)}) ${order === 'asc' ? sql`>` : sql`<`} (${after})`)
+  const window = {
+    keys,
+    order,
+    limit: limit + 1,
+    after: cursor ? decodeCursor(cursor, keys.length) : undefined,
+  }
+  const all = ((counted ?? query) as typeof query).clearSelect().limit(sql.lit(MAX_TOTAL + 1))
+
+  async function select() {
+    const matches = scattered ? await pickAmongMatches(db, all, window) : undefined
+    const inPage =
+      matches && matches.total <= MAX_TOTAL
+        ? sql<SqlBool>`${keys.at(-1)} = any(${matches.ids})`
+        : isAfter(window)
+    const rows = await query
+      .select(sql<string>`json_build_array(${sql.join(keys)})::text`.as('sortKeys'))
+      .where(inPage)
+      .modifyEnd(firstRows(window))
+      .execute()
+    const total = matches?.total ?? (rows.length > limit || cursor ? await count(db, all) : rows.length)
+    return { total, rows: rows as (Row & { sortKeys?: string })[] }
   }
 
-  const rows = await page.execute().catch((error: unknown) => {
+  const { rows, total } = await select().catch((error: unknown) => {
     if (cursor && isDataException(error)) refuseCursor()
     throw error
   })
-  const more = rows.length > limit
-  const total = more || cursor ? await count(db, query) : rows.length
-  const shown = rows.slice(0, limit) as (Row & { sortKeys: string[] })[]
+  const shown = rows.slice(0, limit)
+  const nextCursor = rows.length > limit ? encodeCursor(shown.at(-1)?.sortKeys) : null
+  // Blanked, since taking a key out of every row is slow. JSON leaves it out.
+  for (const row of shown) row.sortKeys = undefined
   return {
-    items: shown.map(({ sortKeys: _, ...row }) => present(row as Row)),
+    items: shown.map(present),
     total: Math.min(total, MAX_TOTAL),
     totalCapped: total > MAX_TOTAL,
-    nextCursor: more ? Buffer.from(shown.at(-1)?.sortKeys.join('\0') ?? '').toString('base64url') : null,
+    nextCursor,
   }
 }
 
-async function count<DB, Table extends keyof DB, Row>(db: Db, query: SelectQueryBuilder<DB, Table, Row>) {
-  const capped = query
-    .clearSelect()
-    .select(sql.lit(1).as('one'))
-    .limit(MAX_TOTAL + 1)
-  const { rows } = await sql<{ total: number }>`select count(*) as total from ${capped} as capped`.execute(db)
+interface Window {
+  keys: Expression<unknown>[]
+  order: SortOrder
+  limit: number
+  after?: string[]
+}
+
+function isAfter({ keys, order, after }: Window) {
+  if (!after) return sql<SqlBool>`true`
+  return sql<SqlBool>`(${sql.join(keys)}) ${order === 'asc' ? sql`>` : sql`<`} (${sql.join(after)})`
+}
+
+// The limit is written out, so that a prepared statement is planned for it.
+function firstRows({ keys, order, limit }: Window) {
+  return sql`order by ${sql.join(keys, sql.raw(` ${order}, `))} ${sql.raw(order)} limit ${sql.lit(limit)}`
+}
+
+async function count<DB, Table extends keyof DB>(db: Db, all: SelectQueryBuilder<DB, Table, object>) {
+  const { rows } = await sql<{ total: number }>`select count(*) as total from ${all} as capped`.execute(db)
   return rows[0]?.total ?? 0
+}
+
+/** Finds the matches first and sorts them after, which counts them too. */
+async function pickAmongMatches<DB, Table extends keyof DB>(
+  db: Db,
+  all: SelectQueryBuilder<DB, Table, object>,
+  window: Window,
+) {
+  const found = all.select(window.keys.map((key, index) => sql`${key}`.as(`key${index}`)))
+  const among = { ...window, keys: window.keys.map((_, index) => sql.ref(`key${index}`)) }
+  const { rows } = await sql<{ total: number; ids: string[] }>`with matches as materialized ${found}
+    select count(*) as total,
+      to_json(array(select ${among.keys.at(-1)} from matches where ${isAfter(among)} ${firstRows(among)})) as ids
+    from matches`.execute(db)
+  return rows[0]
+}
+
+function encodeCursor(sortKeys = '[]'): string {
+  return Buffer.from((JSON.parse(sortKeys) as unknown[]).join('\0')).toString('base64url')
 }
 
 function decodeCursor(cursor: string, keyCount: number): string[] {

@@ -1,16 +1,26 @@
-import { PostgresDialect } from 'kysely'
+import { CompiledQuery, PostgresDialect } from 'kysely'
 import pg from 'pg'
 import type { Log } from '../log.ts'
 import { StartupError } from '../startup-error.ts'
 import { type Engine, parsers } from './engine.ts'
 import { listenOnPostgres } from './postgres-listener.ts'
+import { preparingStatements } from './prepared-statements.ts'
 
 const OLDEST_VERSION = 15
+// Our queries are many and short, and their data is in memory: compiling one or splitting it costs more than it saves.
+const TUNING = 'set jit = off; set max_parallel_workers_per_gather = 0; set random_page_cost = 1.1'
+/** A connection's prepared statements end with it. */
+const IDLE_MS = 4 * 60_000
 
 export async function connectPostgres(connectionString: string, log: Log): Promise<Engine> {
   const types = new pg.TypeOverrides()
   for (const [oid, parser] of Object.entries(parsers)) types.setTypeParser(Number(oid), parser)
-  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 10_000 })
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    connectionTimeoutMillis: 10_000,
+    idleTimeoutMillis: IDLE_MS,
+  })
   // Without a listener, a connection that the server drops would end the process.
   pool.on('error', (error) => log.warn({ err: error }, 'lost an idle database connection'))
   pool.on('connect', (client) => client.on('error', () => {}))
@@ -22,7 +32,11 @@ export async function connectPostgres(connectionString: string, log: Log): Promi
     throw new StartupError(`DATABASE_URL cannot be used: ${describe(error)}`, { cause: error })
   }
   return {
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({
+      pool: preparingStatements(pool),
+      onCreateConnection: async (connection) =>
+        void (await connection.executeQuery(CompiledQuery.raw(TUNING))),
+    }),
     bossOptions: { connectionString, max: 2 },
     upkeep: [],
     listen: (channel, listener) => listenOnPostgres(connectionString, channel, listener),

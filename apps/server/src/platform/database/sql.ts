@@ -20,9 +20,9 @@ export function hasEveryWord(foldedText: Expression<unknown>, words: string[]) {
   )})`
 }
 
-/** The rank of a column's value in a list, to sort by a business order rather than by spelling. */
+/** The rank of a column's value in a list, to sort by a business order rather than by spelling. An index repeats the list. */
 export function rankIn(column: string, values: readonly string[]) {
-  return sql<number>`array_position(array[${sql.join(values.map((value) => sql.lit(value)))}], ${sql.ref(column)})`
+  return sql<number>`array_position(${sql.lit(`{${values.join()}}`)}::text[], ${sql.ref(column)})`
 }
 
 export const nextVersion = sql<number>`version + 1`
@@ -38,4 +38,9 @@ export function refuseOn(constraint: string, problem: Problem) {
     if (error instanceof Error && 'constraint' in error && error.constraint === constraint) refuse(problem)
     throw error
   }
+}
+
+/** A time as the API gives it. On a long list this costs far less than a `Date` for each row. */
+export function isoTime(column: string) {
+  return sql<string>`to_char(${sql.ref(column)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
 }

@@ -112,13 +112,14 @@ create table contacts (
   foreign key (org_id, owner_id) references users (org_id, id),
   check (first_name <> '' or last_name <> '' or company_name is not null),
   check (email is not null or phone is not null)
-);
+) with (fillfactor = 90);
 create index on contacts (org_id, sort_name, id);
 create index on contacts (org_id, created_at, id);
-create index on contacts (owner_id, sort_name, id);
+create index on contacts (owner_id, sort_name, id) include (org_id);
+create index on contacts (owner_id, created_at, id) include (org_id);
 create index on contacts (org_id, email);
 create index on contacts (org_id, phone);
-create index on contacts using gin (search_text gin_trgm_ops);
+create index on contacts using gin (search_text gin_trgm_ops) with (gin_pending_list_limit = 256);
 
 create table contact_notes (
   id uuid primary key,
@@ -186,6 +187,8 @@ create table projects (
   created_at timestamptz not null,
   unique (org_id, id)
 );
+create index on projects (org_id, search_text, id);
+create index on projects (org_id) where status = 'draft';
 
 create table project_annexes (
   id uuid primary key,
@@ -245,7 +248,15 @@ create table units (
   end)
 );
 create index on units (project_id, lot_sort, id);
+create index units_by_holder on units (project_id, hold, withheld, held_until, org_id)
+  where type not in ('parking', 'cellar');
+create index units_to_count on units (org_id, type, hold, withheld, held_until, project_id);
+create index on units using gin (lot_search gin_trgm_ops) with (gin_pending_list_limit = 256);
 create index on units (org_id, lot_sort, id);
+create index on units
+  (org_id, array_position('{studio,T1,T2,T3,T4,T5,T6,house,parking,cellar}'::text[], type), lot_sort, id);
+create index on units (org_id, coalesce(floor, 0), lot_sort, id);
+create index on units (org_id, surface_m2, lot_sort, id);
 create index on units (org_id, price, id);
 create index on units (home_id) where home_id is not null;
 
@@ -296,6 +307,7 @@ create index on options (expires_at) where status = 'active';
 create index on options (unit_id);
 create index on options (contact_id);
 create index on options (org_id, created_at, id);
+create index on options (org_id, status);
 create index on options (partner_id, created_at, id) where partner_id is not null;
 
 create table option_lines (
@@ -333,7 +345,7 @@ create table discount_requests (
 );
 create index on discount_requests (unit_id);
 create index on discount_requests (contact_id);
-create index on discount_requests (org_id, status, created_at);
+create index on discount_requests (org_id, created_at, id) include (status);
 
 create table sales (
   id uuid primary key,
@@ -366,6 +378,9 @@ create table sales (
 );
 create index on sales (org_id, created_at, id);
 create index on sales (org_id, step, created_at, id);
+create index on sales (
+  org_id, array_position('{submitted,approved,signed,loanOffer,notaryDeed,delivered,cancelled}'::text[], step), created_at, id
+);
 create index on sales (project_id, created_at, id);
 create index on sales (user_id, created_at, id);
 create index on sales (partner_id, created_at, id) where partner_id is not null;
@@ -554,7 +569,7 @@ create table notifications (
   foreign key (org_id, project_id) references projects (org_id, id),
   foreign key (org_id, by_user_id) references users (org_id, id)
 );
-create index on notifications (user_id, at, id);
+create index on notifications (user_id, at, id) include (org_id, project_id);
 create index on notifications (user_id, at, id) where not read;
 
 create table outbox (
@@ -580,6 +595,7 @@ create table outbox (
   check (num_nonnulls(user_id, contact_id) > 0)
 );
 create index on outbox (org_id, created_at, id);
+create index on outbox using gin (recipient gin_trgm_ops) with (gin_pending_list_limit = 256);
 create index on outbox (contact_id) where contact_id is not null;
 create index on outbox (user_id) where user_id is not null;
 create index on outbox (document_id) where document_id is not null;
