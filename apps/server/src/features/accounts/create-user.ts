@@ -3,7 +3,9 @@ import { newId, refuseOn } from '../../platform/database/sql.ts'
 import type { Tables } from '../../platform/database/tables.ts'
 import type { WorkTx } from '../../platform/work.ts'
 
-export async function createUser(tx: WorkTx, user: Omit<Insertable<Tables['users']>, 'id' | 'createdAt'>) {
+export type NewUser = Omit<Insertable<Tables['users']>, 'id' | 'createdAt'>
+
+export async function createUser(tx: WorkTx, user: NewUser) {
   const id = newId()
   await tx.db
     .insertInto('users')

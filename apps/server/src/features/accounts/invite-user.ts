@@ -4,18 +4,20 @@ import { links } from '@crm/domain/links'
 import type { Body } from '@crm/domain/route'
 import { announceChange, type Tx } from '../../access/actor.ts'
 import { visibleUsers } from '../../access/scopes.ts'
+import { nextVersion } from '../../platform/database/sql.ts'
 import { audit, changesOf } from '../audit/record.ts'
+import { emptyInbox } from '../inbox/empty-inbox.ts'
 import { toUser } from '../mail/recipients.ts'
 import { sendMail } from '../mail/send-mail.ts'
-import { createUser } from './create-user.ts'
-import { issueInvitation, voidInvitation } from './invitations.ts'
+import { createUser, type NewUser } from './create-user.ts'
+import { issueInvitation, openInvitationCode, voidInvitation } from './invitations.ts'
 import { namesOfProjects, shareProjects } from './share-projects.ts'
 
 export async function inviteUser(tx: Tx, body: Body<typeof routes.inviteUser>): Promise<string> {
   const { name, email, role, projectIds = null } = body
   const optionQuota = role === 'partner' ? (body.optionQuota ?? null) : null
-  const allProjects = role === 'admin'
-  const id = await createUser(tx, { orgId: tx.actor.orgId, name, email, role, optionQuota, allProjects })
+  const user = { orgId: tx.actor.orgId, name, email, role, optionQuota, allProjects: role === 'admin' }
+  const id = (await replaceLapsedInvitee(tx, user)) ?? (await createUser(tx, user))
   await shareProjects(tx, { id, role }, projectIds)
   await renewInvitation(tx, id)
   await audit(
@@ -47,6 +49,21 @@ export async function revokeInvitation(tx: Tx, id: string): Promise<void> {
   await voidInvitation(tx, { userId: id })
   await audit(tx, 'invitationRevoked', id)
   announceChange(tx, 'settings', { roles: 'admins' })
+}
+
+/** An invitation that was revoked or has expired frees its address, so that a wrong role can be put right. */
+async function replaceLapsedInvitee(tx: Tx, user: NewUser): Promise<string | undefined> {
+  const lapsed = await tx.db
+    .updateTable('users')
+    .set({ ...user, active: true, version: nextVersion })
+    .where(({ and }) => and({ orgId: user.orgId, email: user.email }))
+    .where('passwordHash', 'is', null)
+    .where(openInvitationCode('users', tx.now), 'is', null)
+    .returning('id')
+    .executeTakeFirst()
+  // What was told to the earlier role may not be for this one.
+  if (lapsed) await emptyInbox(tx, lapsed.id)
+  return lapsed?.id
 }
 
 async function userById(tx: Tx, id: string) {

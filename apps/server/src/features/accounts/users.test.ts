@@ -36,6 +36,26 @@ test('an invitation expires after 14 days, and a new one replaces it', async () 
   expect((await accept(renewed.invitationCode)).body.user.id).toBe(user.id)
 })
 
+test('an address invited with the wrong role is invited again once revoked, and keeps nothing of that role', async () => {
+  const { admin, addProject, addUnit } = await newOrganization()
+  const project = await addProject()
+  const { id, email, invitationCode } = await invite(admin, { role: 'admin' })
+  await admin.post('/options', {
+    unitId: (await addUnit(project)).id,
+    contactId: (await addContact(admin)).id,
+  })
+  const asPartner = { name: 'Agence', email, role: 'partner', projectIds: [project.id], optionQuota: 2 }
+  expect(await refusal(admin.try.post('/users', asPartner))).toMatchObject({ code: 'email_in_use' })
+
+  await admin.delete(`/users/${id}/invitation`)
+  const invited = await admin.post('/users', asPartner)
+  expect(invited).toMatchObject({ ...asPartner, id })
+  expect(await refusal(accept(invitationCode))).toMatchObject({ code: 'code_invalid' })
+  const partner = await acceptInvitation(invited.invitationCode)
+  expect((await partner.get('/notifications')).items).toEqual([])
+  expect((await partner.get('/contacts')).items).toEqual([])
+})
+
 test('an e-mail is unique in its organization; staff start with every project and partners with none', async () => {
   const { admin } = await newOrganization()
   expect(
