@@ -3,6 +3,7 @@ import type { Row } from '../../platform/database/tables.ts'
 import type { Job } from '../../platform/jobs.ts'
 import { transact, type Work, type WorkTx } from '../../platform/work.ts'
 import { letterOf } from './letter.ts'
+import { mailIsOutdated } from './outdated.ts'
 
 const MINUTES_BEFORE_RETRY = [1, 5, 30]
 
@@ -13,10 +14,11 @@ export const mailJob: Job<{ mailId: string }> = {
       .selectFrom('outbox')
       .innerJoin('organizations', 'organizations.id', 'outbox.orgId')
       .selectAll('outbox')
-      .select('organizations.name as orgName')
+      .select(['organizations.name as orgName', mailIsOutdated(work.now).as('outdated')])
       .where(({ and }) => and({ 'outbox.id': mailId, status: 'queued' }))
       .executeTakeFirst()
     if (!mail) return
+    if (mail.outdated) return transact(work, (tx) => keepUnsent(tx, mail))
     const failure = await attempt(work, mail)
     await transact(work, (tx) => recordAttempt(tx, mail, failure))
   },
@@ -41,6 +43,11 @@ async function attempt(
     () => null,
     (error: unknown) => (error instanceof Error ? error.message : String(error)).slice(0, 300),
   )
+}
+
+async function keepUnsent(tx: WorkTx, { id, orgId }: Row<'outbox'>): Promise<void> {
+  await tx.db.updateTable('outbox').set({ status: 'kept' }).where('id', '=', id).execute()
+  signalOutbox(tx, orgId)
 }
 
 async function recordAttempt(tx: WorkTx, mail: Row<'outbox'>, failure: string | null): Promise<void> {

@@ -130,13 +130,32 @@ test('a failed invitation or request is flagged on the buyer or the document, an
   expect(await flags()).toEqual([false, false])
 })
 
+test('mail that waited is not sent once its invitation is revoked or replaced, or its request withdrawn', async () => {
+  const { admin, sale } = await approvedSale()
+  await deliver()
+  const [revoked, replaced] = [await invite(admin), await invite(admin)]
+  const request = await admin.post(`/sales/${sale.id}/requests`, { name: 'Passeport', dueOn: '2027-02-01' })
+  refusing = true
+  await deliver()
+
+  await admin.delete(`/users/${revoked.id}/invitation`)
+  await admin.delete(`/documents/${request.id}`)
+  const { invitationCode } = await admin.post(`/users/${replaced.id}/invitation`)
+  refusing = false
+  expect((await deliver()).map(codeIn)).toEqual([invitationCode])
+  expect((await admin.get(`/outbox?q=${revoked.email}`)).items).toMatchObject([{ status: 'kept' }])
+})
+
 test('a buyer is written to in their own language, with a link to the portal once they have an account', async () => {
   const { admin, sale, joinAsBuyer } = await approvedSale({ language: 'en' })
+  const mails = await deliver()
   const buyer = await joinAsBuyer()
   const request = await admin.post(`/sales/${sale.id}/requests`, { name: 'Passport', dueOn: '2027-02-01' })
+  mails.push(...(await deliver()))
   await buyer.post(`/documents/${request.id}/file`, file('scan.png', png()))
   await admin.post(`/documents/${request.id}/review`, { accepted: false, reason: 'Blurred' })
-  const texts = Object.fromEntries((await deliver()).map(({ subject, text }) => [subject, text]))
+  mails.push(...(await deliver()))
+  const texts = Object.fromEntries(mails.map(({ subject, text }) => [subject, text]))
   expect(texts).toEqual({
     'Follow your purchase with Atelier Habitat': expect.stringContaining('/invitation?code='),
     'Document to send: Passport': expect.stringMatching(`1 February 2027[^]*/portal\\?saleId=${sale.id}`),

@@ -29,12 +29,12 @@ export const mails: Record<Language, Mails> = {
     ],
     buyerInvitation: ({ org }) => [
       `Follow your purchase with ${org}`,
-      `${org} has approved your reservation. In your own space you can read your contract, follow each step, send documents and write to the team.`,
+      `${org} has approved your reservation. In your portal you can read your contract, follow each step, send documents and write to the team.`,
       'The link is for you alone. It works once, and for 14 days at most.',
     ],
     passwordReset: ({ org }) => [
       `Choose a new password for ${org}`,
-      `A new password was asked for your account with ${org}. The link works once, for two hours.`,
+      `A new password was requested for your account with ${org}. The link works once, for two hours.`,
       'If you did not ask for it, do nothing: your password stays as it is.',
     ],
     emailChanged: ({ org }) => [
@@ -96,7 +96,7 @@ export const greeting: Record<Language, (name: string) => string> = {
 export const buttons: Record<Language, Partial<Record<MailKind, string>>> = {
   en: {
     userInvitation: 'Create my account',
-    buyerInvitation: 'Open my space',
+    buyerInvitation: 'Open my portal',
     passwordReset: 'Choose a password',
     fileRequested: 'Send the document',
     fileRefused: 'Send it again',
@@ -106,6 +106,6 @@ export const buttons: Record<Language, Partial<Record<MailKind, string>>> = {
     buyerInvitation: 'Ouvrir mon espace',
     passwordReset: 'Choisir un mot de passe',
     fileRequested: 'Envoyer le document',
-    fileRefused: 'Le renvoyer',
+    fileRefused: 'Renvoyer le document',
   },
 }
