@@ -1,5 +1,6 @@
+import { joinWith } from '../apps/server/test/records.ts'
 import { png } from '../apps/server/test/samples.ts'
-import { expect, signIn, test } from './support/fixtures.ts'
+import { addContact, expect, reservation, signIn, test } from './support/fixtures.ts'
 import { approvedSale } from './support/sales.ts'
 import { button, dialog, field, link, pickFile, shown } from './support/screen.ts'
 
@@ -67,6 +68,30 @@ test('the buyer reads what is written for them and nothing else, and their answe
   await expect(shown(page, '<b>Thank you</b>')).toBeVisible()
 })
 
+test('a message’s notification opens a long discussion at its end, and the others of that discussion are read', async ({
+  org,
+  client,
+  openPage,
+}) => {
+  const { staff, sale, buyer } = await approvedSale(org, client)
+  for (let count = 1; count <= 15; count++)
+    await org.admin.post(`/sales/${sale.id}/messages`, { text: `Message ${count}`, audience: 'buyer' })
+
+  for (const reader of [staff, buyer]) {
+    const page = await openPage(reader)
+    await page.goto('/')
+    await link(page, /^Inbox/).click()
+    await link(page, /New message/)
+      .first()
+      .click()
+    await expect(shown(page, 'Message 15')).toBeInViewport()
+    await expect
+      .poll(async () => (await reader.get('/notifications?unread=true')).items.map(({ type }) => type))
+      .not.toContain('message')
+  }
+  expect((await staff.get('/notifications?unread=true')).total).toBe(2)
+})
+
 test('a contract says when a buyer’s name has changed since, and is made again', async ({
   page,
   org,
@@ -83,13 +108,24 @@ test('a contract says when a buyer’s name has changed since, and is made again
   await expect(page.getByText(/^Version 2/)).toBeVisible()
 })
 
-test('a mail’s link leads to the purchase even after its invitation was used', async ({
+test('a request’s link leads to the purchase even after its invitation was used', async ({
   page,
   org,
   client,
+  openPage,
 }) => {
-  const { sale, buyer } = await approvedSale(org, client)
-  const address = `/invitation?saleId=${sale.id}&code=AAAAAAAAAAAA`
+  const unit = await org.addUnit(await org.addProject())
+  const { id } = await org.admin.post('/sales', reservation(unit, await addContact(org.admin)))
+  const sale = await org.admin.post(`/sales/${id}/steps`, { to: 'approved' })
+  const desk = await openPage(org.admin)
+  await desk.goto(`/sales/${id}`)
+  await button(desk, 'Request from buyer').click()
+  await field(desk, 'Document').fill('Passport')
+  await button(desk, 'Send the request').click()
+  await desk.getByRole('button', { name: /^Passport/ }).click()
+  const [address] = /http\S+/.exec(await desk.getByText(/please send us/).innerText())
+  const buyer = await joinWith(client, sale.buyers[0].invitationCode)
+
   await page.goto(address)
   await button(page, 'Sign in').click()
   await expect(field(page, 'E-mail')).toBeVisible()

@@ -13,7 +13,7 @@ export function OpenInAppButton({ code }: { code: string }) {
   return (
     <Button
       kind="quiet"
-      label={t`I have the app: open it there`}
+      label={t`Open in the app`}
       onPress={() => void Linking.openURL(link).catch(showFailure)}
     />
   )

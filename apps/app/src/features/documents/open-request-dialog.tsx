@@ -1,9 +1,9 @@
 import { remindOfRequest, type SaleDocument, withdrawRequest } from '@crm/domain/documents/contract'
+import { links } from '@crm/domain/links'
 import type { Sale } from '@crm/domain/sales/contract'
 import { t } from '@lingui/core/macro'
 import { useWrite } from '../../data/actions'
 import { today } from '../../data/dates'
-import { paths } from '../../data/paths'
 import { session } from '../../data/session'
 import { currentFormats } from '../../platform/language'
 import { serverAddress } from '../../platform/server-address'
@@ -69,7 +69,7 @@ export function OpenRequestDialog({
 // Until a buyer has an account, only their invitation leads to the portal.
 function requestText({ id, lot, buyers }: Sale, { name, dueOn }: SaleDocument): string {
   const code = buyers.some(({ hasAccount }) => hasAccount) ? null : buyers[0]?.invitationCode
-  const link = serverAddress() + (code ? paths.invitation(code) : paths.purchase(id))
+  const link = serverAddress() + (code ? links.invitationTo(id, code) : links.purchase(id))
   const day = currentFormats().longDay(dueOn ?? today())
   return t`For lot ${lot}, please send us “${name}” by ${day}: ${link}`
 }

@@ -1,7 +1,7 @@
 import { listNotifications, type Notification, readNotification } from '@crm/domain/inbox/contract'
 import { t } from '@lingui/core/macro'
 import Inbox from 'lucide-react-native/icons/inbox'
-import { useWrite } from '../../data/actions'
+import { showFailure, useWrite } from '../../data/actions'
 import { dayAndTime } from '../../data/dates'
 import { useMe } from '../../data/me'
 import { useList } from '../../data/queries'
@@ -20,7 +20,8 @@ export function NotificationList() {
   const follow = useFollowLink()
 
   function open(notification: Notification) {
-    if (!notification.read) markRead.run({ params: { id: notification.id } })
+    const seen = list.items?.filter((other) => !other.read && isSeenWith(notification, other)) ?? []
+    Promise.all(seen.map(({ id }) => markRead.send({ params: { id } }))).catch(showFailure)
     follow(targetOf(notification, role))
   }
 
@@ -50,4 +51,11 @@ export function NotificationList() {
       )}
     />
   )
+}
+
+/** Opening a discussion shows all of its messages. */
+function isSeenWith(opened: Notification, other: Notification): boolean {
+  return opened.type === 'message'
+    ? other.type === 'message' && other.targetId === opened.targetId
+    : other.id === opened.id
 }

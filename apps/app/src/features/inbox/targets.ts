@@ -1,10 +1,11 @@
 import type { Role } from '@crm/domain/accounts/roles'
 import type { NotificationPayload } from '@crm/domain/inbox/events'
 import { paths } from '../../data/paths'
+import { toReply } from '../messages/reply-link'
 
 export function targetOf({ type, targetType, targetId }: NotificationPayload, role: Role): string {
-  if (role === 'client') return paths.purchase(targetId)
-  return targetType === 'sale'
-    ? paths.sale(targetId, type === 'message' ? 'discussion' : undefined)
-    : paths[targetType](targetId)
+  const buyer = role === 'client'
+  if (type === 'message')
+    return toReply(buyer ? paths.purchase(targetId) : paths.sale(targetId, 'discussion'))
+  return paths[buyer ? 'purchase' : targetType](targetId)
 }

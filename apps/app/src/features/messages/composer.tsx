@@ -15,6 +15,7 @@ import { Toggle } from '../../ui/filters'
 import { Input } from '../../ui/form/input'
 import { Row, Stack } from '../../ui/layout'
 import { audienceChoices } from '../documents/labels'
+import { useReplyBox } from './reply-link'
 
 /** Who will read it stays in view while it is written, and starts as narrow as it can be. */
 export const Composer = observer(function Composer({ sale }: { sale: Sale }) {
@@ -24,6 +25,7 @@ export const Composer = observer(function Composer({ sale }: { sale: Sale }) {
     () => audiencesOf[role].find((readers) => draftFor(readers)[0] !== '') ?? audiencesOf[role][0],
   )
   const [text, setText] = draftFor(audience)
+  const box = useReplyBox()
   const post = useWrite(postMessage)
   const choices = audienceChoices(role, sale)
   const tooLong = text.length > MAX_MESSAGE_LENGTH
@@ -36,8 +38,12 @@ export const Composer = observer(function Composer({ sale }: { sale: Sale }) {
 
   return (
     <Stack gap={8}>
+      {choices.length > 1 && (
+        <Toggle label={t`Who can read it`} choices={choices} value={audience} onChange={address} />
+      )}
       <Input
         multiline
+        ref={box}
         label={t`Your message`}
         hint={role === 'client' ? t`Only the sales team and this purchase’s buyers can read it.` : undefined}
         value={text}
@@ -47,12 +53,7 @@ export const Composer = observer(function Composer({ sale }: { sale: Sale }) {
           tooLong ? fieldErrorText({ field: 'text', code: 'too_long', limit: MAX_MESSAGE_LENGTH }) : undefined
         }
       />
-      <Row spread wrap>
-        <Stack style={{ flexShrink: 1 }}>
-          {choices.length > 1 && (
-            <Toggle label={t`Who can read it`} choices={choices} value={audience} onChange={address} />
-          )}
-        </Stack>
+      <Row style={{ justifyContent: 'flex-end' }}>
         <Button
           writes
           icon={SendHorizontal}

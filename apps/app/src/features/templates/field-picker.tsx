@@ -4,8 +4,8 @@ import { t } from '@lingui/core/macro'
 import { useState } from 'react'
 import { mergeFieldLabel } from '../../data/merge-field-text'
 import { Dialog } from '../../ui/dialog'
+import { Item } from '../../ui/item'
 import { Stack } from '../../ui/layout'
-import { MenuItem } from '../../ui/menu'
 import { SearchBox } from '../../ui/search-box'
 import { Text } from '../../ui/text'
 import { useTheme } from '../../ui/theme'
@@ -21,7 +21,7 @@ export function FieldPicker({ onPick, onClose }: { onPick: (tag: string) => void
   const groups = GROUPS.map((group) => ({
     group,
     fields: mergeFields[group].filter((field) =>
-      fold(`${mergeGroupLabel(group)} ${mergeFieldLabel(field)} ${group}.${field}`).includes(
+      fold(`${mergeGroupLabel(group)} ${labelOf(group, field)} ${group}.${field}`).includes(
         fold(typed.trim()),
       ),
     ),
@@ -34,9 +34,10 @@ export function FieldPicker({ onPick, onClose }: { onPick: (tag: string) => void
         <Stack key={group} role="group" aria-label={mergeGroupLabel(group)}>
           <Text heading={3}>{mergeGroupLabel(group)}</Text>
           {fields.map((field) => (
-            <MenuItem
+            <Item
               key={field}
-              label={mergeFieldLabel(field)}
+              title={labelOf(group, field)}
+              detail={`${group}.${field}`}
               onPress={() => onPick(tagOf(group, field))}
             />
           ))}
@@ -44,6 +45,11 @@ export function FieldPicker({ onPick, onClose }: { onPick: (tag: string) => void
       ))}
     </Dialog>
   )
+}
+
+// French has one word for a name and a last name.
+function labelOf(group: Group, field: string): string {
+  return field === 'name' && group.startsWith('buyer') ? t`Full name` : mergeFieldLabel(field)
 }
 
 function tagOf(group: Group, field: string): string {

@@ -44,7 +44,8 @@ export function TemplateForm({ template }: { template?: Template }) {
       body: '',
     },
     schema: templateFields,
-    fieldOf: { template_invalid: 'body', template_is_default: 'isDefault' },
+    // A faulty body is told in the form's banner: under that long field, it would be out of view.
+    fieldOf: { template_is_default: 'isDefault' },
     onDone() {
       toast.success(t`Template saved`)
       leave()
