@@ -1,5 +1,5 @@
 import { expect, PASSWORD, signIn, test } from './support/fixtures.ts'
-import { button, downloadedText, field, link, pickFile } from './support/screen.ts'
+import { button, downloadedText, field, link, openTab, pickFile } from './support/screen.ts'
 
 test('an admin uploads a body, inserts a field, previews it, and is told of an unknown one', async ({
   page,
@@ -37,10 +37,11 @@ test('an admin uploads a body, inserts a field, previews it, and is told of an u
   await expect(field(page, 'Text')).toHaveValue('{{ buyer.name }}')
 })
 
-test('a template being typed outlives the end of the session, and is gone once discarded', async ({
+test('a template being typed outlives the end of the session, and is gone once saved or discarded', async ({
   page,
   org,
   client,
+  wide,
 }) => {
   await signIn(page, org.admin)
   await page.goto('/templates')
@@ -54,8 +55,13 @@ test('a template being typed outlives the end of the session, and is gone once d
   await page.keyboard.press('Enter')
   await expect(field(page, 'Text')).toHaveValue('A long letter')
 
-  await page.getByRole('main').getByRole('link', { name: 'Templates' }).filter({ visible: true }).click()
-  await button(page, 'Discard').click()
+  // Only a phone's Back closes a form that was opened by its address. At a desk it stays beneath the list.
+  if (wide) await field(page, 'Name').fill('Welcome letter')
+  else await button(page, 'Back').click()
+  await button(page, wide ? 'Save' : 'Discard').click()
+  await expect(field(page, 'Text')).toBeHidden()
+  if (!wide) await openTab(page, 'More')
+  await link(page, 'Templates').first().click()
   await link(page, 'New template').click()
   await expect(field(page, 'Text')).toHaveValue('')
 })

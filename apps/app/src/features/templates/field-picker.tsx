@@ -32,7 +32,9 @@ export function FieldPicker({ onPick, onClose }: { onPick: (tag: string) => void
       {groups.length === 0 && <Text color="muted">{t`No match`}</Text>}
       {groups.map(({ group, fields }) => (
         <Stack key={group} role="group" aria-label={mergeGroupLabel(group)}>
-          <Text heading={3}>{mergeGroupLabel(group)}</Text>
+          <Text heading={3} size="large" color="accent">
+            {mergeGroupLabel(group)}
+          </Text>
           {fields.map((field) => (
             <Item
               key={field}
