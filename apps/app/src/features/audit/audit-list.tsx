@@ -52,7 +52,12 @@ export const AuditList = observer(function AuditList() {
           (filters.subject.length > 0 || filters.userId !== undefined) && (() => change(NO_FILTERS))
         }
         onSelect={setOpen}
-        row={(entry) => <Item title={titleOf(entry)} detail={`${entry.byName} · ${dayAndTime(entry.at)}`} />}
+        row={(entry) => (
+          <Item
+            title={titleOf(entry)}
+            detail={[whoAndWhen(entry), changesText(entry)].filter(Boolean).join('\n')}
+          />
+        )}
         columns={[
           { title: t`Date`, flex: 2, cell: ({ at }) => dayAndTime(at) },
           { title: t`Who`, flex: 2, cell: ({ byName }) => byName },
@@ -69,10 +74,14 @@ function titleOf({ action, targetName }: AuditEntry): string {
   return [auditActionLabel(action), action !== 'signedIn' && targetName].filter(Boolean).join(' · ')
 }
 
+function whoAndWhen({ byName, at }: AuditEntry): string {
+  return `${byName} · ${dayAndTime(at)}`
+}
+
 function EntryDialog({ entry, onClose }: { entry: AuditEntry; onClose: () => void }) {
   return (
     <Dialog title={titleOf(entry)} onClose={onClose}>
-      <Text color="muted">{`${entry.byName} · ${dayAndTime(entry.at)}`}</Text>
+      <Text color="muted">{whoAndWhen(entry)}</Text>
       {entry.changes.map(({ field, from, to }) => (
         <Stack key={field} gap={4}>
           <Text heading={3}>{auditFieldLabel(field)}</Text>

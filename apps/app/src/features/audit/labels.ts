@@ -1,6 +1,6 @@
 import { roles } from '@crm/domain/accounts/roles'
 import type { AuditAction, AuditEntry, AuditSubject, AuditValue } from '@crm/domain/audit/contract'
-import { t } from '@lingui/core/macro'
+import { plural, t } from '@lingui/core/macro'
 import { mergeFieldLabel } from '../../data/merge-field-text'
 import { currentFormats } from '../../platform/language'
 import { languageChoices, roleLabel } from '../accounts/labels'
@@ -63,12 +63,7 @@ export function auditValueText(field: string, value: AuditValue): string {
   if (value === null) return '—'
   if (Array.isArray(value)) return value.join(', ') || '—'
   if (typeof value === 'boolean') return value ? t`Yes` : t`No`
-  if (typeof value === 'number')
-    return field === 'price'
-      ? format.money(value)
-      : field === 'vatRate'
-        ? format.percent(value)
-        : String(value)
+  if (typeof value === 'number') return numberText(field, value)
   if (field === 'deliveryQuarter') return format.quarter(value)
   if (field === 'plannedDeedOn') return format.longDay(value)
   const choices: Record<string, { value: string; label: string }[] | undefined> = {
@@ -81,12 +76,22 @@ export function auditValueText(field: string, value: AuditValue): string {
   return choices[field]?.find((choice) => choice.value === value)?.label ?? value
 }
 
-export function changesText({ changes }: AuditEntry): string {
+function numberText(field: string, count: number): string {
+  if (field === 'price') return currentFormats().money(count)
+  if (field === 'vatRate') return currentFormats().percent(count)
+  return field.endsWith('Days') ? plural(count, { one: '# day', other: '# days' }) : String(count)
+}
+
+export function changesText({ action, changes }: AuditEntry): string {
+  // What was added has no before, and what was deleted no after.
+  const hasOneSide = /(Created|Invited|Deleted|HandedOver)$/.test(action)
   return changes
-    .map(({ field, from, to }) =>
-      field === 'body'
-        ? auditFieldLabel(field)
-        : `${auditFieldLabel(field)} ${auditValueText(field, from)} → ${auditValueText(field, to)}`,
-    )
+    .map(({ field, from, to }) => {
+      const label = auditFieldLabel(field)
+      const values = (hasOneSide ? [to ?? from] : [from, to])
+        .map((value) => auditValueText(field, value))
+        .join(' → ')
+      return field === 'body' ? label : t`${label}: ${values}`
+    })
     .join(' · ')
 }
