@@ -1,10 +1,11 @@
+import { accessSync, constants, existsSync, realpathSync } from 'node:fs'
 import { join, resolve } from 'node:path'
 import { z } from 'zod'
 import { StartupError } from './startup-error.ts'
 
 const url = (protocol: RegExp, example: string) => z.url({ protocol, error: `must look like ${example}` })
 
-const ipRange = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])
+const ipRange = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]).refine((range) => !range.endsWith('/0'))
 
 const environment = z.object({
   PORT: z
@@ -42,14 +43,19 @@ const environment = z.object({
     .regex(/^[1-9]\d*$/, 'must be a number above 0')
     .transform(Number)
     .default(6000),
-  SMTP_URL: url(/^smtps?$/, 'smtps://user:password@mail.example.com').optional(),
+  SMTP_URL: url(/^smtps?$/, 'smtps://user:password@mail.example.com')
+    .refine((given) => !/%(?![\da-f]{2})/i.test(given), 'must have %25 for a percent sign')
+    .optional(),
   MAIL_FROM: z.email('must be an e-mail address').optional(),
   EXPO_PUSH: z.stringbool('must be true or false').default(false),
   EXPO_ACCESS_TOKEN: z.string().optional(),
   SENTRY_DSN: url(/^https?$/, 'https://key@sentry.example.com/1')
     .pipe(z.string().regex(/^https?:\/\/\w+@.+\/\d+$/, 'must look like https://key@sentry.example.com/1'))
     .optional(),
-  WEB_DIR: z.string().optional(),
+  WEB_DIR: z
+    .string()
+    .refine((folder) => existsSync(join(folder, 'index.html')), 'must hold the built web app')
+    .optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('warn'),
 })
 
@@ -101,8 +107,15 @@ function s3Of(given: z.output<typeof environment>) {
 }
 
 function backupDirOf({ BACKUP_DIR, DATA_DIR }: z.output<typeof environment>): string {
-  const folder = resolve(BACKUP_DIR ?? join(DATA_DIR, 'backups'))
+  if (BACKUP_DIR === undefined) return resolve(DATA_DIR, 'backups')
+  // Otherwise a slip, or a disk that is not mounted, would show only on the day that a backup is needed.
+  try {
+    accessSync(join(BACKUP_DIR, '/'), constants.W_OK)
+  } catch (cause) {
+    throw new StartupError('BACKUP_DIR: must be an existing folder that the server can write to', { cause })
+  }
   // Its `files` folder would be the live one, which pruning would then empty.
-  if (folder === resolve(DATA_DIR)) throw new StartupError('BACKUP_DIR: must not be DATA_DIR itself')
-  return folder
+  if (existsSync(DATA_DIR) && realpathSync(BACKUP_DIR) === realpathSync(DATA_DIR))
+    throw new StartupError('BACKUP_DIR: must not be DATA_DIR itself')
+  return resolve(BACKUP_DIR)
 }
