@@ -3,10 +3,10 @@ import { links } from '@crm/domain/links'
 import { issueResetCode } from '../features/accounts/reset-password.ts'
 import { hasOrganization, setUpLink } from '../features/accounts/setup-codes.ts'
 import { accountsWithEmail } from '../features/accounts/sign-in.ts'
-import { backUp } from '../platform/backup/back-up.ts'
-import { codeOf } from '../platform/outages.ts'
+import { backUp, type Source } from '../platform/backup/back-up.ts'
 import { StartupError } from '../platform/startup-error.ts'
 import type { Work } from '../platform/work.ts'
+import { listOfLost, reasonOf } from './wording.ts'
 
 /** What an operator can ask for, whether or not the server is running. Each gives the text to print. */
 export const operations = { createOrg, resetPassword, backup } satisfies Record<
@@ -34,17 +34,20 @@ async function resetPassword(work: Work, email: string): Promise<string> {
   return lines.join('\n')
 }
 
-async function backup(work: Work, path: string): Promise<string> {
+async function backup(work: Source, path: string): Promise<string> {
   if (existsSync(path)) throw new StartupError(`${path} already exists. Choose another name.`)
   if (!(await hasOrganization(work)))
     throw new StartupError(
       'There is nothing to back up: this database has no organization. Check DATA_DIR and DATABASE_URL.',
     )
   const { files, lost } = await backUp(work, path).catch((cause: Error) => {
-    throw new StartupError(`No backup was written to ${path}: ${codeOf(cause) || cause.message}`, { cause })
+    throw new StartupError(`No backup was written to ${path}: ${reasonOf(cause)}`, { cause })
   })
   const done = `Backed up the database and ${files} files to ${path}`
-  if (lost.length > 0)
-    throw new StartupError(`${done}, but these were missing or damaged in the store:\n${lost.join('\n')}`)
-  return done
+  if (lost.length === 0) return done
+  throw new StartupError(
+    files === 0
+      ? `${path} holds the database alone: none of its ${lost.length} files was found. Give this command the server’s DATA_DIR and S3 settings.`
+      : `${done}, but these were missing or damaged in the store:\n${listOfLost(lost)}`,
+  )
 }

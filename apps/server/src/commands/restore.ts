@@ -7,7 +7,9 @@ import { createLog } from '../platform/log.ts'
 import { openFileStore } from '../platform/open-file-store.ts'
 import { createDataFolder, openRuntime, systemClock } from '../platform/runtime.ts'
 import type { Settings } from '../platform/settings.ts'
+import { StartupError } from '../platform/startup-error.ts'
 import { transact, type WorkTx } from '../platform/work.ts'
+import { listOfLost, reasonOf } from './wording.ts'
 
 /** Gives the text to print. */
 export async function restoreBackup(settings: Settings, path: string): Promise<string> {
@@ -15,7 +17,7 @@ export async function restoreBackup(settings: Settings, path: string): Promise<s
   createDataFolder(settings.dataDir)
   const files = await openFileStore(settings)
   const database = await openDatabase(settings, createLog(settings.logLevel), (db) =>
-    restore(backup, db, files),
+    restore(backup, db, files).catch(explainFailure),
   )
   await database.close()
 
@@ -23,9 +25,14 @@ export async function restoreBackup(settings: Settings, path: string): Promise<s
   await transact(runtime.newWork(), setJobsAgain).finally(() => runtime.close())
   const lost =
     backup.lost.length > 0
-      ? `\nThese were already missing or damaged when it was made:\n${backup.lost.join('\n')}`
+      ? `\nThese were already missing or damaged when it was made:\n${listOfLost(backup.lost)}`
       : ''
   return `Restored the backup of ${backup.createdAt}, with ${backup.files.length} files.${lost}`
+}
+
+function explainFailure(cause: unknown): never {
+  if (cause instanceof StartupError) throw cause
+  throw new StartupError(`The restore failed: ${reasonOf(cause)}. Mend that, and run it again.`, { cause })
 }
 
 // The queue's own tables belong to its library and its version, so they are not in a backup.

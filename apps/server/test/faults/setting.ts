@@ -4,9 +4,12 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { CreateBucketCommand, S3Client } from '@aws-sdk/client-s3'
 import { afterAll, beforeAll, onTestFinished } from 'vitest'
+import { openRuntime, systemClock } from '../../src/platform/runtime.ts'
+import { readSettings } from '../../src/platform/settings.ts'
 import { createDatabase } from '../create-database.ts'
 import { postgresCluster } from '../postgres-cluster.ts'
 import { serverProcess } from '../process.ts'
+import { addContact, reservation } from '../records.ts'
 
 export const ENGINES = ['embedded', 'PostgreSQL']
 
@@ -23,6 +26,23 @@ export async function serve(environment, wrapper?) {
   const server = await serverProcess(environment, wrapper)
   onTestFinished(() => server.stop('SIGKILL'))
   return server
+}
+
+export const newPath = () => join(scratchFolder(), 'backup.tar')
+
+export async function withData(environment, act) {
+  const runtime = await openRuntime(readSettings(environment), systemClock, [])
+  return act(runtime.newWork()).finally(() => runtime.close())
+}
+
+export async function serverWithASale(environment) {
+  const server = await serve(environment)
+  const { admin, addProject, addUnit } = await server.setUp()
+  const sale = await admin.post(
+    '/sales',
+    reservation(await addUnit(await addProject()), await addContact(admin)),
+  )
+  return { environment, server, admin, sale }
 }
 
 /** Gives this file's tests a PostgreSQL server, and a way to make empty places for a server's data. */

@@ -65,13 +65,15 @@ export async function* readArchive(path: string): AsyncGenerator<{ name: string;
   } catch (cause) {
     throw codeOf(cause)
       ? new StartupError(`${path} cannot be read (${codeOf(cause)}). Nothing was changed.`, { cause })
-      : damaged(path)
+      : new DamagedArchive(path)
   }
-  if (!whole) throw damaged(path)
+  if (!whole) throw new DamagedArchive(path)
 }
 
-export function damaged(path: string): StartupError {
-  return new StartupError(`${path} is damaged, cut short or not a backup. Nothing was changed.`)
+export class DamagedArchive extends StartupError {
+  constructor(path: string) {
+    super(`${path} is damaged, cut short or not a backup. Nothing was changed.`)
+  }
 }
 
 function fold(hash: Hash, name: string, content: Buffer): void {

@@ -1,5 +1,4 @@
-import { existsSync } from 'node:fs'
-import { dirname, join } from 'node:path'
+import { dirname } from 'node:path'
 import { promisify } from 'node:util'
 import { gzip } from 'node:zlib'
 import { sql } from 'kysely'
@@ -8,7 +7,8 @@ import { codeOf } from '../outages.ts'
 import { sha256 } from '../secrets.ts'
 import type { Work } from '../work.ts'
 import { type AddEntry, writeArchive } from './archive.ts'
-import { filesBeside } from './check-backup.ts'
+import { filesBeside, isWholeBeside } from './check-backup.ts'
+import { checkRoom } from './check-room.ts'
 import {
   type BackedUpFile,
   fileEntry,
@@ -20,11 +20,11 @@ import {
 } from './manifest.ts'
 import { dataTableNames, pinTextFormats, rowsOf, sequenceValues } from './tables.ts'
 
-type Source = Pick<Work, 'db' | 'files' | 'now'>
+export type Source = Pick<Work, 'db' | 'files' | 'now'>
 
 /** One file that is gone or rotten must not stop all the rest from being saved, so those are listed instead. */
 export async function backUp(source: Source, path: string, filesAre: Manifest['filesAre'] = 'inside') {
-  const folder = dirname(path)
+  await checkRoom(source.db, dirname(path), filesAre)
   const beside = filesBeside(path)
   const lost: BackedUpFile[] = []
   let files: BackedUpFile[] = []
@@ -32,7 +32,8 @@ export async function backUp(source: Source, path: string, filesAre: Manifest['f
     files = await addTables(source, add, filesAre)
     // A file never changes once a row refers to it, so they need no snapshot.
     for (const file of files) {
-      if (filesAre === 'beside' && existsSync(join(folder, fileEntry(file)))) continue
+      // Every daily backup leans on the one copy, so a copy that has rotted is made again.
+      if (filesAre === 'beside' && (await isWholeBeside(path, file))) continue
       const content = await source.files.read(file).catch(undefinedIfMissing)
       if (!content || sha256(content) !== file.sha256) lost.push(file)
       else await (filesAre === 'beside' ? beside.put(file, content) : add(fileEntry(file), content))
@@ -73,9 +74,10 @@ function addTables(
     })
 }
 
-// A store that is down is another matter: the backup then fails.
+// EIO is a bad sector. A store that is down is another matter: the backup then fails.
 function undefinedIfMissing(error: Error): undefined {
   const { cause } = error
-  if (codeOf(cause) === 'ENOENT' || (cause instanceof Error && cause.name === 'NoSuchKey')) return undefined
+  if (['ENOENT', 'EIO'].includes(codeOf(cause)) || (cause instanceof Error && cause.name === 'NoSuchKey'))
+    return undefined
   throw error
 }

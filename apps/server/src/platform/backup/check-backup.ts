@@ -3,8 +3,9 @@ import { isKnownVersion } from '../database/migrate.ts'
 import { diskFileStore } from '../file-store.ts'
 import { sha256 } from '../secrets.ts'
 import { StartupError } from '../startup-error.ts'
-import { damaged, readArchive } from './archive.ts'
+import { DamagedArchive, readArchive } from './archive.ts'
 import {
+  type BackedUpFile,
   fileEntry,
   FORMAT,
   LOST_FILES,
@@ -30,21 +31,27 @@ export async function checkBackup(path: string): Promise<CheckedBackup> {
     )
   }
   const { data: manifest } = manifestSchema.safeParse(stated)
-  if (!manifest) throw damaged(path)
+  if (!manifest) throw new DamagedArchive(path)
   const lost = JSON.parse(texts.get(LOST_FILES) ?? '[]') as string[]
   const files = manifest.files.filter((file) => !lost.includes(fileEntry(file)))
 
   for (const file of manifest.filesAre === 'beside' ? files : []) {
-    const content = await filesBeside(path)
-      .read(file)
-      .catch(() => undefined)
-    if (!content || sha256(content) !== file.sha256) {
+    if (!(await isWholeBeside(path, file))) {
       throw new StartupError(
         `A daily backup needs the folder “files” beside it, and ${join(dirname(path), fileEntry(file))} is missing or damaged. Nothing was changed.`,
       )
     }
   }
   return { ...manifest, files, path, lost }
+}
+
+export function isWholeBeside(path: string, file: BackedUpFile): Promise<boolean> {
+  return filesBeside(path)
+    .read(file)
+    .then(
+      (content) => sha256(content) === file.sha256,
+      () => false,
+    )
 }
 
 export function filesBeside(path: string) {

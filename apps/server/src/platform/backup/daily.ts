@@ -1,18 +1,15 @@
-import { existsSync } from 'node:fs'
 import { mkdir, readdir, rm } from 'node:fs/promises'
-import { join, relative } from 'node:path'
-import { sum } from '@crm/domain/money'
-import { sql } from 'kysely'
-import { freeBytes, RESERVED_BYTES } from '../disk-space.ts'
+import { basename, join, relative } from 'node:path'
 import type { Job } from '../jobs.ts'
 import type { Work } from '../work.ts'
-import { readArchive } from './archive.ts'
+import { DamagedArchive, readArchive } from './archive.ts'
 import { backUp } from './back-up.ts'
-import { fileEntry, manifest } from './manifest.ts'
+import { fileEntry, MANIFEST, manifest } from './manifest.ts'
 
 const KEPT = 7
 const STORED_FILE = /^files\/[\da-f-]{36}\/[\da-f-]{36}(\.part)?$/
 const DAILY = /^daily-\d{4}-\d\d-\d\d\.tar$/
+const UNFINISHED = /^daily-\d{4}-\d\d-\d\d\.tar\.part$/
 
 /** It looks every hour and at each start, so a machine that is off at night is backed up too. */
 export function dailyBackupJob(folder: string): Job {
@@ -24,10 +21,11 @@ async function backUpOnceADay(work: Work, folder: string): Promise<void> {
   if (!(await work.db.selectFrom('organizations').select('id').limit(1).executeTakeFirst())) return
   await mkdir(folder, { recursive: true, mode: 0o700 })
   const name = `daily-${work.now.toISOString().slice(0, 10)}.tar`
-  const earlier = (await readdir(folder)).filter((entry) => DAILY.test(entry))
+  const entries = await readdir(folder)
+  const earlier = entries.filter((entry) => DAILY.test(entry))
   if (earlier.includes(name)) return
 
-  await checkRoom(work, folder)
+  for (const entry of entries) if (UNFINISHED.test(entry)) await rm(join(folder, entry))
   const { lost } = await backUp(work, join(folder, name), 'beside')
   if (lost.length > 0)
     work.report(
@@ -42,32 +40,24 @@ async function backUpOnceADay(work: Work, folder: string): Promise<void> {
       .slice(0, KEPT - 1),
   ]
   for (const old of earlier) if (!kept.includes(old)) await rm(join(folder, old))
-  await dropUnusedFiles(folder, kept)
+  const used = await Array.fromAsync(kept, (archive) => filesNamedBy(work, join(folder, archive)))
+  await dropUnusedFiles(folder, new Set(used.flat()))
 }
 
-// By default the backups share the database's disk, which they must not be the ones to fill.
-async function checkRoom({ db }: Work, folder: string): Promise<void> {
-  const files = await db.selectFrom('files').select(['orgId', 'id', 'sha256', 'bytes']).execute()
-  const { rows } = await sql<{ bytes: number }>`select sum(pg_table_size(oid))::bigint as bytes from pg_class
-    where relnamespace = current_schema()::regnamespace and relkind = 'r'`.execute(db)
-  const needed = sum(
-    [...rows, ...files.filter((file) => !existsSync(join(folder, fileEntry(file))))].map(
-      ({ bytes }) => bytes,
-    ),
-  )
-  if ((await freeBytes(folder)) < needed + RESERVED_BYTES)
-    throw new Error('BACKUP_DIR has no room for the daily backup')
-}
-
-async function dropUnusedFiles(folder: string, archives: string[]): Promise<void> {
-  const used = new Set<string>()
-  for (const archive of archives) {
-    // The manifest comes first.
-    for await (const { content } of readArchive(join(folder, archive))) {
-      for (const file of manifest.parse(JSON.parse(content.toString())).files) used.add(fileEntry(file))
-      break
-    }
+/** A damaged archive can never be restored, so it needs no file. */
+async function filesNamedBy({ report }: Work, path: string): Promise<string[]> {
+  let text = ''
+  try {
+    for await (const { name, content } of readArchive(path)) if (name === MANIFEST) text = content.toString()
+  } catch (error) {
+    if (!(error instanceof DamagedArchive)) throw error
+    report(new Error(`${basename(path)} is damaged. Check the disk of BACKUP_DIR.`), 'daily backup')
+    return []
   }
+  return manifest.parse(JSON.parse(text)).files.map(fileEntry)
+}
+
+async function dropUnusedFiles(folder: string, used: Set<string>): Promise<void> {
   const stored = await readdir(join(folder, 'files'), { recursive: true, withFileTypes: true }).catch(
     () => [],
   )

@@ -15,11 +15,7 @@ export async function restore(backup: CheckedBackup, pool: Db, store: FileStore)
     .withoutPlugins()
     .transaction()
     .execute(async (db) => {
-      if ((await tableNames(db)).length > 0) {
-        throw new StartupError(
-          'The database is not empty. Restore into a new DATA_DIR, or a new database in DATABASE_URL, before its first start. Nothing was changed.',
-        )
-      }
+      await checkTarget(db)
       await pinTextFormats(db)
       await migrate(db, backup.migration)
       await withoutForeignKeys(db, () => load(backup, db, store))
@@ -27,6 +23,22 @@ export async function restore(backup: CheckedBackup, pool: Db, store: FileStore)
       await migrate(db)
     })
   await sql`analyze`.execute(pool)
+}
+
+async function checkTarget(db: Db): Promise<void> {
+  if ((await tableNames(db)).length > 0) {
+    throw new StartupError(
+      'The database is not empty. Restore into a new DATA_DIR, or a new database in DATABASE_URL, before its first start. Nothing was changed.',
+    )
+  }
+  // Within a transaction, the migrator hides this refusal behind another error.
+  const { rows: allowed } = await sql`select where has_database_privilege(current_database(), 'create')
+    and has_schema_privilege(current_schema(), 'create')`.execute(db)
+  if (allowed.length === 0) {
+    throw new StartupError(
+      'The user in DATABASE_URL may not create tables and schemas. Make it the database’s owner. Nothing was changed.',
+    )
+  }
 }
 
 // Files are never removed on a failure: the store may be one that already held them, and a retry writes the same.
