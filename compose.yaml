@@ -1,4 +1,5 @@
 # Put POSTGRES_PASSWORD (letters and digits) and PUBLIC_URL in a file named .env, then: docker compose up
+# Behind a proxy, add TRUST_PROXY there too: see docs/operations.md.
 services:
   crm:
     build: .
