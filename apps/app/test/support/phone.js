@@ -17,6 +17,9 @@ beforeEach(async () => {
 
 afterEach(async () => {
   await closeApp()
+  // A read that is cut short would load the offline code after Jest has gone.
+  const reads = require('../../src/data/cache').cache.getQueryCache().getAll()
+  await Promise.allSettled(reads.map(({ promise }) => promise))
   network.close()
 })
 
