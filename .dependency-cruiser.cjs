@@ -33,6 +33,7 @@ module.exports = {
       ['platform'],
     ]),
     ...layered(`${SERVER}/features`, [
+      ['imports', 'exports'],
       ['sales'],
       ['options'],
       ['registrations'],

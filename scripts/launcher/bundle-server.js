@@ -1,5 +1,5 @@
 // Node runs TypeScript everywhere but under node_modules, so an installed package needs this bundle.
-import { readFileSync, rmSync } from 'node:fs'
+import { globSync, readFileSync, rmSync } from 'node:fs'
 import { join } from 'node:path'
 import { build } from 'esbuild'
 import { ROOT, SERVER_BUNDLE, SERVER_MAIN } from './paths.js'
@@ -9,7 +9,9 @@ const outdir = join(SERVER_BUNDLE, '..')
 
 rmSync(outdir, { recursive: true, force: true })
 await build({
-  entryPoints: { main: SERVER_MAIN, worker: join(SERVER_MAIN, '../platform/pdf/worker.ts') },
+  entryPoints: [SERVER_MAIN, ...globSync(join(SERVER_MAIN, '../**/*worker.ts'))],
+  // Beside the chunks that start them.
+  entryNames: '[name]',
   outdir,
   bundle: true,
   splitting: true,

@@ -5,6 +5,8 @@ import { auditEndpoints } from './features/audit/routes.ts'
 import { contactEndpoints } from './features/contacts/routes.ts'
 import { documentEndpoints } from './features/documents/routes.ts'
 import { templateEndpoints } from './features/documents/template-routes.ts'
+import { exportEndpoints } from './features/exports/routes.ts'
+import { importEndpoints } from './features/imports/routes.ts'
 import { pushJob, pushReceiptsJob } from './features/inbox/push.ts'
 import { inboxEndpoints } from './features/inbox/routes.ts'
 import { mailJob } from './features/mail/deliver-mail.ts'
@@ -23,6 +25,7 @@ import type { Job } from './platform/jobs.ts'
 import { type Clock, openRuntime } from './platform/runtime.ts'
 import type { Settings } from './platform/settings.ts'
 import { expiryJob } from './workflows/expiry.ts'
+import { mergeEndpoints } from './workflows/merge-contacts.ts'
 import { portfolioEndpoints } from './workflows/portfolio.ts'
 import { searchEndpoint } from './workflows/search.ts'
 import { setUpEndpoint } from './workflows/set-up.ts'
@@ -45,6 +48,9 @@ export const endpoints: Endpoint[] = [
   ...mailEndpoints,
   ...auditEndpoints,
   ...portfolioEndpoints,
+  ...mergeEndpoints,
+  ...importEndpoints,
+  ...exportEndpoints,
   searchEndpoint,
 ]
 

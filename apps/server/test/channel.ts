@@ -23,7 +23,7 @@ export async function listenAs(user, projects: { id: string }[] = [], url?: stri
 
   function join(topic: string) {
     const channel = socket.channel(topic)
-    for (const event of ['unit', 'notification', 'changed'])
+    for (const event of ['unit', 'notification', 'changed', 'progress'])
       channel.on(event, (payload) => heard.push({ event, ...payload }))
     channel.onClose(() => heard.push({ event: 'closed', topic }))
     return new Promise((resolve) => {

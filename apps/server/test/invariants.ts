@@ -31,7 +31,7 @@ const RULES = {
   'a sale is whole: a buyer, lines that make its price, and one current contract': `
     select id from sales where not exists (select from sale_buyers where sale_id = sales.id)
       or price is distinct from (select sum(price) from sale_lines where sale_id = sales.id)
-      or 1 <> (select count(*) from documents where sale_id = sales.id and kind = 'contract' and not superseded)`,
+      or (not imported and 1 <> (select count(*) from documents where sale_id = sales.id and kind = 'contract' and not superseded))`,
   'an option is whole: its line, its history and its notification': `
     select id from options where not exists (select from option_lines where option_id = options.id)
       or not exists (select from unit_events where option_id = options.id)

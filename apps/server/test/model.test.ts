@@ -1,6 +1,7 @@
 import * as fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { expiryJob } from '../src/workflows/expiry.ts'
+import { file } from './http-client.ts'
 import { brokenInvariants } from './invariants.ts'
 import { ownServer } from './own-server.ts'
 import { addContact, reservation } from './records.ts'
@@ -78,6 +79,14 @@ const operations = {
     admin.try.patch(`/units/${pick(units).id}`, { withheld: pick([true, false, false]) }),
   handOverAll: ({ admin, team }, _, pick) =>
     admin.try.post(`/users/${pick(team).id}/hand-over`, { userId: admin.id }),
+  importSale: ({ admin, project, units }, _, pick) =>
+    admin.try.post(
+      `/projects/${project.id}/units/import`,
+      file(
+        'grid.csv',
+        `Lot;Statut;Client;E-mail;Date\n${pick(units).lot};${pick(['Libre', 'Bloqué', 'Réservé'])};Roy;roy@example.com;04/03/2026`,
+      ),
+    ),
   async jump(_world, _user, pick) {
     clock.advance({ days: pick([0, 1, 4, 7]), minutes: pick([0, 1, 600]) })
     return { status: 200 }

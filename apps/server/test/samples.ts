@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs'
 import { PDFDocument } from '@cantoo/pdf-lib'
 import { encode } from 'fast-png'
 import { extractText } from 'unpdf'
@@ -27,3 +28,6 @@ export const LEGAL_DETAILS = {
   completionGuarantor: 'Garantie de l’Ouest',
   mediator: 'Médiation Habitat',
 }
+
+/** A made-up grid or contact list, saved as people save them. */
+export const sample = (name: string) => readFileSync(new URL(`samples/${name}`, import.meta.url))

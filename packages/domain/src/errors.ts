@@ -1,5 +1,6 @@
 import type { FieldError } from './fields.ts'
 import type { Outstanding } from './sales/steps.ts'
+import type { LineError } from './spreadsheets/line-errors.ts'
 
 /** Every refusal that the product can give, with its HTTP status. */
 export const errorStatus = {
@@ -9,6 +10,8 @@ export const errorStatus = {
   not_allowed: 403,
   not_found: 404,
   too_large: 413,
+  too_many_rows: 413,
+  unpacked_too_large: 413,
   too_many_requests: 429,
   internal_error: 500,
   unavailable: 503,
@@ -31,6 +34,9 @@ export const errorStatus = {
   request_changed: 409,
   unit_has_history: 409,
   unit_held: 409,
+  units_held: 409,
+  import_changed: 409,
+  contacts_not_mergeable: 409,
   unit_just_taken: 409,
 
   invalid_fields: 422,
@@ -44,6 +50,9 @@ export const errorStatus = {
   file_missing: 422,
   file_type_not_accepted: 422,
   file_unreadable: 422,
+  import_unreadable: 422,
+  import_invalid: 422,
+  prices_out_of_range: 422,
   unit_withheld: 422,
   unit_attached_to_home: 422,
   quota_reached: 422,
@@ -71,6 +80,13 @@ interface ErrorDetails {
   malformed_request: { errors: FieldError[] }
   invalid_fields: { errors: FieldError[] }
   too_large: { maxBytes: number }
+  too_many_rows: { maxRows: number }
+  unpacked_too_large: { maxBytes: number }
+  import_unreadable: { reason: 'oldExcel' | 'otherFormat' | 'damaged' | 'empty' }
+  import_invalid: { errors: LineError[] }
+  units_held: { lots: string[] }
+  prices_out_of_range: { lots: string[] }
+  contacts_not_mergeable: { reason: 'owners' | 'sameSale' | 'twoAccounts' }
   too_many_requests: { retryAfterSeconds: number }
   choose_organization: { organizations: { id: string; name: string }[] }
   file_type_not_accepted: { accepted: string[] }

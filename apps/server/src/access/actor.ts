@@ -36,6 +36,10 @@ export function today({ now, actor }: Reader): Day {
   return dayOf(now, actor.org.timeZone)
 }
 
+export function languageOf({ actor }: Reader): Language {
+  return actor.language ?? actor.org.language
+}
+
 /** Has these readers' open screens read a subject again. */
 export function announceChange(tx: Tx, subject: Subject, readers: Readers): void {
   tx.signal({ kind: 'changed', orgId: tx.actor.orgId, subject, ...readers })

@@ -13,7 +13,7 @@ import { openFileStore } from './open-file-store.ts'
 import { openPushService } from './push-service.ts'
 import { loadSecret } from './secrets.ts'
 import type { Settings } from './settings.ts'
-import { SIGNAL_CHANNEL } from './signals.ts'
+import { type Signal, SIGNAL_CHANNEL } from './signals.ts'
 import { StartupError } from './startup-error.ts'
 import { createTokens } from './tokens.ts'
 import type { Work } from './work.ts'
@@ -54,6 +54,9 @@ export async function openRuntime(settings: Settings, clock: Clock, jobs: Job[])
     checkDiskSpace:
       settings.databaseUrl && settings.s3 ? () => Promise.resolve() : diskSpaceCheck(settings.dataDir),
     hearSignals: (listener: Listener) => engine.listen(SIGNAL_CHANNEL, listener),
+    /** For what is no change and may be missed, such as progress. */
+    announce: (signal: Signal) =>
+      void engine.announce(SIGNAL_CHANNEL, JSON.stringify(signal)).catch(() => {}),
     /** The port may be known only once the server listens. */
     listensOn: (host: string, port: number) => (address = addressOf({ ...settings, host, port })),
     startJobs: () => runner.startWorking(newWork),

@@ -17,6 +17,7 @@ export interface Readers {
 export type Signal = { orgId: string } & (
   | { kind: 'unit'; projectId: string; unit: ChannelEvents['unit'] }
   | { kind: 'notification'; userIds: string[]; payload: NotificationPayload }
+  | { kind: 'progress'; userIds: string[]; share: number }
   | ({ kind: 'changed'; subject: Subject } & Readers)
   /** What one user may see has changed, or without `userId` what anyone may. */
   | { kind: 'access'; userId?: string }

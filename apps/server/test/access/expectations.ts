@@ -2,22 +2,21 @@ import { client, file } from '../client.ts'
 import { addContact, newSetupCode, PASSWORD, reservation, uniqueEmail } from '../organization.ts'
 import { moveSale, optionOn } from '../sales-office.ts'
 import { pdfSaying, png } from '../samples.ts'
-
-// A row is a route, the status for each caller, and how to make a valid request. The callers, in order:
-//   admin staff otherStaff partner rival buyer otherBuyer otherAdmin deactivated nobody
-// Words after a route's path name one more case of it.
-const all = (status: number) => Array(10).fill(status).join(' ')
-const EVERYONE = '200 200 200 200 200 200 200 200 401 401'
-const SELLERS = '200 200 200 200 200 403 403 200 401 401'
-const OF_PROJECT = '200 200 404 200 200 403 403 404 401 401'
-const OF_DEAL = '200 200 404 200 404 403 403 404 401 401'
-const OF_SALE = '200 200 404 200 404 200 404 404 401 401'
-const OF_CONTACT = '200 200 200 200 404 403 403 404 401 401'
-const TEAM_OF_PROJECT = '200 200 404 403 403 403 403 404 401 401'
-const ADMINS = '200 403 403 403 403 403 403 200 401 401'
-const OWN_ADMIN = '200 403 403 403 403 403 403 404 401 401'
-const created = (statuses: string) => statuses.replaceAll('200', '201')
-const done = (statuses: string) => statuses.replaceAll('200', '204')
+import { spreadsheetRows } from './spreadsheet-rows.ts'
+import {
+  ADMINS,
+  all,
+  created,
+  done,
+  EVERYONE,
+  OF_CONTACT,
+  OF_DEAL,
+  OF_PROJECT,
+  OF_SALE,
+  OWN_ADMIN,
+  SELLERS,
+  TEAM_OF_PROJECT,
+} from './statuses.ts'
 
 const newUser = (fields = {}) => ({ name: 'New', email: uniqueEmail(), role: 'staff', ...fields })
 const invitation = async ({ users }) => (await users.admin.post('/users', newUser())).invitationCode
@@ -326,4 +325,5 @@ export const expectations = [
     async ({ users }) => ({ of: (await users.partner.get('/notifications')).items[0] }),
   ],
   ['POST /notifications/read', done(EVERYONE)],
+  ...spreadsheetRows,
 ]

@@ -3,7 +3,15 @@ import { ADMINS } from '../accounts/roles.ts'
 import { id, instant } from '../fields.ts'
 import { anyOf, defineRoute, pageOf, pageQuery } from '../route.ts'
 
-export const auditSubjects = ['signIns', 'users', 'prices', 'settings', 'templates', 'buyers'] as const
+export const auditSubjects = [
+  'signIns',
+  'users',
+  'prices',
+  'settings',
+  'templates',
+  'buyers',
+  'data',
+] as const
 export type AuditSubject = (typeof auditSubjects)[number]
 
 /** What is audited, and the subject that it is filed under. */
@@ -24,6 +32,9 @@ export const subjectOfAction = {
   templateEdited: 'templates',
   templateDeleted: 'templates',
   buyerEmailChanged: 'buyers',
+  contactsMerged: 'data',
+  dataImported: 'data',
+  dataExported: 'data',
 } as const satisfies Record<string, AuditSubject>
 
 export type AuditAction = keyof typeof subjectOfAction
@@ -50,7 +61,8 @@ export type AuditEntry = z.output<typeof entry>
 export const listAuditEntries = defineRoute({
   method: 'GET',
   path: '/audit',
-  summary: 'List sign-ins and changes to users, prices, settings and templates, newest first',
+  summary:
+    'List sign-ins and changes to users, prices, settings and templates, imports and exports, newest first',
   access: ADMINS,
   query: pageQuery
     .omit({ q: true })

@@ -11,21 +11,19 @@ interface Card {
   phones: string[]
 }
 
-/** An address book's card with its first usable e-mail and phone, or undefined if it has neither or no name. */
-export function contactFromCard({
-  firstName,
-  lastName,
-  company,
-  emails,
-  phones,
-}: Card): z.output<typeof newContact> | undefined {
-  return newContact.safeParse({
+/** An address book's card as a contact, or undefined if it has no name or no way to reach them. */
+export function contactFromCard(card: Card): z.output<typeof newContact> | undefined {
+  return newContact.safeParse(fieldsOfCard(card)).data
+}
+
+/** A card's names, with its first usable e-mail and phone. */
+export function fieldsOfCard({ firstName, lastName, company, emails, phones }: Card) {
+  return {
     firstName,
     lastName,
     // On a person's card, the company is only where they work.
     companyName: firstName || lastName ? null : company,
     email: emails.find((address) => emailField.safeParse(address).success),
-    // A number that was pasted into a phone comes wrapped in invisible marks of direction.
-    phone: phones.map((number) => normalizePhone(number.replace(/\p{Format}/gu, ''))).find(Boolean),
-  }).data
+    phone: phones.map(normalizePhone).find(Boolean),
+  }
 }

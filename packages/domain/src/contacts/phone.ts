@@ -11,7 +11,11 @@ const OVERSEAS = Object.entries({
 
 /** The number in E.164, read as French unless it has a country code, or null if it is no phone number. */
 export function normalizePhone(typed: string): string | null {
-  const phone = parsePhoneNumberFromString(typed.trim(), { defaultCountry: 'FR', extract: false })
+  // A pasted number comes wrapped in invisible marks of direction.
+  const phone = parsePhoneNumberFromString(typed.replace(/\p{Format}/gu, '').trim(), {
+    defaultCountry: 'FR',
+    extract: false,
+  })
   if (!phone?.isPossible()) return null
   const overseas =
     phone.countryCallingCode === '33' && OVERSEAS.find(([, prefix]) => prefix.test(phone.nationalNumber))

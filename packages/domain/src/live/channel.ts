@@ -9,9 +9,11 @@ export const projectTopic = (projectId: string) => `project:${projectId}`
 /** What to read again. `access` means everything: the user's reach has changed. */
 export type Subject = 'stock' | 'contacts' | 'sales' | 'inbox' | 'settings' | 'audit' | 'access'
 
-/** The first two travel on the user's topic, and `unit` on a project's. */
+/** `unit` travels on a project's topic, and the others on the user's. */
 export interface ChannelEvents {
   notification: NotificationPayload
   changed: { subject: Subject }
+  /** The share of the user's own import that is written, from 0 to 1. */
+  progress: { share: number }
   unit: { id: string; status: UnitStatus }
 }

@@ -24,6 +24,7 @@ export const unitFields = z.object({
   /** The home that a parking or cellar is held and sold with. */
   homeId: id.nullable().optional(),
   withheld: z.boolean().optional(),
+  withheldReason: optional(text(200)),
 })
 
 /** The rules that depend on the unit's type. An edit is checked against them once merged with the unit. */
@@ -105,6 +106,8 @@ const linkedLot = z.object({ id, lot: z.string(), type: z.enum(unitTypes), price
 const unit = unitSummary.extend({
   planContentType: z.string().nullable(),
   withheld: z.boolean(),
+  /** Given to the team only. */
+  withheldReason: z.string().nullable(),
   home: linkedLot.nullable(),
   annexes: z.array(linkedLot),
   /** The option or sale that holds the unit, when the reader may see it. */

@@ -1,4 +1,5 @@
 import type { AuditAction, AuditValue } from '@crm/domain/audit/contract'
+import { insertMany } from '../../platform/database/many-rows.ts'
 import { newId } from '../../platform/database/sql.ts'
 import type { WorkTx } from '../../platform/work.ts'
 
@@ -7,17 +8,32 @@ export type Changes = Record<string, { from: AuditValue; to: AuditValue }>
 type Auditing = Pick<WorkTx, 'db' | 'now' | 'signal'> & { actor: { id: string; orgId: string } }
 
 /** Logs who changed what. A contact is named by `targetId` only: none of their values go in `changes`. */
-export async function audit(
+export function audit(
   tx: Auditing,
   action: AuditAction,
   targetId: string,
   changes: Changes = {},
 ): Promise<void> {
+  return auditMany(tx, action, [{ targetId, changes }])
+}
+
+export async function auditMany(
+  tx: Auditing,
+  action: AuditAction,
+  entries: { targetId: string; changes: Changes }[],
+) {
+  if (entries.length === 0) return
   const { id: byUserId, orgId } = tx.actor
-  await tx.db
-    .insertInto('auditEntries')
-    .values({ id: newId(), orgId, byUserId, action, targetId, changes, at: tx.now })
-    .execute()
+  const rows = entries.map(({ targetId, changes }) => ({
+    id: newId(),
+    orgId,
+    byUserId,
+    action,
+    targetId,
+    changes,
+    at: tx.now,
+  }))
+  await insertMany(tx.db, 'auditEntries', rows)
   tx.signal({ kind: 'changed', orgId, subject: 'audit', roles: 'admins' })
 }
 

@@ -7,6 +7,7 @@ import type { Tx } from '../../access/actor.ts'
 import { visibleContacts } from '../../access/scopes.ts'
 import { validate } from '../../http/validation.ts'
 import { checkVersion, nextVersion } from '../../platform/database/sql.ts'
+import type { Row } from '../../platform/database/tables.ts'
 import { voidInvitation } from '../accounts/invitations.ts'
 import { audit } from '../audit/record.ts'
 import { toContact } from '../mail/recipients.ts'
@@ -28,12 +29,7 @@ export async function editContact(tx: Tx, id: string, { version, ...edit }: Body
 
   if (after.email !== before.email && before.isBuyer) {
     authorize(actionsOnContact(tx.actor, before).includes('editEmail'))
-    await voidInvitation(tx, { contactId: id })
-    await audit(tx, 'buyerEmailChanged', id)
-    const { org, email: replyTo } = tx.actor
-    const oldAddress = toContact(before, org)
-    if (oldAddress)
-      await sendMail(tx, oldAddress, { kind: 'emailChanged', facts: { org: org.name }, replyTo })
+    await leaveBuyerEmail(tx, before)
   }
   await tx.db
     .updateTable('contacts')
@@ -42,4 +38,13 @@ export async function editContact(tx: Tx, id: string, { version, ...edit }: Body
     .execute()
   announceContactChange(tx, before.ownerId)
   return id
+}
+
+/** What follows when a buyer's address stops being theirs: its codes are void, and it is told. */
+export async function leaveBuyerEmail(tx: Tx, buyer: Row<'contacts'>): Promise<void> {
+  await voidInvitation(tx, { contactId: buyer.id })
+  await audit(tx, 'buyerEmailChanged', buyer.id)
+  const { org, email: replyTo } = tx.actor
+  const oldAddress = toContact(buyer, org)
+  if (oldAddress) await sendMail(tx, oldAddress, { kind: 'emailChanged', facts: { org: org.name }, replyTo })
 }

@@ -1,14 +1,14 @@
-import type { Contact, ContactSummary, listContacts, Note } from '@crm/domain/contacts/contract'
+import type { Contact, ContactSort, ContactSummary, listContacts, Note } from '@crm/domain/contacts/contract'
 import { contactName } from '@crm/domain/contacts/names'
 import { actionsOnContact } from '@crm/domain/contacts/policy'
 import { contactSearchWords } from '@crm/domain/contacts/search'
 import { notFound } from '@crm/domain/errors'
 import { SNAPSHOT_LIMITS } from '@crm/domain/offline/contract'
-import type { Query } from '@crm/domain/route'
+import type { Query, SortOrder } from '@crm/domain/route'
 import { type InferResult, sql, type SqlBool } from 'kysely'
 import type { Reader } from '../../access/actor.ts'
 import { visibleContacts, visibleNotes } from '../../access/scopes.ts'
-import { paginate } from '../../platform/database/paginate.ts'
+import { type Order, paginate } from '../../platform/database/paginate.ts'
 import { hasEveryWord, isoTime } from '../../platform/database/sql.ts'
 
 /** Any sale names the contact, or once did. */
@@ -18,11 +18,14 @@ type Filters = Pick<Query<typeof listContacts>, 'owner' | 'q'>
 
 export function findContacts(reader: Reader, query: Query<typeof listContacts>) {
   return paginate(reader, filteredContacts(reader, query).select(SUMMARY), query, {
-    by: [query.sort === 'name' ? 'sortName' : 'contacts.createdAt', 'id'],
-    order: query.order,
+    ...contactOrder(query),
     scattered: Boolean(query.q) && !hasOneOwner(reader, query),
     present: summarize,
   })
+}
+
+export function contactOrder({ sort, order }: { sort: ContactSort; order: SortOrder }): Order {
+  return { by: [sort === 'name' ? 'sortName' : 'contacts.createdAt', 'id'], order }
 }
 
 export function filteredContacts(reader: Reader, filters: Filters) {
@@ -94,3 +97,8 @@ function notes(reader: Reader) {
 const NOTE = sql<Note>`json_build_object(
   'id', id, 'text', text, 'at', ${isoTime('at')}, 'authorName', (select name from users where id = author_id)
 )`.as('note')
+
+/** The partner who owns a contact, or null for one of the team's. */
+export const partnerOfContact = sql<
+  string | null
+>`(select id from users where id = contacts.owner_id and role = 'partner')`

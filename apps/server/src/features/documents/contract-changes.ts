@@ -11,7 +11,8 @@ export async function contractChanges(reader: Reader, saleId: string, facts: Sal
   const contract = await visibleDocuments(reader)
     .select(['templateId', 'mergeValues'])
     .where(({ and }) => and({ saleId, kind: 'contract', superseded: false }))
-    .executeTakeFirstOrThrow()
+    .executeTakeFirst()
+  if (!contract) return []
   const { body, language } = await templateFor(reader, facts, contract.templateId ?? undefined)
   const then = contract.mergeValues as MergeValues
   const now = { ...mergeValuesOf(facts, language), document: then.document }

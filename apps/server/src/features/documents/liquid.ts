@@ -1,6 +1,7 @@
 import { MAX_TEMPLATE_BYTES } from '@crm/domain/documents/template-contract'
 import { refuse } from '@crm/domain/errors'
 import { Drop, Liquid, LiquidError, type Template } from 'liquidjs'
+import { asPlainText } from '../../platform/pdf/markdown.ts'
 
 /** Stands for an empty field. Conditions see nothing, and printing it is noticed. */
 export class Missing extends Drop {
@@ -40,13 +41,6 @@ for (const [name, filter] of Object.entries(liquid.filters)) {
   liquid.registerFilter(name, function (value: unknown, ...rest: unknown[]): unknown {
     return value instanceof Missing && name !== 'default' ? value : apply.call(this, value, ...rest)
   })
-}
-
-/** As character references, a value's punctuation can never be read as Markdown. */
-function asPlainText(value: string): string {
-  return value
-    .replace(/[\t\r\n]+/g, ' ')
-    .replace(/[^\p{Letter}\d]/gu, (character) => `&#${character.codePointAt(0)};`)
 }
 
 export function parseTemplate(body: string): Template[] {

@@ -1,6 +1,6 @@
 import { eventKinds, type NotificationEvent, type NotificationParams } from '@crm/domain/inbox/events'
 import type { Tx } from '../../access/actor.ts'
-import { insertMany } from '../../platform/database/insert-many.ts'
+import { insertMany } from '../../platform/database/many-rows.ts'
 import { newId } from '../../platform/database/sql.ts'
 import type { WorkTx } from '../../platform/work.ts'
 import { pushJob, saveDevice } from './push.ts'

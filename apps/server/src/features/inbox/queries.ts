@@ -4,7 +4,7 @@ import type { listNotifications, Notification } from '@crm/domain/inbox/contract
 import { eventKinds } from '@crm/domain/inbox/events'
 import type { Query } from '@crm/domain/route'
 import { type InferResult, sql } from 'kysely'
-import type { Reader } from '../../access/actor.ts'
+import { languageOf, type Reader } from '../../access/actor.ts'
 import { visibleNotifications } from '../../access/scopes.ts'
 import { paginate } from '../../platform/database/paginate.ts'
 import { wordNotification } from './wording.ts'
@@ -24,10 +24,6 @@ export function findNotifications(reader: Reader, query: Query<typeof listNotifi
 export async function getNotification(reader: Reader, id: string): Promise<Notification> {
   const row = await notifications(reader).where('notifications.id', '=', id).executeTakeFirst()
   return present(row ?? notFound(), languageOf(reader))
-}
-
-function languageOf({ actor }: Reader): Language {
-  return actor.language ?? actor.org.language
 }
 
 function notifications(reader: Reader) {

@@ -1,25 +1,28 @@
 import { isTeam } from '@crm/domain/accounts/roles'
 import { contactSearchWords } from '@crm/domain/contacts/search'
-import type { Query } from '@crm/domain/route'
+import type { Query, SortOrder } from '@crm/domain/route'
 import type { listSales, SaleSort } from '@crm/domain/sales/contract'
 import { saleSteps } from '@crm/domain/sales/steps'
 import { wordsOf } from '@crm/domain/search-text'
 import { type Expression, sql, type SqlBool } from 'kysely'
 import type { Reader } from '../../access/actor.ts'
 import { visibleSales } from '../../access/scopes.ts'
-import { paginate } from '../../platform/database/paginate.ts'
+import { type Order, paginate } from '../../platform/database/paginate.ts'
 import { contains, isAnyOf, rankIn } from '../../platform/database/sql.ts'
 import { presentSummary, saleSummaries } from './summaries.ts'
 
 export function findSales(reader: Reader, query: Query<typeof listSales>) {
   const found = filteredSales(reader, query)
   return paginate(reader, saleSummaries(reader, found), query, {
-    by: [...sortKeys[query.sort], 'sales.id'],
-    order: query.order,
+    ...saleOrder(query),
     counted: found,
     scattered: Boolean(query.q),
     present: (row) => presentSummary(reader, row),
   })
+}
+
+export function saleOrder({ sort, order }: { sort: SaleSort; order: SortOrder }): Order {
+  return { by: [...sortKeys[sort], 'sales.id'], order }
 }
 
 export function filteredSales(reader: Reader, query: Partial<Query<typeof listSales>>) {

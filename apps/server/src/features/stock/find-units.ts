@@ -1,5 +1,5 @@
 import { isTeam } from '@crm/domain/accounts/roles'
-import type { Query } from '@crm/domain/route'
+import type { Query, SortOrder } from '@crm/domain/route'
 import { fold, withoutTheWordLot, wordsOf } from '@crm/domain/search-text'
 import type { listUnits, UnitSort, UnitSummary } from '@crm/domain/stock/unit-contract'
 import { unitTypes } from '@crm/domain/stock/units'
@@ -7,7 +7,7 @@ import { type Expression, sql, type SqlBool } from 'kysely'
 import type { Reader } from '../../access/actor.ts'
 import { visibleUnits } from '../../access/scopes.ts'
 import { unitStatus } from '../../access/statuses.ts'
-import { paginate } from '../../platform/database/paginate.ts'
+import { type Order, paginate } from '../../platform/database/paginate.ts'
 import { contains, hasEveryWord, isAnyOf, isoTime, rankIn } from '../../platform/database/sql.ts'
 
 const sortKeys: Record<UnitSort, (string | Expression<unknown>)[]> = {
@@ -21,11 +21,14 @@ const sortKeys: Record<UnitSort, (string | Expression<unknown>)[]> = {
 export function findUnits(reader: Reader, query: Query<typeof listUnits>) {
   const found = filteredUnits(reader, query)
   return paginate(reader, unitSummaries(reader, found), query, {
-    by: [...sortKeys[query.sort], 'units.id'],
-    order: query.order,
+    ...unitOrder(query),
     counted: found,
     present: (unit): UnitSummary => unit,
   })
+}
+
+export function unitOrder({ sort, order }: { sort: UnitSort; order: SortOrder }): Order {
+  return { by: [...sortKeys[sort], 'units.id'], order }
 }
 
 export function filteredUnits(reader: Reader, filters: Partial<Query<typeof listUnits>>) {

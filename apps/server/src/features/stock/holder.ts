@@ -1,9 +1,11 @@
 import type { Hold } from '@crm/domain/stock/units'
+import type { Tx } from '../../access/actor.ts'
 import { unitStatus } from '../../access/statuses.ts'
+import { updateMany } from '../../platform/database/many-rows.ts'
 import { isAnyOf } from '../../platform/database/sql.ts'
 import type { Row } from '../../platform/database/tables.ts'
 import type { WorkTx } from '../../platform/work.ts'
-import { signalUnits } from './announce-units.ts'
+import { announceUnits, signalUnits } from './announce-units.ts'
 
 export type Holder =
   | { hold: 'option'; optionId: string; heldUntil: Date }
@@ -30,6 +32,19 @@ export async function setHolder(tx: WorkTx, unitIds: string[], holder: Holder | 
     .returning(['id', 'orgId', 'projectId', unitStatus(tx.now).as('status')])
     .execute()
   signalUnits(tx, units)
+}
+
+/** Gives many locked, free units each to its own sale. */
+export async function holdForSales(tx: Tx, holds: (Extract<Holder, { saleId: string }> & { id: string })[]) {
+  await updateMany(
+    tx.db,
+    'units',
+    holds.map((hold) => ({ ...hold, updatedAt: tx.now })),
+  )
+  await announceUnits(
+    tx,
+    holds.map(({ id }) => id),
+  )
 }
 
 export function isHeld({ hold, heldUntil }: Pick<Row<'units'>, 'hold' | 'heldUntil'>, now: Date): boolean {

@@ -12,7 +12,7 @@ import {
   type Upload,
 } from '../../platform/files.ts'
 import { checkPdfOpens } from '../../platform/pdf/check-pdf.ts'
-import { announceUnit } from './announce-units.ts'
+import { announceUnits } from './announce-units.ts'
 import { recordUnitEvent } from './record-unit-event.ts'
 import { lockVisibleUnits } from './unit-rules.ts'
 
@@ -28,7 +28,7 @@ export async function setPlan(tx: Tx, id: string, file: StoredFile): Promise<str
   await tx.db.updateTable('units').set({ planFileId, updatedAt: tx.now }).where('id', '=', id).execute()
   if (unit.planFileId !== null)
     await recordUnitEvent(tx, [unit], { kind: 'planChanged', byUserId: tx.actor.id })
-  await announceUnit(tx, id)
+  await announceUnits(tx, [id])
   return id
 }
 

@@ -86,3 +86,7 @@ function summarize(row: InferResult<ReturnType<typeof projects>>[number]): Proje
     createdAt: row.createdAt.toISOString(),
   }
 }
+
+export async function checkProjectIsVisible(reader: Reader, id: string): Promise<void> {
+  if (!(await visibleProjects(reader).select('id').where('id', '=', id).executeTakeFirst())) notFound()
+}

@@ -1,4 +1,5 @@
 import type { UnitEventDetails, UnitEventKind } from '@crm/domain/stock/unit-contract'
+import { insertMany } from '../../platform/database/many-rows.ts'
 import { newId } from '../../platform/database/sql.ts'
 import type { WorkTx } from '../../platform/work.ts'
 
@@ -11,11 +12,28 @@ interface UnitEvent {
   saleId?: string
 }
 
-export async function recordUnitEvent(tx: WorkTx, units: { id: string; orgId: string }[], event: UnitEvent) {
-  if (units.length === 0) return
-  const entry = { ...event, details: event.details ?? {}, at: tx.now }
-  await tx.db
-    .insertInto('unitEvents')
-    .values(units.map(({ id, orgId }) => ({ ...entry, id: newId(), orgId, unitId: id })))
-    .execute()
+type Unit = { id: string; orgId: string }
+
+export function recordUnitEvent(tx: WorkTx, units: Unit[], event: UnitEvent): Promise<void> {
+  return recordUnitEvents(
+    tx,
+    units.map((unit) => ({ ...event, unit })),
+  )
+}
+
+export function recordUnitEvents({ db, now }: WorkTx, events: (UnitEvent & { unit: Unit })[]): Promise<void> {
+  const rows = events.map(({ unit, kind, byUserId, details = {}, optionId, saleId }) => {
+    return {
+      id: newId(),
+      orgId: unit.orgId,
+      unitId: unit.id,
+      kind,
+      byUserId,
+      details,
+      optionId,
+      saleId,
+      at: now,
+    }
+  })
+  return insertMany(db, 'unitEvents', rows)
 }

@@ -1,3 +1,4 @@
+import { isTeam } from '@crm/domain/accounts/roles'
 import { notFound } from '@crm/domain/errors'
 import type { UnitEvent } from '@crm/domain/stock/unit-contract'
 import { sql } from 'kysely'
@@ -16,7 +17,7 @@ export const hasHistory = sql<boolean>`(
 /** What the stock knows of a unit. Its holder is given by id, for the features above to present. */
 export async function getUnitRecord(reader: Reader, id: string) {
   const row = await unitSummaries(reader)
-    .select(['withheld', 'version', 'optionId', 'saleId', hasHistory.as('hasHistory')])
+    .select(['withheld', 'withheldReason', 'version', 'optionId', 'saleId', hasHistory.as('hasHistory')])
     .select(
       sql<string | null>`(select content_type from files where id = plan_file_id)`.as('planContentType'),
     )
@@ -41,6 +42,7 @@ export async function getUnitRecord(reader: Reader, id: string) {
     ...summary,
     planContentType,
     withheld,
+    withheldReason: isTeam(reader.actor) ? summary.withheldReason : null,
     home: linked.find((unit) => unit.id === summary.homeId) ?? null,
     annexes: linked.filter((unit) => unit.id !== summary.homeId),
     hasHistory: fixed,

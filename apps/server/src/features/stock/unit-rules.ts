@@ -44,3 +44,15 @@ export async function refuseIfHasHistory({ db }: Tx, id: string): Promise<void> 
     .executeTakeFirst()
   if (unit) refuse({ code: 'unit_has_history' })
 }
+
+/** Locks the units that an admin has selected, none of which may be held. */
+export async function lockSelection(tx: Tx, ids: string[]): Promise<Unit[]> {
+  const selected = new Set(ids)
+  const units = (await lockVisibleUnits(tx, ids)).filter(({ id }) => selected.has(id))
+  const held = units.filter((unit) => isHeld(unit, tx.now))
+  return held.length > 0 ? refuse({ code: 'units_held', lots: firstLots(held) }) : units
+}
+
+export function firstLots(units: Unit[]): string[] {
+  return units.slice(0, 10).map(({ lot }) => lot)
+}

@@ -39,6 +39,8 @@ function deliver(connection: Connection, signal: Exclude<Signal, { kind: 'access
     if (isAmong(actor, { roles, projectId })) connection.push(projectTopic(projectId), 'unit', unit)
   } else if (isAmong(actor, signal)) {
     if (signal.kind === 'notification') connection.push(userTopic(actor.id), 'notification', signal.payload)
+    else if (signal.kind === 'progress')
+      connection.push(userTopic(actor.id), 'progress', { share: signal.share })
     else connection.push(userTopic(actor.id), 'changed', { subject: signal.subject })
   }
 }

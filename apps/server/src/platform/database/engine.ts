@@ -9,6 +9,8 @@ export interface Engine {
   upkeep: string[]
   /** Passes on a channel's notifications until the function that it gives is called. */
   listen: (channel: string, listener: Listener) => Promise<() => Promise<void>>
+  /** Notifies a channel at once, even while a transaction is under way. */
+  announce: (channel: string, payload: string) => Promise<unknown>
   /** Called once the dialect has closed its connections. */
   release?: () => void
 }

@@ -3,10 +3,13 @@ import { MAX_TOTAL, type Page, type PageQuery, type SortOrder } from '@crm/domai
 import { type Expression, type SelectQueryBuilder, sql, type SqlBool } from 'kysely'
 import type { Db } from './database.ts'
 
-interface Listing<Row, Item, DB, Table extends keyof DB> {
+export interface Order {
   /** Columns or expressions, never null. The last is the record's id. */
   by: (string | Expression<unknown>)[]
   order: SortOrder
+}
+
+interface Listing<Row, Item, DB, Table extends keyof DB> extends Order {
   present: (row: Row) => Item
   /** The same rows as the query's, without the joins that only add names. */
   counted?: SelectQueryBuilder<DB, Table, object>
@@ -59,6 +62,17 @@ export async function paginate<DB, Table extends keyof DB, Row, Item, Plain, Mai
     totalCapped: total > MAX_TOTAL,
     nextCursor,
   }
+}
+
+/** The whole of a list, in the order of its pages. */
+export function sorted<DB, Table extends keyof DB, Row>(
+  query: SelectQueryBuilder<DB, Table, Row>,
+  { by, order }: Order,
+) {
+  return by.reduce(
+    (rows: typeof query, key) => rows.orderBy(typeof key === 'string' ? sql.ref(key) : key, order),
+    query,
+  )
 }
 
 interface Window {

@@ -39,6 +39,7 @@ export async function connectPostgres(connectionString: string, log: Log): Promi
     }),
     bossOptions: { connectionString, max: 2 },
     upkeep: [],
+    announce: (channel, payload) => pool.query('select pg_notify($1, $2)', [channel, payload]),
     listen: (channel, listener) => listenOnPostgres(connectionString, channel, listener),
   }
 }

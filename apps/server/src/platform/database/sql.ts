@@ -1,3 +1,4 @@
+import type { Day } from '@crm/domain/calendar'
 import { type Problem, refuse } from '@crm/domain/errors'
 import { type Expression, sql, type SqlBool } from 'kysely'
 
@@ -43,4 +44,8 @@ export function refuseOn(constraint: string, problem: Problem) {
 /** A time as the API gives it. On a long list this costs far less than a `Date` for each row. */
 export function isoTime(column: string) {
   return sql<string>`to_char(${sql.ref(column)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
+}
+
+export function dayIn(timeZone: string, column: string) {
+  return sql<Day>`(${sql.ref(column)} at time zone ${timeZone})::date`
 }

@@ -125,6 +125,7 @@ export interface Tables {
       searchText: string
       createdAt: Date
     }
+  distinctContacts: InOrg & { contactId: string; otherId: string }
   contactNotes: Entity & { contactId: string; authorId: string; text: string; at: Date }
   projects: Entity &
     Versioned & {
@@ -161,6 +162,7 @@ export interface Tables {
       vatRate: number
       homeId: string | null
       withheld: Generated<boolean>
+      withheldReason: string | null
       planFileId: string | null
       hold: Hold | null
       optionId: string | null
@@ -225,6 +227,8 @@ export interface Tables {
       /** Null until approval, and for a reservation that was rejected. */
       approvedOn: Day | null
       correctionNote: string | null
+      /** It began elsewhere, and came from a spreadsheet with no contract. */
+      imported: Generated<boolean>
       createdAt: Date
     }
   saleLines: PricedLot & { saleId: string; position: number; live: Generated<boolean> }

@@ -12,11 +12,13 @@ export interface PdfRequest {
   footer: string
   /** Printed across the top of every page. */
   warning?: string
+  /** A PNG, a JPEG or a PDF's first page, which fills what the text leaves of its last page. */
+  picture?: { contentType: string; content: Uint8Array }
   /** PDFs to append as they are. */
   annexes: Uint8Array[]
 }
 
-export function typeset(blocks: Block[], request: PdfRequest): Promise<Buffer> {
+export async function typeset(blocks: Block[], request: PdfRequest) {
   const pdf = new PDFDocument({
     size: 'A4',
     margins: { top: 64, bottom: 68, left: MARGIN, right: MARGIN },
@@ -27,6 +29,7 @@ export function typeset(blocks: Block[], request: PdfRequest): Promise<Buffer> {
   })
   for (const [name, file] of Object.entries(fontFiles)) pdf.registerFont(name, file)
   drawBlocks(pdf, blocks)
+  const blank = { x: MARGIN, y: pdf.page.margins.bottom, width: WIDTH, height: pdf.page.maxY() - pdf.y }
 
   const { count } = pdf.bufferedPageRange()
   for (let page = 0; page < count; page++) {
@@ -34,7 +37,7 @@ export function typeset(blocks: Block[], request: PdfRequest): Promise<Buffer> {
     drawMargins(pdf, request, `Page ${page + 1} / ${count}`)
   }
   pdf.end()
-  return buffer(pdf)
+  return { pdf: await buffer(pdf), blank }
 }
 
 function drawMargins(pdf: PDFKit.PDFDocument, { footer, warning }: PdfRequest, pageNumber: string): void {

@@ -1,18 +1,21 @@
 import { PDFDocument } from '@cantoo/pdf-lib'
+import { refuseFromThread } from '../threads.ts'
 import { parseBlocks, textOf } from './blocks.ts'
+import { drawPicture } from './draw-picture.ts'
 import { unprintableIn } from './fonts.ts'
 import { type PdfRequest, typeset } from './typeset.ts'
 
-export async function render(request: PdfRequest): Promise<{ pdf: Uint8Array } | { unprintable: string[] }> {
+export async function render(request: PdfRequest): Promise<Uint8Array> {
   const blocks = parseBlocks(request.markdown)
   const unprintable = unprintableIn(request.footer + blocks.map(textOf).join(''))
-  if (unprintable.length > 0) return { unprintable }
+  if (unprintable.length > 0) refuseFromThread({ code: 'text_not_printable', characters: unprintable })
 
-  const pdf = await typeset(blocks, request)
-  if (request.annexes.length === 0) return { pdf }
+  const { pdf, blank } = await typeset(blocks, request)
+  if (request.annexes.length === 0 && !request.picture) return pdf
   const whole = await PDFDocument.load(pdf, { updateMetadata: false })
+  if (request.picture) await drawPicture(whole, request.picture, blank)
   for (const annex of request.annexes) await append(whole, annex)
-  return { pdf: await whole.save() }
+  return whole.save()
 }
 
 export async function opens(content: Uint8Array): Promise<boolean> {

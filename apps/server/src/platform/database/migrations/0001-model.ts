@@ -133,6 +133,17 @@ create table contact_notes (
 );
 create index on contact_notes (contact_id);
 
+create table distinct_contacts (
+  org_id uuid not null,
+  contact_id uuid not null,
+  other_id uuid not null,
+  primary key (contact_id, other_id),
+  foreign key (org_id, contact_id) references contacts (org_id, id) on delete cascade,
+  foreign key (org_id, other_id) references contacts (org_id, id) on delete cascade,
+  check (contact_id < other_id)
+);
+create index on distinct_contacts (other_id);
+
 create table client_contacts (
   org_id uuid not null,
   contact_id uuid primary key,
@@ -228,6 +239,7 @@ create table units (
   vat_rate numeric(5, 2) not null,
   home_id uuid,
   withheld boolean not null default false,
+  withheld_reason text,
   plan_file_id uuid,
   hold text check (hold in ('option', 'pending', 'reserved', 'sold', 'delivered')),
   option_id uuid,
@@ -366,6 +378,7 @@ create table sales (
   step_on date not null,
   approved_on date,
   correction_note text,
+  imported boolean not null default false,
   version int not null default 1,
   created_at timestamptz not null,
   unique (org_id, id),

@@ -1,0 +1,48 @@
+import { MAX_COLUMNS } from '@crm/domain/spreadsheets/contract'
+import { type Headings, matchHeadings } from '@crm/domain/spreadsheets/headings'
+import type { Cell, Sheet } from './read-sheets.ts'
+
+export const HEADER_WITHIN = 30
+
+const SUBHEADING = /^(ht|ttc|hab|habitable)\b/i
+const BUILDING = /^(?:b[aâ]timent|b[aâ]t|immeuble|building|block?)[\s.:]+(\S+)$/i
+
+/** The row that names the most known columns, or failing that the first of the fullest. */
+export function headerIndex(rows: Cell[][], known: Headings<string>): number {
+  const scores = rows.slice(0, HEADER_WITHIN).map((cells) => {
+    const named = matchHeadings(cells.map(String), known).size
+    return named > 1 ? MAX_COLUMNS + named : cells.filter((cell) => cell !== '').length
+  })
+  return scores.indexOf(Math.max(...scores))
+}
+
+/** A sheet's headings, the rows beneath them, and the building that its name or its title gives. */
+export function splitAtHeader(sheet: Sheet, known: Headings<string>) {
+  const index = headerIndex(
+    sheet.rows.map(({ cells }) => cells),
+    known,
+  )
+  const [header = { line: 1, cells: [] }, next] = sheet.rows.slice(index)
+  const titles = [sheet.name, ...sheet.rows.slice(0, index).flatMap(({ cells }) => cells.map(String))]
+  const below = next?.cells.some((cell) => SUBHEADING.test(String(cell))) ? next.cells : undefined
+  return {
+    ...sheet,
+    header,
+    headings: below ? joinHeadings(header.cells, below) : header.cells.map(String),
+    rows: sheet.rows.slice(index + (below ? 2 : 1)),
+    building: titles.map(buildingIn).findLast(Boolean),
+  }
+}
+
+/** `Prix`, merged above `HT` and `TTC`, is in the first of its cells only. */
+function joinHeadings(above: Cell[], below: Cell[]): string[] {
+  return Array.from({ length: Math.max(above.length, below.length) }, (_, index) =>
+    below[index]
+      ? `${above.slice(0, index + 1).findLast(Boolean) ?? ''} ${below[index]}`.trim()
+      : String(above[index] ?? ''),
+  )
+}
+
+export function buildingIn(title: string): string | undefined {
+  return BUILDING.exec(title)?.[1]
+}

@@ -1,0 +1,128 @@
+import type { Day } from '@crm/domain/calendar'
+import { sum } from '@crm/domain/money'
+import { type ImportResult, MAX_ROWS } from '@crm/domain/spreadsheets/contract'
+import { type Headings, matchHeadings } from '@crm/domain/spreadsheets/headings'
+import type { LineError } from '@crm/domain/spreadsheets/line-errors'
+import { refuseFromThread } from '../../../platform/threads.ts'
+import { buildingIn, splitAtHeader } from './find-header.ts'
+import { matchColumns } from './match-columns.ts'
+import { type Cell, readSheets, refuseAs } from './read-sheets.ts'
+import { RowReader } from './row-reader.ts'
+
+export interface Place {
+  sheet: string | null
+  line: number
+}
+
+export interface ImportedFile {
+  content: Uint8Array
+  columns?: string[]
+  today: Day
+  monthFirst?: boolean
+}
+
+/** What a file holds: the lines that could be read, and why the others could not. */
+export interface Table<Values> extends Pick<ImportResult, 'columns' | 'ignored'> {
+  lines: (Place & { values: Values })[]
+  errors: LineError[]
+}
+
+export interface TableKind<Column extends string, Values> {
+  headings: Headings<Column>
+  /** A table has at least one of these columns. */
+  keys: [Column, ...Column[]]
+  /** A row that is no record: a subtotal, a remark. */
+  isAside?: (cells: Partial<Record<Column, Cell>>, filled: string[]) => boolean
+  read: (row: RowReader<Column>) => Values
+}
+
+type Part = ReturnType<typeof splitAtHeader>
+
+export async function readTable<Column extends string, Values>(
+  file: ImportedFile,
+  kind: TableKind<Column, Values>,
+) {
+  const sheets = (await readSheets(file.content))
+    .filter(({ rows }) => rows.length > 0)
+    .map((sheet) => splitAtHeader(sheet, kind.headings))
+  const keyed = sheets.filter(({ headings }) =>
+    kind.keys.some((key) => matchHeadings(headings, kind.headings).has(key)),
+  )
+  const parts = keyed.length > 0 ? keyed : sheets
+  const rowCount = sum(parts.map(({ rows }) => rows.length))
+  if (rowCount === 0) refuseAs('empty')
+  if (rowCount > MAX_ROWS) refuseFromThread({ code: 'too_many_rows', maxRows: MAX_ROWS })
+
+  const unused = sheets.filter((sheet) => !parts.includes(sheet))
+  const { columns, positionsIn } = matchColumns(parts, kind.headings, file.columns)
+  const table: Table<Values> = {
+    columns,
+    lines: [],
+    errors: [],
+    ignored: unused.map(({ name, header }) => ({ sheet: name, line: header.line, text: name })),
+  }
+  for (const part of parts) {
+    const sheet = sheets.length > 1 ? part.name : null
+    const positions = positionsIn(part)
+    const faults = headerFaults(part, positions, kind.keys)
+    table.errors.push(...faults.map((fault) => ({ ...fault, sheet, line: part.header.line })))
+    if (faults.length === 0) readRows(table, kind, part, { ...file, sheet, positions })
+  }
+  return table
+}
+
+function headerFaults<Column extends string>(
+  { headings }: Part,
+  positions: Map<Column, number[]>,
+  keys: [Column, ...Column[]],
+) {
+  if (!keys.some((key) => positions.has(key)))
+    return [{ code: 'column_missing' as const, field: keys[0], column: keys[0], value: '' }]
+  return [...positions]
+    .filter(([, found]) => found.length > 1)
+    .map(([field, found]) => {
+      const value = found.map((index) => headings[index]).join(', ')
+      return { code: 'column_ambiguous' as const, field, column: field, value }
+    })
+}
+
+function readRows<Column extends string, Values>(
+  table: Table<Values>,
+  kind: TableKind<Column, Values>,
+  { header, headings, rows, separated, building }: Part,
+  {
+    sheet,
+    positions,
+    today,
+    monthFirst,
+  }: ImportedFile & { sheet: string | null; positions: Map<Column, number[]> },
+): void {
+  const places = Array.from(positions, ([column, [index = 0]]) => ({ column, index }))
+  function byColumn<Value>(cells: Value[]) {
+    const named: Partial<Record<Column, Value | ''>> = {}
+    for (const { column, index } of places) named[column] = cells[index] ?? ''
+    return named
+  }
+  const looksAmerican =
+    monthFirst === undefined &&
+    rows.some(({ cells }) => cells.some((cell) => MONTH_FIRST_ONLY.test(String(cell))))
+  const setting = { headings: byColumn(headings), today, monthFirst, looksAmerican }
+
+  for (const { line, cells, fault } of rows) {
+    const named = byColumn(cells)
+    const filled = cells.filter((cell) => cell !== '').map(String)
+    if (cells.length > 0 && cells.every((cell, index) => cell === (header.cells[index] ?? ''))) continue
+    if (!fault && kind.isAside?.(named, filled)) {
+      building = buildingIn(filled.join(' ')) ?? building
+      table.ignored.push({ sheet, line, text: filled.join(' · ').slice(0, 200) })
+      continue
+    }
+    const row = new RowReader(named, { sheet, line, building }, setting)
+    const broken = fault ?? (separated && cells.slice(headings.length).some(Boolean) && 'too_many_cells')
+    const values = broken ? row.fail(null, broken) : kind.read(row)
+    if (values && row.errors.length === 0) table.lines.push({ sheet, line, values })
+    table.errors.push(...row.errors)
+  }
+}
+
+const MONTH_FIRST_ONLY = /^(0?[1-9]|1[0-2])\/(1[3-9]|2\d|3[01])\/\d\d/

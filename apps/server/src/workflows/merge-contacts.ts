@@ -1,0 +1,117 @@
+import * as routes from '@crm/domain/contacts/merge-contract'
+import { contactName } from '@crm/domain/contacts/names'
+import { formatPhone } from '@crm/domain/contacts/phone'
+import { authorize, refuse } from '@crm/domain/errors'
+import type { Language } from '@crm/domain/fields'
+import { formats } from '@crm/domain/format'
+import type { Tx } from '../access/actor.ts'
+import { visibleSales } from '../access/scopes.ts'
+import { audit, changesOf } from '../features/audit/record.ts'
+import { findDuplicatePairs, keepContactsApart, lockPair } from '../features/contacts/duplicate-pairs.ts'
+import { leaveBuyerEmail } from '../features/contacts/edit-contact.ts'
+import { getContact } from '../features/contacts/queries.ts'
+import {
+  addNotes,
+  type ContactValues,
+  saveContactEdits,
+  valuesOfContact,
+} from '../features/contacts/save-contacts.ts'
+import { words } from '../features/documents/words.ts'
+import { read, write } from '../http/endpoint.ts'
+
+export const mergeEndpoints = [
+  read(routes.listDuplicatePairs, findDuplicatePairs),
+  write(routes.keepContactsApart, {
+    change: (tx, { params, body }) => keepContactsApart(tx, params.id, body.contactId),
+  }),
+  write(routes.mergeContacts, {
+    change: (tx, { params, body }) => mergeContacts(tx, params.id, body.contactId),
+    present: getContact,
+  }),
+]
+
+/** Every table whose rows follow a contact into a merge. A test compares this with the database's foreign keys. */
+export const HISTORY_OF_A_CONTACT = [
+  'clientContacts',
+  'contactNotes',
+  'discountRequests',
+  'files',
+  'options',
+  'outbox',
+  'registrations',
+  'saleBuyers',
+  'saleRevisionBuyers',
+] as const
+
+async function mergeContacts(tx: Tx, keptId: string, goneId: string): Promise<string> {
+  const { db } = tx
+  const [kept, gone] = await lockPair(tx, keptId, goneId)
+  if (kept.partnerId !== gone.partnerId) refuse({ code: 'contacts_not_mergeable', reason: 'owners' })
+  await refuseIfBothAreNeeded(tx, [keptId, goneId])
+
+  // A person does not become a company, or the reverse, by filling a blank.
+  const sameKind = Boolean(kept.companyName) === Boolean(gone.companyName)
+  const filled = Object.entries(valuesOfContact(kept)).filter(([, value]) => value !== null && value !== '')
+  const after = {
+    ...valuesOfContact(gone),
+    ...(!sameKind && { companyName: null }),
+    ...Object.fromEntries(filled),
+  }
+  for (const buyer of [kept, gone])
+    if (buyer.isBuyer && buyer.email !== after.email) await leaveBuyerEmail(tx, buyer)
+
+  const linked = db.selectFrom('clientContacts').select('userId').where('contactId', '=', keptId)
+  await db
+    .deleteFrom('clientContacts')
+    .where('contactId', '=', goneId)
+    .where('userId', 'in', linked)
+    .execute()
+  for (const table of HISTORY_OF_A_CONTACT)
+    await db.updateTable(table).set({ contactId: keptId }).where('contactId', '=', goneId).execute()
+  for (const table of ['notifications', 'auditEntries'] as const)
+    await db
+      .updateTable(table)
+      .set({ targetId: keptId })
+      .where('orgId', '=', kept.orgId)
+      .where('targetId', '=', goneId)
+      .execute()
+  await db.deleteFrom('contacts').where('id', '=', goneId).execute()
+
+  await saveContactEdits(tx, [{ before: kept, after }])
+  await addNotes(tx, [{ contactId: keptId, text: whatWasLeft(gone, after, tx.actor.org.language) }])
+  await audit(tx, 'contactsMerged', keptId)
+  return keptId
+}
+
+async function refuseIfBothAreNeeded(tx: Tx, ids: string[]): Promise<void> {
+  const purchases = await tx.db
+    .selectFrom('saleBuyers')
+    .select((row) => ['saleId', row('saleId', 'in', visibleSales(tx).select('sales.id')).as('visible')])
+    .where('contactId', 'in', ids)
+    .execute()
+  // A merge can give one contact's account the other's purchases.
+  authorize(purchases.every(({ visible }) => visible))
+  if (new Set(purchases.map(({ saleId }) => saleId)).size < purchases.length)
+    refuse({ code: 'contacts_not_mergeable', reason: 'sameSale' })
+  const accounts = await tx.db
+    .selectFrom('clientContacts')
+    .select('userId')
+    .distinct()
+    .where('contactId', 'in', ids)
+    .execute()
+  if (accounts.length > 1) refuse({ code: 'contacts_not_mergeable', reason: 'twoAccounts' })
+}
+
+/** The values that the kept contact had no room for, so that a merge loses nothing. */
+function whatWasLeft(gone: ContactValues, after: ContactValues, language: Language): string {
+  const { firstName: _first, lastName: _last, companyName: _company, ...changes } = changesOf(gone, after)
+  const shown: Record<string, unknown> = {
+    ...gone,
+    phone: gone.phone && formatPhone(gone.phone),
+    budget: gone.budget && formats[language].money(gone.budget),
+    birthDate: gone.birthDate && formats[language].longDay(gone.birthDate),
+    maritalStatus: gone.maritalStatus && words[language].marital[gone.maritalStatus],
+  }
+  const left = Object.keys(changes).map((field) => shown[field])
+  return `${{ en: 'Merged with', fr: 'Fusionné avec' }[language]} ${[contactName(gone), ...left].filter(Boolean).join(' · ')}`
+}
