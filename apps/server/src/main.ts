@@ -38,7 +38,10 @@ program
   .command('restore')
   .description('load an archive into a new, empty database')
   .argument('<file>')
-  .action(async (file: string) => console.log(await restoreBackup(readSettings(process.env), resolve(file))))
+  .option('--skip-lost-files', 'restore a daily backup although some of the files beside it are lost')
+  .action(async (file: string, options: { skipLostFiles?: boolean }) =>
+    console.log(await restoreBackup(readSettings(process.env), resolve(file), options)),
+  )
 
 try {
   await program.parseAsync()

@@ -12,8 +12,12 @@ import { transact, type WorkTx } from '../platform/work.ts'
 import { listOfLost, reasonOf } from './wording.ts'
 
 /** Gives the text to print. */
-export async function restoreBackup(settings: Settings, path: string): Promise<string> {
-  const backup = await checkBackup(path)
+export async function restoreBackup(
+  settings: Settings,
+  path: string,
+  options: { skipLostFiles?: boolean },
+): Promise<string> {
+  const backup = await checkBackup(path, options)
   createDataFolder(settings.dataDir)
   const files = await openFileStore(settings)
   const database = await openDatabase(settings, createLog(settings.logLevel), (db) =>
@@ -23,10 +27,7 @@ export async function restoreBackup(settings: Settings, path: string): Promise<s
 
   const runtime = await openRuntime(settings, systemClock, [mailJob, optionEndJob])
   await transact(runtime.newWork(), setJobsAgain).finally(() => runtime.close())
-  const lost =
-    backup.lost.length > 0
-      ? `\nThese were already missing or damaged when it was made:\n${listOfLost(backup.lost)}`
-      : ''
+  const lost = backup.lost.length > 0 ? `\nThese are missing or damaged:\n${listOfLost(backup.lost)}` : ''
   return `Restored the backup of ${backup.createdAt}, with ${backup.files.length} files.${lost}`
 }
 

@@ -62,6 +62,9 @@ test('the next daily backup mends a rotten copy, reports a damaged archive and c
   for (const path of [join(copies, readdirSync(copies)[0]), archive(1), `${archive(3)}.part`])
     writeFileSync(path, 'Rot')
   await expect(checkBackup(archive(2))).rejects.toThrow('missing or damaged')
+  expect(
+    await command(await newEnvironment('PostgreSQL'), 'restore', '--skip-lost-files', archive(2)),
+  ).toEqual({ code: 0, output: expect.stringContaining(readdirSync(copies)[0]) })
 
   await backUpOn(4)
   for (const day of [2, 4]) expect((await checkBackup(archive(day))).files).toHaveLength(1)

@@ -1,4 +1,4 @@
-import { existsSync, readdirSync, rmSync, writeFileSync } from 'node:fs'
+import { chmodSync, existsSync, readdirSync, rmSync, statSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { sql } from 'kysely'
 import { expect, test, vi } from 'vitest'
@@ -11,7 +11,7 @@ import { newPath, ownPostgres, scratchFolder, serverWithASale, withData } from '
 
 vi.mock('../../src/platform/disk-space.ts', { spy: true })
 
-const { newEnvironment } = ownPostgres()
+const { cluster, newEnvironment } = ownPostgres()
 const refusedInOneLine = (words) => ({
   code: 1,
   output: expect.stringMatching(new RegExp(`^.*${words}.*\\n$`)),
@@ -71,4 +71,22 @@ test('a backup that would take the room kept for the database is not begun', asy
     withData(await newEnvironment('PostgreSQL'), (work) => backUp(work, join(folder, 'backup.tar'))),
   ).rejects.toThrow('has 100 MB free')
   expect(readdirSync(folder)).toEqual([])
+})
+
+test('in a data folder that anyone may enter, the database is its owner’s alone', async () => {
+  const { DATA_DIR } = await newEnvironment('embedded')
+  chmodSync(DATA_DIR, 0o755)
+  await command({ DATA_DIR }, 'create-org')
+  expect(statSync(join(DATA_DIR, 'database')).mode & 0o777).toBe(0o700)
+})
+
+test('a database that cannot hold every character is refused', async () => {
+  const environment = await newEnvironment('PostgreSQL')
+  await withData(environment, ({ db }) =>
+    sql`create database latin encoding 'LATIN1' locale 'C' template template0`.execute(db),
+  )
+  const DATABASE_URL = new URL('latin', cluster.url).href
+  expect(await command({ ...environment, DATABASE_URL }, 'create-org')).toEqual(
+    refusedInOneLine('UTF8 is needed'),
+  )
 })

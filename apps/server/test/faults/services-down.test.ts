@@ -1,3 +1,4 @@
+import { spawnSync } from 'node:child_process'
 import { renameSync, rmSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import pg from 'pg'
@@ -83,18 +84,20 @@ test('with SMTP down an invitation is made all the same, and its mail waits to b
 })
 
 // It mounts a small disk in a namespace of its own, which not every machine allows.
+const ON_A_SMALL_DISK = [
+  'unshare',
+  '-rm',
+  'sh',
+  '-c',
+  'mount -t tmpfs -o size=300m none "$DATA_DIR" && exec "$@"',
+  'sh',
+]
+
 test.runIf(process.env.TEST_FULL_DISK)(
   'on a full disk writes are refused, reads go on, and all resumes once there is room',
   async () => {
     const DATA_DIR = scratchFolder()
-    const server = await serve({ DATA_DIR }, [
-      'unshare',
-      '-rm',
-      'sh',
-      '-c',
-      'mount -t tmpfs -o size=300m none "$DATA_DIR" && exec "$@"',
-      'sh',
-    ])
+    const server = await serve({ DATA_DIR }, ON_A_SMALL_DISK)
     const { admin } = await server.setUp()
     const kept = [await addContact(admin)]
     const ballast = `/proc/${server.pid}/root${DATA_DIR}/ballast`
@@ -111,6 +114,26 @@ test.runIf(process.env.TEST_FULL_DISK)(
     rmSync(ballast)
     await expect.poll(statusOfWrite).toBe(201)
     expect((await admin.get('/contacts')).total).toBe(kept.length)
+  },
+)
+
+test.runIf(process.env.TEST_FULL_DISK)(
+  'when its log cannot grow, the embedded database ends the process rather than hang it',
+  () => {
+    const platform = new URL('../../src/platform', import.meta.url).href
+    const script = `import { writeFile } from 'node:fs/promises'
+    import { openRuntime, systemClock } from '${platform}/runtime.ts'
+    import { readSettings } from '${platform}/settings.ts'
+    const { db } = (await openRuntime(readSettings(process.env), systemClock, [])).newWork()
+    await writeFile(process.env.DATA_DIR + '/ballast', Buffer.alloc(300 * 1024 * 1024)).catch(() => {})
+    await db.selectNoFrom(({ fn }) => fn('pg_switch_wal').as('at')).execute()
+    await db.transaction().execute((tx) => tx.insertInto('secrets').values({ name: 'late', value: '' }).execute())`
+    const [program, ...args] = [...ON_A_SMALL_DISK, process.execPath, '--input-type=module', '-e', script]
+    const env = { PATH: process.env.PATH, DATA_DIR: scratchFolder() }
+    expect(spawnSync(program, args, { env, encoding: 'utf8', timeout: 120_000 })).toMatchObject({
+      status: 1,
+      stderr: expect.stringMatching(/has stopped: .*No space left/),
+    })
   },
 )
 

@@ -41,3 +41,19 @@ test('of a long template, the trail shows the passage that changed', async () =>
     expect.stringMatching(/^….{60}one month.{60}…$/),
   ])
 })
+
+test('a second change far down a template is shown too, and a deleted one keeps its name', async () => {
+  const { admin } = await newSalesOffice()
+  const text = (title, clause) => `${title}\n${'An article.\n'.repeat(1000)}${clause}`
+  const { id } = await admin.post('/templates', {
+    name: 'Letter',
+    kind: 'notice',
+    body: text('Titel', 'Pay the notary'),
+  })
+  await admin.patch(`/templates/${id}`, { body: text('Title', 'Pay me') })
+  await admin.delete(`/templates/${id}`)
+  expect((await admin.get('/audit?subject=templates')).items[1]).toMatchObject({
+    targetName: 'Letter',
+    changes: [{ from: 'Titel\nPay the notary', to: 'Title\nPay me' }],
+  })
+})

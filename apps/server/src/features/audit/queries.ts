@@ -19,7 +19,10 @@ const targetName = sql<string | null>`coalesce(
   (select name from projects where id = target_id),
   (select name from templates where id = target_id),
   (select name from organizations where id = target_id),
-  (select coalesce(company_name, trim(first_name || ' ' || last_name)) from contacts where id = target_id)
+  (select coalesce(company_name, trim(first_name || ' ' || last_name)) from contacts where id = target_id),
+  (select coalesce(gone.changes #>> '{lot,from}', gone.changes #>> '{name,from}') from audit_entries as gone
+    where gone.org_id = audit_entries.org_id and gone.action in ('unitDeleted', 'templateDeleted')
+      and gone.target_id = audit_entries.target_id limit 1)
 )`
 
 export function findAuditEntries(reader: Reader, query: Query<typeof listAuditEntries>) {
@@ -49,12 +52,14 @@ export function findAuditEntries(reader: Reader, query: Query<typeof listAuditEn
   })
 }
 
-const SHOWN = 600
+const SHOWN_WHOLE = 600
+const SHOWN = 5000
 const CONTEXT = 60
 
 function differingParts(from: AuditValue, to: AuditValue): { from: AuditValue; to: AuditValue } {
-  const [before = '', after = ''] = [from, to].map((value) => (typeof value === 'string' ? value : ''))
-  if (Math.max(before.length, after.length) <= SHOWN) return { from, to }
+  const texts = [from, to].map((value) => (typeof value === 'string' ? value : ''))
+  if (texts.every((text) => text.length <= SHOWN_WHOLE)) return { from, to }
+  const [before = '', after = ''] = changedLines(texts)
   const shortest = Math.min(before.length, after.length)
   let head = 0
   let tail = 0
@@ -68,4 +73,12 @@ function differingParts(from: AuditValue, to: AuditValue): { from: AuditValue; t
   }
 
   return { from: from && excerpt(before), to: to && excerpt(after) }
+}
+
+/** Without the lines that both texts have, so that changes far apart are all shown. */
+function changedLines(texts: string[]): string[] {
+  const [before = [], after = []] = texts.map((text) => text.split('\n'))
+  const shared = new Set(before).intersection(new Set(after))
+  const changed = [before, after].map((lines) => lines.filter((line) => !shared.has(line)).join('\n'))
+  return changed.some(Boolean) ? changed : texts
 }

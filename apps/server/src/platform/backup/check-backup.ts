@@ -20,7 +20,7 @@ export interface CheckedBackup extends Manifest {
 }
 
 /** Reads a backup to its end, and a daily one's files too, before anything is done with it. */
-export async function checkBackup(path: string): Promise<CheckedBackup> {
+export async function checkBackup(path: string, { skipLostFiles = false } = {}): Promise<CheckedBackup> {
   const texts = new Map<string, string>()
   for await (const { name, content } of readArchive(path))
     if (name === MANIFEST || name === LOST_FILES) texts.set(name, content.toString())
@@ -32,17 +32,19 @@ export async function checkBackup(path: string): Promise<CheckedBackup> {
   }
   const { data: manifest } = manifestSchema.safeParse(stated)
   if (!manifest) throw new DamagedArchive(path)
-  const lost = JSON.parse(texts.get(LOST_FILES) ?? '[]') as string[]
-  const files = manifest.files.filter((file) => !lost.includes(fileEntry(file)))
+  const lost = new Set(JSON.parse(texts.get(LOST_FILES) ?? '[]') as string[])
 
-  for (const file of manifest.filesAre === 'beside' ? files : []) {
-    if (!(await isWholeBeside(path, file))) {
+  for (const file of manifest.filesAre === 'beside' ? manifest.files : []) {
+    if (lost.has(fileEntry(file)) || (await isWholeBeside(path, file))) continue
+    if (!skipLostFiles) {
       throw new StartupError(
-        `A daily backup needs the folder “files” beside it, and ${join(dirname(path), fileEntry(file))} is missing or damaged. Nothing was changed.`,
+        `A daily backup needs the folder “files” beside it, and ${join(dirname(path), fileEntry(file))} is missing or damaged. Nothing was changed. To restore all the rest, add --skip-lost-files.`,
       )
     }
+    lost.add(fileEntry(file))
   }
-  return { ...manifest, files, path, lost }
+  const files = manifest.files.filter((file) => !lost.has(fileEntry(file)))
+  return { ...manifest, files, path, lost: [...lost] }
 }
 
 export function isWholeBeside(path: string, file: BackedUpFile): Promise<boolean> {

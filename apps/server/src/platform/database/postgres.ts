@@ -26,7 +26,7 @@ export async function connectPostgres(connectionString: string, log: Log): Promi
   pool.on('connect', (client) => client.on('error', () => {}))
 
   try {
-    await checkVersion(pool)
+    await checkServer(pool)
   } catch (error) {
     await pool.end()
     throw new StartupError(`DATABASE_URL cannot be used: ${describe(error)}`, { cause: error })
@@ -44,13 +44,15 @@ export async function connectPostgres(connectionString: string, log: Log): Promi
   }
 }
 
-async function checkVersion(pool: pg.Pool): Promise<void> {
-  const { rows } = await pool.query<{ major: number }>(
-    `select current_setting('server_version_num')::int / 10000 as major`,
+async function checkServer(pool: pg.Pool): Promise<void> {
+  const { rows } = await pool.query<{ major: number; encoding: string }>(
+    `select current_setting('server_version_num')::int / 10000 as major, current_setting('server_encoding') as encoding`,
   )
   const major = rows[0]?.major ?? 0
   if (major < OLDEST_VERSION)
     throw new Error(`it is PostgreSQL ${major}, and ${OLDEST_VERSION} or later is needed`)
+  if (rows[0]?.encoding !== 'UTF8')
+    throw new Error(`its encoding is ${rows[0]?.encoding}, and UTF8 is needed`)
 }
 
 function describe(error: unknown): string {
