@@ -4,7 +4,9 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = '1'
 const SCRIPTS = '\\.[jt]sx?$'
 
 function project(platform) {
-  const { watchPlugins, passWithNoTests, ...preset } = require(`jest-expo/${platform}/jest-preset`)
+  const { watchPlugins, passWithNoTests, snapshotResolver, ...preset } = require(
+    `jest-expo/${platform}/jest-preset`,
+  )
   const [babel, options] = preset.transform[SCRIPTS]
   const transformer = [babel, { ...options, plugins: ['@babel/plugin-transform-dynamic-import'] }]
   return {

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest'
-import { addCalendarDays, addToDay, dayOf, endOfDay, lastDayOfQuarter } from './calendar.ts'
+import { addToDay, dayOf, lastDayOfQuarter } from './calendar.ts'
+import { addCalendarDays, endOfDay } from './wall-clock.ts'
 
 const PARIS = 'Europe/Paris'
 

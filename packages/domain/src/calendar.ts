@@ -1,13 +1,7 @@
-import { Temporal } from 'temporal-polyfill'
-
 /** A calendar date, `YYYY-MM-DD`. Days compare as strings. */
 export type Day = string
 
 export const DEFAULT_TIME_ZONE = 'Europe/Paris'
-
-function zoned(moment: Date, timeZone: string): Temporal.ZonedDateTime {
-  return Temporal.Instant.fromEpochMilliseconds(moment.getTime()).toZonedDateTimeISO(timeZone)
-}
 
 // Lists work out several days for each row, and Temporal's polyfill takes a hundred times as long as `Date`.
 const DAY_MS = 86_400_000
@@ -19,7 +13,9 @@ export function dayOf(moment: Date, timeZone: string): Day {
     dayFormats.get(timeZone) ??
     new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' })
   dayFormats.set(timeZone, format)
-  const [month, day, year] = format.format(moment).split('/')
+  const { year, month, day } = Object.fromEntries(
+    format.formatToParts(moment).map(({ type, value }) => [type, value]),
+  )
   return `${year}-${month}-${day}`
 }
 
@@ -36,22 +32,6 @@ export function daysBetween(from: Day, to: Day): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS
 }
 
-/** The same time on the wall clock, also across a change to or from summer time. */
-export function addCalendarDays(moment: Date, days: number, timeZone: string): Date {
-  return new Date(zoned(moment, timeZone).add({ days }).epochMilliseconds)
-}
-
-const midnights = new Map<string, number>()
-
-export function endOfDay(day: Day, timeZone: string): Date {
-  const key = `${day} ${timeZone}`
-  const nextMidnight =
-    midnights.get(key) ??
-    Temporal.PlainDate.from(day).add({ days: 1 }).toZonedDateTime(timeZone).epochMilliseconds
-  midnights.set(key, nextMidnight)
-  return new Date(nextMidnight - 1)
-}
-
 export const QUARTER = /^20\d\d-Q[1-4]$/
 
 export function parseQuarter(quarter: string): { year: number; number: number } {
@@ -61,12 +41,4 @@ export function parseQuarter(quarter: string): { year: number; number: number } 
 export function lastDayOfQuarter(quarter: string): Day {
   const { year, number } = parseQuarter(quarter)
   return dayAt(Date.UTC(year, number * 3, 0))
-}
-
-export function isTimeZone(name: string): boolean {
-  try {
-    return zoned(new Date(0), name).timeZoneId === name
-  } catch {
-    return false
-  }
 }

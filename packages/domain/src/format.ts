@@ -1,5 +1,4 @@
-import type { Day } from './calendar.ts'
-import { parseQuarter } from './days.ts'
+import { type Day, parseQuarter } from './calendar.ts'
 import type { Language } from './fields.ts'
 
 /** Amounts and dates, written alike on screens and in documents. */

@@ -1,7 +1,6 @@
-import type { Day } from '@crm/domain/calendar'
-import { dayOf, daysBetween, DEFAULT_TIME_ZONE } from '@crm/domain/days'
+import { type Day, dayOf, daysBetween, DEFAULT_TIME_ZONE } from '@crm/domain/calendar'
 import { plural, t } from '@lingui/core/macro'
-import { currentFormats } from '../platform/language'
+import { currentFormats, currentLanguage } from '../platform/language'
 import { now } from './clock'
 import { session } from './session'
 
@@ -19,7 +18,8 @@ export function dayOfMoment(moment: string | Date): Day {
 /** `8 Jan`, with the year when it is not this one. */
 export function shortDay(day: Day): string {
   const year = day.slice(0, 4) === today().slice(0, 4) ? undefined : 'numeric'
-  return write(new Date(day), { day: 'numeric', month: 'short', year, timeZone: 'UTC' })
+  const written = write(new Date(day), { day: 'numeric', month: 'short', year, timeZone: 'UTC' })
+  return currentLanguage() === 'fr' ? written.replace(/^1 /, '1er ') : written
 }
 
 /** `Until 8 Jan` */

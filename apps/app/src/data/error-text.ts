@@ -44,6 +44,37 @@ export function problemText(problem: Problem): string {
         other: 'Too many attempts. Try again in # minutes.',
       })
     }
+    case 'too_many_rows': {
+      const rows = format.number(problem.maxRows)
+      return t`This has more than the limit of ${rows} rows. Split it, or narrow the filters.`
+    }
+    case 'unpacked_too_large':
+      return t`This workbook is too large once unpacked. Copy the table into a new one.`
+    case 'import_unreadable':
+      return {
+        oldExcel: t`This is an old .xls file, or it has a password. In Excel, save it as .xlsx without one.`,
+        otherFormat: t`This kind of file cannot be imported. Save it as .xlsx or CSV.`,
+        damaged: t`This workbook is damaged. Open it in Excel and save it again.`,
+        empty: t`This file has no rows under its headings.`,
+      }[problem.reason]
+    case 'import_invalid':
+      return t`Some lines are wrong, so nothing was imported.`
+    case 'import_changed':
+      return t`The data has changed since the preview, so nothing was imported. Check the new preview.`
+    case 'units_held': {
+      const lots = format.list(problem.lots)
+      return t`Nothing was changed, since an option or a sale holds ${lots}.`
+    }
+    case 'prices_out_of_range': {
+      const lots = format.list(problem.lots)
+      return t`Nothing was changed, since this gives no valid price for ${lots}.`
+    }
+    case 'contacts_not_mergeable':
+      return {
+        owners: t`Only two of the team’s contacts, or two of one partner’s, can be merged.`,
+        sameSale: t`These two contacts are named on the same sale.`,
+        twoAccounts: t`Each of these contacts has a portal account of their own.`,
+      }[problem.reason]
     case 'unavailable':
     case 'storage_unavailable':
       return t`The server cannot do this for the moment. Nothing was lost: try again shortly.`

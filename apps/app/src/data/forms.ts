@@ -103,6 +103,6 @@ function placeUnderFields(error: unknown, fieldOf: Partial<Record<ErrorCode, str
   const { problem } = error
   const field = fieldOf[problem.code]
   if (field) return [{ field, message: errorText(error) }]
-  const faults: FieldError[] = 'errors' in problem ? problem.errors : []
+  const faults: FieldError[] = 'errors' in problem && problem.code !== 'import_invalid' ? problem.errors : []
   return faults.map((fault) => ({ field: fault.field, message: fieldErrorText(fault) }))
 }

@@ -29,6 +29,7 @@ export const Navigation = observer(function Navigation() {
   useLanguage()
   if (status === 'starting') return null
   const base = dark ? DarkTheme : DefaultTheme
+  const needsServer = serverAddress() === ''
   const suffix = user?.organization.name ?? PRODUCT
 
   function moved() {
@@ -49,12 +50,9 @@ export const Navigation = observer(function Navigation() {
           onStateChange={moved}
         >
           {/* An address that needs a session is kept through sign-in. */}
-          <Stack.Navigator
-            screenOptions={stackOptions}
-            initialRouteName={serverAddress() === '' ? 'Connect' : undefined}
-            UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
-          >
+          <Stack.Navigator screenOptions={stackOptions} UNSTABLE_routeNamesChangeBehavior="lastUnhandled">
             <Stack.Group navigationKey={user?.id ?? 'nobody'}>
+              {needsServer && stackScreen('Connect')}
               {!user && (['SignIn', 'ForgotPassword'] as const).map(stackScreen)}
               {user?.role === 'client' && (['Portal', 'PortalInbox'] as const).map(stackScreen)}
               {user && user.role !== 'client' && (
@@ -64,7 +62,7 @@ export const Navigation = observer(function Navigation() {
                 </>
               )}
               {(['SetUp', 'Invitation', 'ResetPassword'] as const).map(stackScreen)}
-              {chooseServer && stackScreen('Connect')}
+              {chooseServer && !needsServer && stackScreen('Connect')}
             </Stack.Group>
           </Stack.Navigator>
           {ready && user && <Arrivals key={user.id} user={user} />}

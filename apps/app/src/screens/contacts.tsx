@@ -29,7 +29,14 @@ export default function ContactsScreen({ route, navigation }: ScreenProps<'Conta
       scroll={false}
       actions={<AddressBookButton />}
       buttons={
-        <Button kind="primary" grow icon={Plus} label={t`Add contact`} onPress={() => setAdding(true)} />
+        <Button
+          kind="primary"
+          writes
+          grow
+          icon={Plus}
+          label={t`Add contact`}
+          onPress={() => setAdding(true)}
+        />
       }
       aside={selectedId && <ContactPanel key={selectedId} contactId={selectedId} onClose={() => select()} />}
     >

@@ -14,6 +14,7 @@ export default function InboxScreen() {
   const action = useUnreadCount() > 0 && (
     <Button
       kind="quiet"
+      writes
       label={t`Mark all read`}
       pending={readAll.pending}
       onPress={() => readAll.run({ body: {} })}

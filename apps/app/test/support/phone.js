@@ -19,7 +19,7 @@ afterEach(async () => {
   await closeApp()
   // A read that is cut short would load the offline code after Jest has gone.
   const reads = require('../../src/data/cache').cache.getQueryCache().getAll()
-  await Promise.allSettled(reads.map(({ promise }) => promise))
+  await Promise.allSettled(reads.map(({ promise }) => Promise.resolve(promise)))
   network.close()
 })
 

@@ -9,6 +9,7 @@ export function projectTeam(db: Db, { orgId, projectId }: { orgId: string; proje
     .where('users.orgId', '=', orgId)
     .where('users.role', 'in', TEAM)
     .where('users.active', '=', true)
+    .where('users.passwordHash', 'is not', null)
     .where(
       sql<SqlBool>`(users.all_projects or exists (
         select from user_projects where user_id = users.id and project_id = ${projectId}

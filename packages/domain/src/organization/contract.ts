@@ -1,8 +1,8 @@
 import { z } from 'zod'
 import { ADMINS, SELLERS } from '../accounts/roles.ts'
-import { isTimeZone } from '../calendar.ts'
 import { id, instant, language, version } from '../fields.ts'
 import { defineRoute } from '../route.ts'
+import { isTimeZone } from '../wall-clock.ts'
 import { legalRules, organizationName } from './fields.ts'
 
 export type { LegalRules } from './fields.ts'

@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { ADMINS, SELLERS } from '../accounts/roles.ts'
-import { QUARTER } from '../days.ts'
+import { QUARTER } from '../calendar.ts'
 import { day, id, instant, optional, requiredText, text, version } from '../fields.ts'
 import { legalDetails } from '../french-law/contract-details.ts'
 import { defineRoute, pageOf, pageQuery } from '../route.ts'

@@ -85,6 +85,7 @@ function unitOf(units: UnitSummary[], id: string, me: Me): Unit | undefined {
     annexes: units.filter(({ homeId }) => homeId === id),
     option: null,
     sale: null,
+    withheldReason: null,
     hasHistory: true,
     history: [],
     version: 0,

@@ -15,6 +15,7 @@ export function auditSubjectLabel(subject: AuditSubject): string {
     settings: t`Settings`,
     templates: t`Templates`,
     buyers: t`Buyers`,
+    data: t`Imports and exports`,
   }[subject]
 }
 
@@ -35,6 +36,9 @@ export function auditActionLabel(action: AuditAction): string {
     templateCreated: t`Template added`,
     templateEdited: t`Template edited`,
     templateDeleted: t`Template deleted`,
+    contactsMerged: t`Contacts merged`,
+    dataImported: t`Data imported`,
+    dataExported: t`Data exported`,
     buyerEmailChanged: t`Buyer’s e-mail changed`,
   }[action]
 }
@@ -54,6 +58,10 @@ export function auditFieldLabel(field: string): string {
     legalRules: t`Legal rules`,
     body: t`Text`,
     isDefault: t`Default`,
+    created: t`Lines created`,
+    updated: t`Lines updated`,
+    file: t`File`,
+    rows: t`Rows`,
   }
   return labels[field] ?? mergeFieldLabel(field)
 }

@@ -1,5 +1,5 @@
-import { addCalendarDays } from '@crm/domain/calendar'
 import { extendOption, type Option } from '@crm/domain/options/contract'
+import { addCalendarDays } from '@crm/domain/wall-clock'
 import { t } from '@lingui/core/macro'
 import { useRouteForm } from '../../data/forms'
 import { useMe } from '../../data/me'

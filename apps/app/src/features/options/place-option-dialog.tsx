@@ -1,7 +1,7 @@
-import { addCalendarDays } from '@crm/domain/calendar'
 import type { Named } from '@crm/domain/fields'
 import { placeOption } from '@crm/domain/options/contract'
 import type { UnitSummary } from '@crm/domain/stock/unit-contract'
+import { addCalendarDays } from '@crm/domain/wall-clock'
 import { t } from '@lingui/core/macro'
 import { useState } from 'react'
 import { now } from '../../data/clock'

@@ -25,9 +25,10 @@ export async function getUser(reader: Reader, id: string): Promise<User> {
 
 export async function findProjectTeam(reader: Reader, projectId: string, query: PageQuery) {
   const project = await visibleProjects(reader).select('orgId').where('id', '=', projectId).executeTakeFirst()
-  const team = projectTeam(reader.db, { orgId: (project ?? notFound()).orgId, projectId })
-    .where('passwordHash', 'is not', null)
-    .select(['id', 'name'])
+  const team = projectTeam(reader.db, { orgId: (project ?? notFound()).orgId, projectId }).select([
+    'id',
+    'name',
+  ])
   return paginate(reader, team, query, { ...byName, present: (member) => member })
 }
 

@@ -43,8 +43,9 @@ export class Plan {
       const from = (Reflect.get(before ?? {}, field) ?? null) as ImportValue
       if (to !== undefined && to !== '' && to !== from) changes.push({ field, from, to })
     }
-    if (changes.length === 0) return void this.#counts.unchanged++
-    this.#counts[before ? 'updated' : 'created']++
+    const outcome = before ? (changes.length > 0 ? 'updated' : 'unchanged') : 'created'
+    this.#counts[outcome]++
+    if (outcome === 'unchanged') return
     if (after.step) this.#counts.sales++
     this.#hash.update(JSON.stringify([sheet, line, changes]))
     const listed = before ? this.#updates : this.#creations

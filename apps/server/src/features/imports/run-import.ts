@@ -8,7 +8,7 @@ import { contextOf } from '../../http/authenticate.ts'
 import type { Exchange } from '../../http/endpoint.ts'
 import { transact } from '../../platform/work.ts'
 import { audit, changesOf } from '../audit/record.ts'
-import { Plan } from './plan.ts'
+import type { Plan } from './plan.ts'
 
 /** Previews a plan, or makes it again under locks and writes it, all or nothing. */
 export async function runImport(

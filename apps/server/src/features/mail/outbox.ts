@@ -1,16 +1,16 @@
 import { authorize, notFound, refuse } from '@crm/domain/errors'
 import type { Mail } from '@crm/domain/mail/contract'
 import type { PageQuery } from '@crm/domain/route'
-import { sql } from 'kysely'
+import { type InferResult, sql } from 'kysely'
 import type { Context, Reader, Tx } from '../../access/actor.ts'
 import { visibleOutbox } from '../../access/scopes.ts'
 import { paginate } from '../../platform/database/paginate.ts'
 import { contains } from '../../platform/database/sql.ts'
-import type { Row } from '../../platform/database/tables.ts'
 import { hasSecretLink, mailJob, signalOutbox } from './deliver-mail.ts'
+import { mailIsOutdated } from './outdated.ts'
 
 export function findMail(context: Context, query: PageQuery) {
-  let found = visibleOutbox(context).selectAll()
+  let found = mails(context)
   if (query.q) found = found.where(contains(sql.ref('recipient'), query.q.toLowerCase()))
   return paginate(context, found, query, {
     by: ['createdAt', 'id'],
@@ -36,14 +36,20 @@ export async function resendMail(tx: Tx, id: string): Promise<string> {
 }
 
 function mailById(reader: Reader, id: string) {
-  return visibleOutbox(reader).selectAll().where('id', '=', id)
+  return mails(reader).where('id', '=', id)
 }
 
-function canResend({ status, kind }: Row<'outbox'>): boolean {
-  return (status === 'failed' || status === 'kept') && !hasSecretLink(kind)
+function mails(reader: Reader) {
+  return visibleOutbox(reader).selectAll().select(mailIsOutdated(reader.now).as('outdated'))
 }
 
-function present({ address, mailer }: Context, mail: Row<'outbox'>): Mail {
+type StoredMail = InferResult<ReturnType<typeof mails>>[number]
+
+function canResend({ status, kind, outdated }: StoredMail): boolean {
+  return (status === 'failed' || status === 'kept') && !hasSecretLink(kind) && !outdated
+}
+
+function present({ address, mailer }: Context, mail: StoredMail): Mail {
   const { id, recipient, subject, body, path, status, attempts, failure } = mail
   return {
     id,
@@ -53,7 +59,7 @@ function present({ address, mailer }: Context, mail: Row<'outbox'>): Mail {
     status,
     attempts,
     failure,
-    link: path && !hasSecretLink(mail.kind) ? address + path : null,
+    link: path && !hasSecretLink(mail.kind) && !mail.outdated ? address + path : null,
     createdAt: mail.createdAt.toISOString(),
     actions: mailer && canResend(mail) ? ['resend'] : [],
   }

@@ -1,4 +1,4 @@
-import { addCalendarDays } from '@crm/domain/calendar'
+import { addCalendarDays } from '@crm/domain/wall-clock'
 import type { Tx } from '../../access/actor.ts'
 import { announceOption } from './announce-option.ts'
 import { holdForOption } from './hold-for-option.ts'

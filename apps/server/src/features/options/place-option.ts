@@ -1,7 +1,7 @@
-import { addCalendarDays } from '@crm/domain/calendar'
 import { notFound, refuse } from '@crm/domain/errors'
 import type * as routes from '@crm/domain/options/contract'
 import type { Body } from '@crm/domain/route'
+import { addCalendarDays } from '@crm/domain/wall-clock'
 import type { Tx } from '../../access/actor.ts'
 import { visibleContacts, visibleUnits } from '../../access/scopes.ts'
 import { newId } from '../../platform/database/sql.ts'

@@ -1,4 +1,4 @@
-import { addCalendarDays } from '@crm/domain/calendar'
+import { addCalendarDays } from '@crm/domain/wall-clock'
 import type { Tx } from '../../access/actor.ts'
 import { newId } from '../../platform/database/sql.ts'
 import { notifyProject } from '../inbox/notify.ts'

@@ -1,7 +1,7 @@
-import { endOfDay } from '@crm/domain/calendar'
 import { type ContactName, contactName } from '@crm/domain/contacts/names'
 import type { SaleSummary } from '@crm/domain/sales/contract'
 import { stepDueOn } from '@crm/domain/sales/steps'
+import { endOfDay } from '@crm/domain/wall-clock'
 import { type InferResult, sql } from 'kysely'
 import type { Reader } from '../../access/actor.ts'
 import { visibleSales } from '../../access/scopes.ts'

@@ -19,6 +19,8 @@ export async function connectPostgres(connectionString: string, log: Log): Promi
     connectionString,
     types,
     connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
     idleTimeoutMillis: IDLE_MS,
   })
   // Without a listener, a connection that the server drops would end the process.
@@ -34,8 +36,9 @@ export async function connectPostgres(connectionString: string, log: Log): Promi
   return {
     dialect: new PostgresDialect({
       pool: preparingStatements(pool),
-      onCreateConnection: async (connection) =>
-        void (await connection.executeQuery(CompiledQuery.raw(TUNING))),
+      onCreateConnection: async (connection) => {
+        await connection.executeQuery(CompiledQuery.raw(TUNING))
+      },
     }),
     bossOptions: { connectionString, max: 2 },
     upkeep: [],

@@ -4,7 +4,7 @@ import { contactHeadings } from '@crm/domain/spreadsheets/headings'
 import { parseLanguage, parseMaritalStatus, splitName } from '@crm/domain/typed/people'
 import type { z } from 'zod'
 import type { TableKind } from './read-table.ts'
-import { RowReader } from './row-reader.ts'
+import type { RowReader } from './row-reader.ts'
 
 const line = contactFields.extend({ notes: newContact.shape.notes })
 export type ContactLine = z.output<typeof line>

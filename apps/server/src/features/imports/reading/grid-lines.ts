@@ -9,7 +9,7 @@ import { parseFinancing } from '@crm/domain/typed/people'
 import { parseCompassPoint, parseUnitStatus, parseUnitType } from '@crm/domain/typed/stock'
 import { readPerson } from './contact-lines.ts'
 import type { TableKind } from './read-table.ts'
-import { RowReader } from './row-reader.ts'
+import type { RowReader } from './row-reader.ts'
 
 const unitCells = unitFields.omit({ homeId: true, withheld: true }).partial()
 

@@ -1,7 +1,7 @@
 import { type ImportResult, MAX_COLUMNS } from '@crm/domain/spreadsheets/contract'
 import { type Headings, matchHeadings } from '@crm/domain/spreadsheets/headings'
 import { plainWords } from '@crm/domain/typed/words'
-import { splitAtHeader } from './find-header.ts'
+import type { splitAtHeader } from './find-header.ts'
 
 type Part = ReturnType<typeof splitAtHeader>
 
