@@ -71,3 +71,40 @@ test('a note that is being typed stays with its contact, also across a reload', 
   await page.goto(`/contacts/${contact.id}`)
   await expect(field(page, 'Notes')).toHaveValue('Wants a terrace')
 })
+
+test('a long list keeps only the pages around the reader, and misses no contact on the way back', async ({
+  page,
+  org,
+}) => {
+  const names = Array.from({ length: 550 }, (_, index) => `Client${1000 + index}`)
+  for (const lastName of names) await addContact(org.admin, { firstName: 'A', lastName, phone: null })
+  await signIn(page, org.admin)
+  await page.goto('/contacts')
+
+  const rows = page.getByRole('link', { name: /Client\d+/ })
+  async function scrollTo(name: string, step: number) {
+    const seen = new Set<string>()
+    while (!seen.has(name)) {
+      for (const text of await rows.allInnerTexts()) seen.add(/Client\d+b?/.exec(text)[0])
+      await page.mouse.wheel(0, step)
+      await page.evaluate(
+        () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+      )
+    }
+    return [...seen].toSorted()
+  }
+  await rows.first().hover()
+  expect(await scrollTo('Client1549', 500)).toEqual(names)
+
+  // The new contact belongs to a page that has left the window.
+  const reread = page.waitForResponse(/\/api\/contacts\?/)
+  await addContact(org.admin, { firstName: 'A', lastName: 'Client1060b', phone: null })
+  expect((await reread).url()).toContain('cursor=')
+  expect(await scrollTo('Client1000', -500)).toEqual([...names, 'Client1060b'].toSorted())
+
+  await scrollTo('Client1549', 1500)
+  await page.getByRole('searchbox').fill('client1300')
+  await expect(rows).toHaveCount(1)
+  await page.getByRole('searchbox').fill('')
+  await expect(link(page, /Client1000/)).toBeInViewport()
+})

@@ -165,3 +165,26 @@ test('a unit shows its plan and its history, and an admin can delete it', async 
   await expect(page.getByRole('link', { name: /Les Jardins/ })).toBeVisible()
   expect((await org.admin.get('/units')).total).toBe(0)
 })
+
+test('a tall building is drawn as it is scrolled, and a filter goes back to its top', async ({
+  page,
+  org,
+  wide,
+}) => {
+  const project = await org.addProject()
+  for (let floor = 1; floor <= 30; floor++)
+    await org.addUnit(project, { lot: `A${floor}`, type: floor === 30 ? 'T4' : 'T2', floor, building: 'A' })
+  await signIn(page, org.admin)
+  await page.goto(`/projects/${project.id}`)
+  if (!wide) await show(page, wide, 'Building')
+
+  const tile = (lot) => page.getByRole('link', { name: new RegExp(`^${lot}\\b`) })
+  await tile('A30').hover()
+  await expect(tile('A1')).toHaveCount(0)
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000)
+    await expect(tile('A1')).toBeInViewport({ timeout: 500 })
+  }).toPass()
+  await choose(page, 'Type', 'T2')
+  await expect(tile('A29')).toBeInViewport()
+})

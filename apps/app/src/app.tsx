@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { startBackgroundWork } from './background/start'
 import { cache } from './data/cache'
 import { afterFirstScreen } from './data/first-screen'
+import { fetchScreensAhead } from './navigation/fetch-ahead'
 import { Navigation } from './navigation/navigation'
 import { useFontsSettled } from './platform/fonts'
 import { useLanguageLoaded } from './platform/language'
@@ -17,6 +18,7 @@ const FONT_FILES = { SourceSans3_400Regular, SourceSans3_600SemiBold }
 
 export function App() {
   useEffect(() => startBackgroundWork(), [])
+  useEffect(() => fetchScreensAhead(), [])
   const theme = useDeviceTheme()
   const fontsSettled = useFontsSettled(FONT_FILES)
   const languageLoaded = useLanguageLoaded()

@@ -5,6 +5,7 @@ import { session } from './session'
 type Report = (error: unknown, place?: string) => void
 
 let sentry: Promise<Report | undefined> | undefined
+const reportedPlaces = new Set<string>()
 
 /** Sentry's code is fetched only when the server names a DSN. */
 export function startMonitoring(): () => void {
@@ -21,7 +22,9 @@ export function startMonitoring(): () => void {
   )
 }
 
-/** `place` is a route's pattern, never an address. */
+/** `place` is a route's pattern, never an address. It is reported once, since every live update asks it again. */
 export function reportError(error: unknown, place?: string): void {
+  if (place && reportedPlaces.has(place)) return
+  if (place && sentry) reportedPlaces.add(place)
   void sentry?.then((report) => report?.(error, place))
 }

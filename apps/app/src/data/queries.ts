@@ -1,10 +1,12 @@
 import { Refusal } from '@crm/domain/errors'
 import { MAX_PAGE_SIZE, type Page, type Route } from '@crm/domain/route'
 import { useIsFocused } from '@react-navigation/native'
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query'
+import { keepPreviousData, type QueryKey, useInfiniteQuery, useQuery } from '@tanstack/react-query'
 import { useEffect, useId, useMemo } from 'react'
+import { cache } from './cache'
 import { errorText } from './error-text'
 import { readOrRecall } from './offline/read'
+import { firstPagesMeet, type Pages, PAGES_IN_WINDOW, type Place, rowsOf, useListName } from './page-window'
 import type { RouteInput, RouteResult } from './transport'
 
 interface Options {
@@ -20,8 +22,7 @@ export function useRead<R extends Route>(
   const visit = useId()
   const { data, error, refetch, isPlaceholderData } = useQuery({
     placeholderData: keepsLast ? keepPreviousData : undefined,
-    queryKey: [route.path, input, fresh && visit],
-    queryFn: () => readOrRecall(route, input),
+    ...reading(route, input, fresh ? visit : undefined),
     subscribed: useIsFocused(),
 
     enabled,
@@ -34,43 +35,78 @@ export function useRead<R extends Route>(
   }
 }
 
+/** Starts a read that `useRead` is about to ask for. */
+export function readAhead<R extends Route>(route: R, input: RouteInput<R>): void {
+  void cache.prefetchQuery(reading(route, input))
+}
+
+function reading<R extends Route>(route: R, input: RouteInput<R>, visit?: string) {
+  return { queryKey: [route.path, input, visit], queryFn: () => readOrRecall(route, input) }
+}
+
 type ItemOf<R extends Route> = RouteResult<R> extends Page<infer Item> ? Item : never
 
-/** Reads a list page by page, or all of it with `whole`. The last rows stay up while a filter changes. */
+/**
+ * Reads a list page by page, or all of it with `whole`. The last rows stay up while a filter changes. A list of
+ * thousands is `windowed`: only the pages around the reader are kept, and read again after a change.
+ */
 export function useList<R extends Route>(
   route: R,
   input: RouteInput<R>,
-  { enabled, whole = false }: Options & { whole?: boolean } = {},
+  { enabled, whole = false, windowed = false }: Options & { whole?: boolean; windowed?: boolean } = {},
 ) {
-  const { data, error, refetch, hasNextPage, isFetching, isPlaceholderData, fetchNextPage } =
-    useInfiniteQuery({
-      queryKey: [route.path, input, { whole }],
-      async queryFn({ pageParam: cursor }) {
-        const query = { limit: whole ? MAX_PAGE_SIZE : undefined, ...(input.query as object), cursor }
-        return (await readOrRecall(route, { ...input, query } as RouteInput<R>)) as Page<ItemOf<R>>
-      },
-      initialPageParam: null as string | null,
-      getNextPageParam: (page) => page.nextCursor,
-      placeholderData: keepPreviousData,
-      subscribed: useIsFocused(),
+  const queryKey = [route.path, input, { whole, windowed }]
+  const {
+    data,
+    error,
+    refetch,
+    hasNextPage,
+    hasPreviousPage,
+    isFetching,
+    isPlaceholderData,
+    fetchNextPage,
+    fetchPreviousPage,
+  } = useInfiniteQuery<Page<ItemOf<R>>, Error, Pages<ItemOf<R>>, QueryKey, Place>({
+    queryKey,
+    async queryFn({ pageParam: { cursor } }) {
+      const query = { limit: whole ? MAX_PAGE_SIZE : undefined, ...(input.query as object), cursor }
+      return (await readOrRecall(route, { ...input, query } as RouteInput<R>)) as Page<ItemOf<R>>
+    },
+    initialPageParam: { cursor: null },
+    getNextPageParam: ({ nextCursor: cursor }, _pages, previous) => (cursor ? { cursor, previous } : null),
+    getPreviousPageParam: (_page, _pages, { previous }) => previous,
+    maxPages: windowed ? PAGES_IN_WINDOW : undefined,
+    // Sharing compares pages by rank, so it would copy every row each time the window slides.
+    structuralSharing: !windowed,
+    placeholderData: keepPreviousData,
+    subscribed: useIsFocused(),
 
-      enabled,
-    })
+    enabled,
+  })
   const canLoadMore = hasNextPage && !isFetching
   const wantsMore = whole && canLoadMore && !error
   useEffect(() => {
     if (wantsMore) void fetchNextPage()
   }, [wantsMore, fetchNextPage, data])
-  const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data])
+  const items = useMemo(() => data && rowsOf(data), [data])
+
+  async function loadEarlier() {
+    const { data: joined } = await fetchPreviousPage()
+    if (joined && !firstPagesMeet(joined)) await refetch()
+  }
 
   return {
+    name: useListName(queryKey),
     items: withdrawn(error) ? undefined : items,
     total: data?.pages[0]?.total,
     totalCapped: data?.pages[0]?.totalCapped ?? false,
     /** The rows shown are still those of the previous filter. */
     outdated: isPlaceholderData,
-    hasMore: hasNextPage,
+    hasMore: Boolean(data?.pages.at(-1)?.nextCursor),
+    hasEarlier: hasPreviousPage,
     loadMore: () => void (canLoadMore && fetchNextPage()),
+    loadEarlier: () => void (hasPreviousPage && !isFetching && loadEarlier()),
+    sliding: windowed && data?.pages.length === PAGES_IN_WINDOW,
     ...failure(error, refetch),
   }
 }

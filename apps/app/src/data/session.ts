@@ -112,6 +112,10 @@ class SessionStore {
 
 export const session = new SessionStore()
 
+export function hadSession(): boolean {
+  return sessionNotes.get(LAST_SESSION) !== null
+}
+
 /** Runs `start` for each user who signs in, and what it gives back when they go. */
 export function whileSignedIn(start: (user: Me) => () => void): () => void {
   let stop: (() => void) | undefined

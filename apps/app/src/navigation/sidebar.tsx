@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro'
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native'
 import Search from 'lucide-react-native/icons/search'
+import { memo } from 'react'
 import { useMe } from '../data/me'
 import { paths } from '../data/paths'
 import { adminLinks } from '../features/accounts/admin-links'
@@ -20,12 +21,16 @@ import type { TabBarProps } from './navigators'
 import { tabOf } from './screens'
 
 /** The tabs at a desk, with More opened out. */
-export function Sidebar(props: TabBarProps) {
+export function Sidebar({ state, insets }: TabBarProps) {
+  const tab = state.routes[state.index]
+  return <Links tab={tab?.name} screen={tab && getFocusedRouteNameFromRoute(tab)} top={insets.top} />
+}
+
+// Memoized, as every change of address comes through here.
+const Links = memo(function Links({ tab, screen, top }: { tab?: string; screen?: string; top: number }) {
   const styles = useStyles()
   const me = useMe()
-  const tab = props.state.routes[props.state.index]
-  const screen = tab && getFocusedRouteNameFromRoute(tab)
-  const entries: MenuEntry[] = useMenu(tabOf(screen) ?? tab?.name).filter(({ href }) => href !== paths.more)
+  const entries: MenuEntry[] = useMenu(tabOf(screen) ?? tab).filter(({ href }) => href !== paths.more)
 
   if (me.role === 'admin') {
     entries.push(
@@ -34,7 +39,7 @@ export function Sidebar(props: TabBarProps) {
   }
 
   return (
-    <Stack role="navigation" gap={12} style={[styles.sidebar, { paddingTop: props.insets.top + 16 }]}>
+    <Stack role="navigation" gap={12} style={[styles.sidebar, { paddingTop: top + 16 }]}>
       <Row style={styles.brand}>
         <Avatar brand name={me.organization.name} />
         <Text strong numberOfLines={2}>
@@ -60,7 +65,7 @@ export function Sidebar(props: TabBarProps) {
       </Touchable>
     </Stack>
   )
-}
+})
 
 function Entry({ label, icon, href, current, badge }: MenuEntry) {
   const styles = useStyles()

@@ -13,7 +13,8 @@ const catalogs = { en: () => import('../locales/en.po'), fr: () => import('../lo
 
 let wanted =
   [preferences.get(KEY), ...getLocales().map(({ languageCode }) => languageCode)].find(isLanguage) ?? 'en'
-void activate(wanted)
+// Fetching code takes a stack trace, and one from the bundle's top level makes Chromium parse all of it again.
+queueMicrotask(() => void activate(wanted))
 
 export function currentLanguage(): Language {
   return isLanguage(i18n.locale) ? i18n.locale : 'en'

@@ -1,6 +1,7 @@
 import { getProject, type Project } from '@crm/domain/stock/project-contract'
 import { t } from '@lingui/core/macro'
 import Plus from 'lucide-react-native/icons/plus'
+import { useDeferredValue } from 'react'
 import { paths, type ProjectTab } from '../data/paths'
 import { useRead } from '../data/queries'
 import { SalesList } from '../features/sales/sales-list'
@@ -31,6 +32,8 @@ export default function ProjectScreen({ route: { params }, navigation }: ScreenP
   const tab = tabs.find(({ value }) => value === params.tab)?.value ?? 'units'
   const closePanel = () => navigation.setParams({ selected: undefined })
   const selection = useUnitSelection(tab === 'units' ? params.selected : undefined)
+  // The panel comes first, and the units make room for it just after.
+  const markedId = useDeferredValue(selection.selectedId)
   const AddButton = wide ? Button : IconButton
 
   return (
@@ -56,7 +59,7 @@ export default function ProjectScreen({ route: { params }, navigation }: ScreenP
             onChange={(next) => navigation.setParams({ tab: next, selected: undefined })}
             trailing={!wide && tab === 'units' && <UnitTools projectId={project.id} />}
           />
-          {tab === 'units' && <ProjectUnits project={project} {...selection} />}
+          {tab === 'units' && <ProjectUnits project={project} {...selection} selectedId={markedId} />}
           {tab === 'sales' && <SalesList projectId={project.id} />}
           {tab === 'details' && (
             <Scroll>

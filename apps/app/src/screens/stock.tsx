@@ -38,15 +38,12 @@ export default function StockScreen() {
   return (
     <Screen title={t`Stock`} actions={projects.length > 0 && actions}>
       <QuotaNotice linked />
-      {projects.length === 0 ? (
-        <ListState list={list} empty={noProjects(role)} />
-      ) : (
-        <Grid gap={wide ? 16 : 12} minWidth={400}>
-          {projects.map((project) => (
-            <ProjectCard key={project.id} project={project} />
-          ))}
-        </Grid>
-      )}
+      {projects.length === 0 && <ListState list={list} empty={noProjects(role)} />}
+      <Grid gap={wide ? 16 : 12} minWidth={400}>
+        {projects.map((project) => (
+          <ProjectCard key={project.id} project={project} />
+        ))}
+      </Grid>
     </Screen>
   )
 }

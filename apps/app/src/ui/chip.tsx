@@ -1,20 +1,21 @@
 import { View } from 'react-native'
+import { keptStyle } from './kept-style'
 import { Text } from './text'
 import { radius, type Tone, useTheme } from './theme'
+
+const pill = keptStyle((backgroundColor: string) => ({
+  backgroundColor,
+  borderRadius: radius.pill,
+  paddingHorizontal: 9,
+  paddingVertical: 2,
+  maxWidth: '100%',
+}))
 
 /** A status: its colour always comes with its word. */
 export function Chip({ label, tone }: { label: string; tone: Tone }) {
   const backgroundColor = useTheme().colors.tones[tone].tint
   return (
-    <View
-      style={{
-        backgroundColor,
-        borderRadius: radius.pill,
-        paddingHorizontal: 9,
-        paddingVertical: 2,
-        maxWidth: '100%',
-      }}
-    >
+    <View style={pill(backgroundColor)}>
       <Text size="small" strong color={tone} numberOfLines={1}>
         {label}
       </Text>

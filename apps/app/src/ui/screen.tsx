@@ -138,7 +138,7 @@ function Header({ title, subtitle, status, back, actions }: HeaderProps) {
             <Text size="small" color="muted">{`${back.label} ›`}</Text>
           </Touchable>
         )}
-        <Row wrap style={styles.title}>
+        <Row wrap style={{ rowGap: 0 }}>
           <Text heading={1} size={back && !wide ? 'large' : 'title'} numberOfLines={2}>
             {title}
           </Text>
@@ -163,7 +163,6 @@ const useStyles = makeStyles(({ colors, gutter, wide }) => ({
   banner: { paddingHorizontal: gutter, paddingBottom: 12 },
   back: { marginLeft: -12, marginRight: -4 },
   crumb: { alignSelf: 'flex-start', paddingVertical: 3, marginBottom: -2 },
-  title: { rowGap: 0 },
   content: { paddingHorizontal: gutter, paddingBottom: 24, gap: wide ? 16 : 12 },
   filled: { flex: 1, paddingHorizontal: gutter, gap: 12 },
 

@@ -3,7 +3,9 @@ import { t } from '@lingui/core/macro'
 import ArrowDown from 'lucide-react-native/icons/arrow-down'
 import ArrowUp from 'lucide-react-native/icons/arrow-up'
 import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
 import { Icon } from './icon'
+import { keptStyle } from './kept-style'
 import { Row } from './layout'
 import { Text } from './text'
 import { Touchable } from './touchable'
@@ -25,15 +27,16 @@ export interface Sorting<Sort> {
   onChange: (sort: Sort, order: SortOrder) => void
 }
 
-const cellStyle = ({ flex, right }: { flex: number; right?: boolean }) =>
-  ({
-    flex,
-    minWidth: 0,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 4,
-    justifyContent: right ? 'flex-end' : 'flex-start',
-  }) as const
+const cellStyle = keptStyle((flex: number, right?: boolean) => ({
+  flex,
+  minWidth: 0,
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: 4,
+  justifyContent: right ? 'flex-end' : 'flex-start',
+}))
+const textCellStyle = keptStyle((flex: number) => ({ flex, minWidth: 0 }))
+const styles = StyleSheet.create({ head: { minHeight: 36 }, cells: { minHeight: 42 } })
 
 export function TableHead<Item, Sort>({
   columns,
@@ -47,7 +50,7 @@ export function TableHead<Item, Sort>({
       {columns.map((column) => {
         const { title, sort } = column
         const order = sorting && sorting.sort === sort ? sorting.order : undefined
-        const style = [cellStyle(column), { minHeight: 36 }]
+        const style = [cellStyle(column.flex, column.right), styles.head]
         const label = (
           <Text size="small" strong color={order ? 'text' : 'muted'} numberOfLines={1}>
             {title}
@@ -78,19 +81,23 @@ export function TableHead<Item, Sort>({
 
 export function TableCells<Item, Sort>({ columns, item }: { columns: Column<Item, Sort>[]; item: Item }) {
   return (
-    <Row gap={16} style={{ minHeight: 42 }}>
-      {columns.map((column) => {
-        const content = column.cell(item)
-        return (
-          <Row key={column.title} style={cellStyle(column)}>
-            {typeof content === 'string' ? (
-              <Text strong={column.strong} numberOfLines={1}>
-                {content}
-              </Text>
-            ) : (
-              content
-            )}
-          </Row>
+    <Row gap={16} style={styles.cells}>
+      {columns.map(({ title, cell, flex, strong, right }) => {
+        const content = cell(item)
+        return typeof content === 'string' ? (
+          <Text
+            key={title}
+            strong={strong}
+            align={right ? 'right' : undefined}
+            numberOfLines={1}
+            style={textCellStyle(flex)}
+          >
+            {content}
+          </Text>
+        ) : (
+          <View key={title} style={cellStyle(flex, right)}>
+            {content}
+          </View>
         )
       })}
     </Row>

@@ -1,4 +1,5 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native'
+import { keptStyle } from './kept-style'
 import { fonts, makeStyles, type Tone, useTheme } from './theme'
 
 export interface TextProps extends NativeTextProps {
@@ -10,6 +11,8 @@ export interface TextProps extends NativeTextProps {
   heading?: 1 | 2 | 3
 }
 
+const ink = keptStyle((color: string, textAlign: TextProps['align']) => ({ color, textAlign }))
+
 export function Text({ size = 'body', strong, color = 'text', align, heading, style, ...props }: TextProps) {
   const styles = useStyles()
   const bold = strong ?? (heading !== undefined || size === 'large' || size === 'title')
@@ -17,12 +20,7 @@ export function Text({ size = 'body', strong, color = 'text', align, heading, st
     <NativeText
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...props}
-      style={[
-        styles[size],
-        bold ? styles.strong : styles.regular,
-        { color: useTextColor(color), textAlign: align },
-        style,
-      ]}
+      style={[styles[size], bold ? styles.strong : styles.regular, ink(useTextColor(color), align), style]}
     />
   )
 }

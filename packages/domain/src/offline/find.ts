@@ -18,11 +18,15 @@ const unitKeys: Record<UnitSort, (unit: UnitSummary) => Key[]> = {
 }
 
 export function findUnits(units: UnitSummary[], query: Partial<Query<typeof listUnits>>): UnitSummary[] {
-  const { projectId, minPrice = 0, maxPrice = Infinity, sort = 'lot' } = query
+  return sorted(filterUnits(units, query), unitKeys[query.sort ?? 'lot'], query.order)
+}
+
+export function filterUnits(units: UnitSummary[], query: Partial<Query<typeof listUnits>>): UnitSummary[] {
+  const { projectId, minPrice = 0, maxPrice = Infinity } = query
   const part = fold(query.q?.trim() ?? '')
   const among = <Value>(chosen: Value[] | undefined, value: Value) =>
     !chosen?.length || chosen.includes(value)
-  const found = units.filter(
+  return units.filter(
     (unit) =>
       unit.projectId === (projectId ?? unit.projectId) &&
       among(query.type, unit.type) &&
@@ -32,7 +36,6 @@ export function findUnits(units: UnitSummary[], query: Partial<Query<typeof list
       unit.price <= maxPrice &&
       (part === '' || fold(unit.lot).includes(part)),
   )
-  return sorted(found, unitKeys[sort], query.order)
 }
 
 /** One word names the lot, and the others may name its project. An exact lot comes first. */

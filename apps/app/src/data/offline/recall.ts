@@ -1,9 +1,9 @@
 import type { Me } from '@crm/domain/accounts/session-contract'
 import { getContact, listContacts } from '@crm/domain/contacts/contract'
+import { getProjectSnapshot } from '@crm/domain/offline/contract'
 import { findContacts, findProjects, findUnits, searchUnits } from '@crm/domain/offline/find'
 import {
   MAX_PAGE_SIZE,
-  type Output,
   type Page,
   type PageQuery,
   type Params,
@@ -14,6 +14,7 @@ import { RESULTS_OF_A_KIND, search } from '@crm/domain/search/contract'
 import { actionsOnUnit } from '@crm/domain/stock/policy'
 import { getProject, listProjects } from '@crm/domain/stock/project-contract'
 import { getUnit, listUnits, type Unit, type UnitSummary } from '@crm/domain/stock/unit-contract'
+import type { RouteResult } from '../transport'
 import { loadSnapshots, type Snapshots } from './snapshots'
 
 interface Asked<R extends Route> {
@@ -22,7 +23,7 @@ interface Asked<R extends Route> {
   me: Me
 }
 
-type Answerer<R extends Route> = (snapshots: Snapshots, asked: Asked<R>) => Output<R> | undefined
+type Answerer<R extends Route> = (snapshots: Snapshots, asked: Asked<R>) => RouteResult<R> | undefined
 
 const from = <R extends Route>(route: R, answerer: Answerer<R>) => [route, answerer] as [Route, unknown]
 const unitsOf = ({ projects }: Snapshots) => projects.flatMap(({ units }) => units)
@@ -31,6 +32,10 @@ const projectsOf = ({ projects }: Snapshots) => projects.map(({ project }) => pr
 const answerers = new Map([
   from(listProjects, (snapshots, { query }) => pageOf(findProjects(projectsOf(snapshots), query.q), query)),
   from(getProject, (snapshots, { params }) => projectsOf(snapshots).find(({ id }) => id === params.id)),
+  from(getProjectSnapshot, ({ projects }, { params }) => {
+    const data = projects.find(({ project }) => project.id === params.id)
+    return data && { data, etag: '' }
+  }),
   from(listUnits, (snapshots, { query }) => pageOf(findUnits(unitsOf(snapshots), query), query)),
   from(getUnit, (snapshots, { params, me }) => unitOf(unitsOf(snapshots), params.id, me)),
   from(

@@ -4,6 +4,7 @@ import type { SortOrder } from '@crm/domain/route'
 import { t } from '@lingui/core/macro'
 import Users from 'lucide-react-native/icons/users'
 import { observer } from 'mobx-react-lite'
+import { useMemo } from 'react'
 import { dayOfMoment, shortDay } from '../../data/dates'
 import { useFilters } from '../../data/filters'
 import { useMe } from '../../data/me'
@@ -15,6 +16,7 @@ import { Item } from '../../ui/item'
 import { Row, Stack } from '../../ui/layout'
 import { List } from '../../ui/list'
 import { SearchBox } from '../../ui/search-box'
+import type { Column } from '../../ui/table'
 import { useTheme } from '../../ui/theme'
 import { OwnerToggle } from '../accounts/owner-toggle'
 import { howToReach } from './labels'
@@ -36,7 +38,7 @@ export const ContactList = observer(function ContactList({ selectedId, onSelect,
   const { wide } = useTheme()
   const team = useMe().role !== 'partner'
   const [filters, change] = useFilters<Filters>({ q: '', owner: 'all', sort: 'name', order: 'asc' })
-  const list = useList(listContacts, { query: filters })
+  const list = useList(listContacts, { query: filters }, { windowed: true })
   const roomy = selectedId === undefined
 
   return (
@@ -63,32 +65,47 @@ export const ContactList = observer(function ContactList({ selectedId, onSelect,
         onClearFilters={
           (filters.q !== '' || filters.owner === 'mine') && (() => change({ q: '', owner: 'all' }))
         }
-        href={({ id }) => paths.contact(id)}
+        href={addressOf}
         onSelect={onSelect}
         selectedId={selectedId}
         sorting={{ ...filters, onChange: (sort, order) => change({ sort, order }) }}
-        row={(contact) => (
-          <Item title={contact.name} detail={howToReach(contact)} leading={<Avatar name={contact.name} />} />
-        )}
-        columns={[
-          { title: t`Name`, flex: 3, strong: true, sort: 'name', cell: ({ name }) => name },
-          { title: t`E-mail`, flex: 4, cell: ({ email }) => email ?? '' },
-          { title: t`Phone`, flex: 2, cell: ({ phone }) => (phone ? formatPhone(phone) : '') },
-          roomy && {
-            title: t`Budget`,
-            flex: 1.5,
-            right: true,
-            cell: ({ budget }) => (budget === null ? '' : currentFormats().money(budget)),
-          },
-          roomy && team && { title: t`Owner`, flex: 2, cell: ({ ownerName }) => ownerName },
-          {
-            title: t`Added`,
-            flex: 1.7,
-            sort: 'createdAt',
-            cell: ({ createdAt }) => shortDay(dayOfMoment(createdAt)),
-          },
-        ]}
+        recycled
+        row={row}
+        columns={useMemo(() => columns({ roomy, team }), [roomy, team])}
       />
     </>
   )
 })
+
+const addressOf = ({ id }: ContactSummary) => paths.contact(id)
+
+function row(contact: ContactSummary) {
+  return <Item title={contact.name} detail={howToReach(contact)} leading={<Avatar name={contact.name} />} />
+}
+
+function columns({
+  roomy,
+  team,
+}: {
+  roomy: boolean
+  team: boolean
+}): (Column<ContactSummary, ContactSort> | false)[] {
+  return [
+    { title: t`Name`, flex: 3, strong: true, sort: 'name', cell: ({ name }) => name },
+    { title: t`E-mail`, flex: 4, cell: ({ email }) => email ?? '' },
+    { title: t`Phone`, flex: 2, cell: ({ phone }) => (phone ? formatPhone(phone) : '') },
+    roomy && {
+      title: t`Budget`,
+      flex: 1.5,
+      right: true,
+      cell: ({ budget }) => (budget === null ? '' : currentFormats().money(budget)),
+    },
+    roomy && team && { title: t`Owner`, flex: 2, cell: ({ ownerName }) => ownerName },
+    {
+      title: t`Added`,
+      flex: 1.7,
+      sort: 'createdAt',
+      cell: ({ createdAt }) => shortDay(dayOfMoment(createdAt)),
+    },
+  ]
+}

@@ -1,6 +1,7 @@
 import type { ProjectSummary, UnitCounts } from '@crm/domain/stock/project-contract'
 import { salesProgress } from '@crm/domain/stock/units'
 import { plural, t } from '@lingui/core/macro'
+import { memo } from 'react'
 import { View } from 'react-native'
 import { currentFormats } from '../../platform/language'
 import { Card } from '../../ui/card'
@@ -14,7 +15,7 @@ const COUNTED = ['available', 'optioned', 'reserved', 'sold'] as const
 const COLUMN_SHARE = { available: 9, optioned: 8, reserved: 8, sold: 7 }
 const FURTHEST_FIRST = ['sold', 'reserved', 'optioned', 'available'] as const
 
-export function CountsCard({ project }: { project: ProjectSummary }) {
+export const CountsCard = memo(function CountsCard({ project }: { project: ProjectSummary }) {
   const { wide } = useTheme()
   const styles = useStyles()
   const withheld = withheldLabel(project)
@@ -35,7 +36,7 @@ export function CountsCard({ project }: { project: ProjectSummary }) {
       </View>
     </Card>
   )
-}
+})
 
 export function Counts({ counts }: { counts: UnitCounts }) {
   const { tones } = useTheme().colors

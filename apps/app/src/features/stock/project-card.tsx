@@ -1,5 +1,6 @@
 import type { ProjectSummary } from '@crm/domain/stock/project-contract'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import { memo } from 'react'
 import { paths } from '../../data/paths'
 import { currentFormats } from '../../platform/language'
 import { Card } from '../../ui/card'
@@ -11,7 +12,7 @@ import { Touchable } from '../../ui/touchable'
 import { Counts, CountsBar, progressLabel, withheldLabel } from './counts'
 import { ProjectStatusChip } from './status-chips'
 
-export function ProjectCard({ project }: { project: ProjectSummary }) {
+export const ProjectCard = memo(function ProjectCard({ project }: { project: ProjectSummary }) {
   const facts = [project.city, currentFormats().quarter(project.deliveryQuarter), withheldLabel(project)]
   return (
     <Touchable
@@ -42,4 +43,4 @@ export function ProjectCard({ project }: { project: ProjectSummary }) {
       </Card>
     </Touchable>
   )
-}
+})

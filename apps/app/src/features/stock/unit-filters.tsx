@@ -8,42 +8,56 @@ import { floorLabel, unitStatusLabel, unitTypeLabel } from './labels'
 import { PriceFilter } from './price-filter'
 import type { UnitSearch } from './unit-search'
 
-/** Type, floor, price and status, for a `FilterBar`. */
-export const UnitFilters = observer(function UnitFilters({
-  search,
-  floors,
-}: {
+interface FilterProps {
   search: UnitSearch
-  floors: number[]
-}) {
-  const team = isTeam(useMe())
-  const { filters } = search
-  const statuses = unitStatuses.filter((status) => team || status !== 'withheld')
-  // A floor that is chosen stays on offer when no unit is on it any more, so that it can be unticked.
-  const offeredFloors = [...new Set([...floors, ...filters.floor])].sort((a, b) => a - b)
+}
+
+/** Type, floor, price and status, for a `FilterBar`. Each is drawn again only for its own change. */
+export function UnitFilters({ search, floors }: FilterProps & { floors: number[] }) {
   return (
     <>
-      <ChoiceFilter
-        label={t`Type`}
-        choices={unitTypes.map((value) => ({ value, label: unitTypeLabel(value) }))}
-        values={filters.type}
-        onChange={(type) => search.filter({ type })}
-      />
-      {offeredFloors.length > 0 && (
-        <ChoiceFilter
-          label={t`Floor`}
-          choices={offeredFloors.map((value) => ({ value, label: floorLabel(value) }))}
-          values={filters.floor}
-          onChange={(floor) => search.filter({ floor })}
-        />
-      )}
+      <TypeFilter search={search} />
+      <FloorFilter search={search} floors={floors} />
       <PriceFilter search={search} />
-      <ChoiceFilter
-        label={t`Status`}
-        choices={statuses.map((value) => ({ value, label: unitStatusLabel(value) }))}
-        values={filters.status}
-        onChange={(status) => search.filter({ status })}
-      />
+      <StatusFilter search={search} />
     </>
+  )
+}
+
+const TypeFilter = observer(function TypeFilter({ search }: FilterProps) {
+  return (
+    <ChoiceFilter
+      label={t`Type`}
+      choices={unitTypes.map((value) => ({ value, label: unitTypeLabel(value) }))}
+      values={search.filters.type}
+      onChange={(type) => search.filter({ type })}
+    />
+  )
+})
+
+const FloorFilter = observer(function FloorFilter({ search, floors }: FilterProps & { floors: number[] }) {
+  // A floor that is chosen stays on offer when no unit is on it any more, so that it can be unticked.
+  const offered = [...new Set([...floors, ...search.filters.floor])].sort((a, b) => a - b)
+  if (offered.length === 0) return null
+  return (
+    <ChoiceFilter
+      label={t`Floor`}
+      choices={offered.map((value) => ({ value, label: floorLabel(value) }))}
+      values={search.filters.floor}
+      onChange={(floor) => search.filter({ floor })}
+    />
+  )
+})
+
+const StatusFilter = observer(function StatusFilter({ search }: FilterProps) {
+  const team = isTeam(useMe())
+  const statuses = unitStatuses.filter((status) => team || status !== 'withheld')
+  return (
+    <ChoiceFilter
+      label={t`Status`}
+      choices={statuses.map((value) => ({ value, label: unitStatusLabel(value) }))}
+      values={search.filters.status}
+      onChange={(status) => search.filter({ status })}
+    />
   )
 })

@@ -1,6 +1,7 @@
 import { listUnits, type UnitSort, type UnitSummary } from '@crm/domain/stock/unit-contract'
 import { t } from '@lingui/core/macro'
 import { observer } from 'mobx-react-lite'
+import { useCallback, useMemo } from 'react'
 import { paths } from '../../data/paths'
 import { useList } from '../../data/queries'
 import { currentFormats } from '../../platform/language'
@@ -20,7 +21,7 @@ import {
 } from './labels'
 import { UnitStatusChip } from './status-chips'
 import type { UnitSearch } from './unit-search'
-import type { UnitSelection } from './unit-selection'
+import { readUnitAhead, type UnitSelection } from './unit-selection'
 
 export interface UnitListProps extends UnitSelection {
   search: UnitSearch
@@ -31,24 +32,36 @@ export interface UnitListProps extends UnitSelection {
 
 export const UnitList = observer(function UnitList({ search, projectId, ...props }: UnitListProps) {
   const { query, sort, order } = search
-  const list = useList(listUnits, {
-    query: { ...query, projectId: projectId ?? query.projectId, sort, order },
-  })
+  const list = useList(
+    listUnits,
+    {
+      query: { ...query, projectId: projectId ?? query.projectId, sort, order },
+    },
+    { windowed: true },
+  )
   const withProject = projectId === undefined
   // The lesser columns take the room that is kept for the panel, while it is closed.
   const roomy = props.onSelect !== undefined && props.selectedId === undefined
+  const row = useCallback(
+    (unit: UnitSummary) => <UnitRow unit={unit} withProject={withProject} />,
+    [withProject],
+  )
   return (
     <List
       {...props}
       list={list}
-      row={(unit) => <UnitRow unit={unit} withProject={withProject} />}
-      columns={columns({ withProject, roomy })}
-      sorting={{ sort, order, onChange: search.sortBy }}
-      href={(unit) => paths.unit(unit.id)}
+      recycled
+      row={row}
+      columns={useMemo(() => columns({ withProject, roomy }), [withProject, roomy])}
+      sorting={useMemo(() => ({ sort, order, onChange: search.sortBy }), [sort, order, search])}
+      href={addressOf}
+      onTouch={readUnitAhead}
       onClearFilters={search.filtered && search.clear}
     />
   )
 })
+
+const addressOf = ({ id }: UnitSummary) => paths.unit(id)
 
 function UnitRow({ unit, withProject }: { unit: UnitSummary; withProject: boolean }) {
   return (

@@ -2,7 +2,7 @@ import { MAX_CENTS } from '@crm/domain/money'
 import type { SortOrder } from '@crm/domain/route'
 import type { UnitSort } from '@crm/domain/stock/unit-contract'
 import type { UnitStatus, UnitType } from '@crm/domain/stock/units'
-import { makeAutoObservable, observableRef, reaction } from 'mobx'
+import { makeAutoObservable, observableShallow, reaction } from 'mobx'
 import { session } from '../../data/session'
 
 interface UnitFilters {
@@ -38,7 +38,7 @@ export class UnitSearch {
   private lotBoxOpened = false
 
   constructor() {
-    makeAutoObservable(this, { filters: observableRef }, { autoBind: true })
+    makeAutoObservable(this, { filters: observableShallow }, { autoBind: true })
   }
 
   /** The filters as the server takes them. */
@@ -63,11 +63,11 @@ export class UnitSearch {
   }
 
   filter(change: Partial<UnitFilters>): void {
-    this.filters = { ...this.filters, ...change }
+    Object.assign(this.filters, change)
   }
 
   clear(): void {
-    this.filters = NO_FILTERS
+    this.filter(NO_FILTERS)
   }
 
   toggleLotBox(): void {

@@ -1,6 +1,8 @@
+import { getUnit } from '@crm/domain/stock/unit-contract'
 import { useNavigation } from '@react-navigation/native'
 import { useCallback } from 'react'
 import { useWindowDimensions } from 'react-native'
+import { readAhead } from '../../data/queries'
 
 const PANEL_FROM = 1280
 
@@ -18,4 +20,9 @@ export function useUnitSelection(selectedId: string | undefined): UnitSelection 
     [navigation],
   )
   return useWindowDimensions().width >= PANEL_FROM ? { selectedId, onSelect } : {}
+}
+
+/** Called as a unit is pressed, so that its answer is there by the time it is released. */
+export function readUnitAhead({ id }: { id: string }): void {
+  readAhead(getUnit, { params: { id } })
 }

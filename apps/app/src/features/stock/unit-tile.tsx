@@ -2,20 +2,21 @@ import type { UnitSummary } from '@crm/domain/stock/unit-contract'
 import { memo } from 'react'
 import { View } from 'react-native'
 import { paths } from '../../data/paths'
-import { Row } from '../../ui/layout'
+import { keptStyle } from '../../ui/kept-style'
 import { Text } from '../../ui/text'
 import { makeStyles, radius, useTheme } from '../../ui/theme'
 import { Touchable } from '../../ui/touchable'
 import { typeAndSurface, unitPriceLabel, unitStatusLabel, unitStatusTone } from './labels'
-import type { UnitSelection } from './unit-selection'
+import { readUnitAhead, type UnitSelection } from './unit-selection'
 
 interface UnitTileProps extends Pick<UnitSelection, 'onSelect'> {
   unit: UnitSummary
+  width: number
   selected: boolean
 }
 
-/** Memoized, as a building has hundreds and selecting one changes two. */
-export const UnitTile = memo(function UnitTile({ unit, selected, onSelect }: UnitTileProps) {
+/** Memoized, as a screen has dozens and selecting one changes two. */
+export const UnitTile = memo(function UnitTile({ unit, width, selected, onSelect }: UnitTileProps) {
   const styles = useStyles()
   const tone = unitStatusTone[unit.status]
   const backgroundColor = useTheme().colors.tones[tone].tint
@@ -23,18 +24,19 @@ export const UnitTile = memo(function UnitTile({ unit, selected, onSelect }: Uni
     <Touchable
       href={paths.unit(unit.id)}
       onPress={onSelect && (() => onSelect(unit))}
+      onPointerDown={() => readUnitAhead(unit)}
       aria-current={selected}
       feedback="fade"
-      style={[styles.tile, unit.status === 'withheld' ? styles.withheld : { backgroundColor }]}
+      style={[styles.tile, { width }, unit.status === 'withheld' ? styles.withheld : filled(backgroundColor)]}
     >
-      <Row spread wrap gap={0} align="baseline" style={styles.top}>
+      <View style={styles.top}>
         <Text strong color={tone} numberOfLines={1}>
           {unit.lot}
         </Text>
         <Text size="small" color={tone}>
           {unitStatusLabel(unit.status)}
         </Text>
-      </Row>
+      </View>
       <Text size="small" color={tone}>
         {typeAndSurface(unit)}
       </Text>
@@ -46,11 +48,19 @@ export const UnitTile = memo(function UnitTile({ unit, selected, onSelect }: Uni
   )
 })
 
+const filled = keptStyle((backgroundColor: string) => ({ backgroundColor }))
+
 const useStyles = makeStyles(({ colors }) => ({
-  tile: { flexGrow: 1, paddingHorizontal: 10, paddingVertical: 6, borderRadius: radius.control },
+  tile: { paddingHorizontal: 10, paddingVertical: 6, borderRadius: radius.control },
   // Hollow, so that it is not taken for a sold one.
   withheld: { boxShadow: `inset 0 0 0 1px ${colors.control}` },
-  top: { columnGap: 4 },
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    alignItems: 'baseline',
+    columnGap: 4,
+  },
   outline: {
     position: 'absolute',
     inset: -3,
