@@ -36,9 +36,9 @@ export function idempotencyOf(route: Route, request: FastifyRequest, { file, ...
   return {
     async once(context: Context, perform: () => Promise<string>): Promise<string> {
       try {
-        return (await recall(context)) ?? (await perform())
+        return await perform()
       } catch (error) {
-        // A retry that overlapped the first try has just lost to it, and must not hear "Unit just taken".
+        // A repeat is always refused, at the latest when its key is stored, and must not hear "Unit just taken".
         const winner = error instanceof Refusal ? await recall(context) : undefined
         if (winner === undefined) throw error
         return winner

@@ -5,7 +5,7 @@ import { actionsOnOption } from '@crm/domain/options/policy'
 import type { Query } from '@crm/domain/route'
 import { type InferResult, sql } from 'kysely'
 import type { Reader } from '../../access/actor.ts'
-import { namesUnitOrContact } from '../../access/deal-search.ts'
+import { dealMatches } from '../../access/deal-search.ts'
 import { visibleOptions, visibleUsers } from '../../access/scopes.ts'
 import { optionStatus } from '../../access/statuses.ts'
 import { paginate } from '../../platform/database/paginate.ts'
@@ -20,10 +20,10 @@ export function findOptions(reader: Reader, query: Query<typeof listOptions>) {
     found = found
       .where(isAnyOf('options.status', [...query.status, 'active']))
       .where(optionStatus(reader.now), 'in', query.status)
-  if (query.q) found = found.where(namesUnitOrContact(reader, 'options', query.q))
+  if (query.q) found = found.where(dealMatches(reader, 'options', query.q))
   return paginate(reader, options(reader, found), query, {
     counted: found,
-    scattered: Boolean(query.q),
+    scattered: Boolean(query.q ?? query.status),
     by: ['options.createdAt', 'options.id'],
     order: 'desc',
     present: (row) => present(reader, row),

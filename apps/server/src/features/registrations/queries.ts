@@ -2,10 +2,9 @@ import { contactName } from '@crm/domain/contacts/names'
 import { notFound } from '@crm/domain/errors'
 import type { listRegistrations, Registration } from '@crm/domain/registrations/contract'
 import type { Query } from '@crm/domain/route'
-import { wordsOf } from '@crm/domain/search-text'
-import { type InferResult, sql, type SqlBool } from 'kysely'
+import { type InferResult } from 'kysely'
 import type { Reader } from '../../access/actor.ts'
-import { contactsNamed } from '../../access/deal-search.ts'
+import { dealMatches } from '../../access/deal-search.ts'
 import { visibleRegistrations } from '../../access/scopes.ts'
 import { registrationStatus } from '../../access/statuses.ts'
 import { paginate } from '../../platform/database/paginate.ts'
@@ -14,8 +13,7 @@ import { type Claim, claimsOn, identityOf, isHeldByAnother } from './claims.ts'
 export function findRegistrations(reader: Reader, query: Query<typeof listRegistrations>) {
   const { contactId, projectId } = query
   let found = visibleRegistrations(reader).where(({ and }) => and({ contactId, projectId }))
-  for (const word of query.q ? wordsOf(query.q) : [])
-    found = found.where(sql<SqlBool>`contact_id in ${contactsNamed(reader, word)}`)
+  if (query.q) found = found.where(dealMatches(reader, 'registrations', query.q))
   return paginate(reader, registrations(reader, found), query, {
     counted: found,
     scattered: Boolean(query.q),

@@ -5,7 +5,7 @@ import type { DiscountRequest, listDiscountRequests } from '@crm/domain/sales/di
 import { actionsOnDiscountRequest } from '@crm/domain/sales/policy'
 import { type InferResult } from 'kysely'
 import type { Reader } from '../../access/actor.ts'
-import { namesUnitOrContact } from '../../access/deal-search.ts'
+import { dealMatches } from '../../access/deal-search.ts'
 import { visibleDiscountRequests } from '../../access/scopes.ts'
 import { paginate } from '../../platform/database/paginate.ts'
 import { isAnyOf } from '../../platform/database/sql.ts'
@@ -14,7 +14,7 @@ export function findDiscountRequests(reader: Reader, query: Query<typeof listDis
   let found = visibleDiscountRequests(reader)
   if (query.unitId) found = found.where('unitId', '=', query.unitId)
   if (query.status) found = found.where(isAnyOf('discountRequests.status', query.status))
-  if (query.q) found = found.where(namesUnitOrContact(reader, 'discountRequests', query.q))
+  if (query.q) found = found.where(dealMatches(reader, 'discountRequests', query.q))
   return paginate(reader, discountRequests(reader, found), query, {
     counted: found,
     by: ['discountRequests.createdAt', 'discountRequests.id'],

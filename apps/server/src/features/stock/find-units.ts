@@ -5,10 +5,10 @@ import type { listUnits, UnitSort, UnitSummary } from '@crm/domain/stock/unit-co
 import { unitTypes } from '@crm/domain/stock/units'
 import { type Expression, sql, type SqlBool } from 'kysely'
 import type { Reader } from '../../access/actor.ts'
-import { visibleUnits } from '../../access/scopes.ts'
+import { visibleProjects, visibleUnits } from '../../access/scopes.ts'
 import { unitStatus } from '../../access/statuses.ts'
-import { type Order, paginate } from '../../platform/database/paginate.ts'
-import { contains, hasEveryWord, isAnyOf, isoTime, rankIn } from '../../platform/database/sql.ts'
+import { type Order, paginate, sorted } from '../../platform/database/paginate.ts'
+import { contains, isAnyOf, isoTime, rankIn } from '../../platform/database/sql.ts'
 
 const sortKeys: Record<UnitSort, (string | Expression<unknown>)[]> = {
   lot: ['units.lotSort'],
@@ -23,6 +23,7 @@ export function findUnits(reader: Reader, query: Query<typeof listUnits>) {
   return paginate(reader, unitSummaries(reader, found), query, {
     ...unitOrder(query),
     counted: found,
+    scattered: Boolean(query.q) && !query.projectId,
     present: (unit): UnitSummary => unit,
   })
 }
@@ -45,21 +46,26 @@ export function filteredUnits(reader: Reader, filters: Partial<Query<typeof list
 
 /** Finds `A33`, and `A33 erdre` among the lots of that name. */
 export function searchUnits(reader: Reader, typed: string, limit: number): Promise<UnitSummary[]> {
-  const words = wordsOf(withoutTheWordLot(typed))
-  const lot = sql.ref('units.lotSearch')
-  return unitSummaries(reader)
-    .where(({ or }) => or(words.map((word) => contains(lot, word))))
-    .where(
-      hasEveryWord(
-        sql`${lot} || ' ' || (select search_text from projects where id = units.project_id)`,
-        words,
-      ),
+  const text = withoutTheWordLot(typed)
+  // The pairs of a phone number are not so many lots.
+  const words = /^[\d\s]+$/.test(text) ? [text] : wordsOf(text)
+  // A letter or two is the start of a lot, which has an index.
+  const inLot = (word: string) =>
+    /^\D{1,2}$/.test(word)
+      ? sql<SqlBool>`starts_with(lot_sort, ${word})`
+      : contains(sql.ref('lotSearch'), word)
+  const inProject = (word: string) =>
+    sql<SqlBool>`project_id = any(array${visibleProjects(reader)
+      .select('id')
+      .where(contains(sql.ref('searchText'), word))})`
+  const exactFirst: Order = { by: [sql`not ${isAnyOf('lotSearch', words)}`, 'lotSort', 'id'], order: 'asc' }
+  const found = visibleUnits(reader)
+    .select('id')
+    .where(({ or, and }) =>
+      and([or(words.map(inLot)), ...words.map((word) => or([inLot(word), inProject(word)]))]),
     )
-    .orderBy(isAnyOf('units.lotSearch', words), 'desc')
-    .orderBy('units.lotSort')
-    .orderBy('units.id')
-    .limit(limit)
-    .execute()
+  const best = sorted(found, exactFirst).limit(sql.lit(limit))
+  return sorted(unitSummaries(reader).where('id', 'in', best), exactFirst).execute()
 }
 
 export function unitSummaries(reader: Reader, units = visibleUnits(reader)) {

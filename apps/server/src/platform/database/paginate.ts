@@ -13,7 +13,7 @@ interface Listing<Row, Item, DB, Table extends keyof DB> extends Order {
   present: (row: Row) => Item
   /** The same rows as the query's, without the joins that only add names. */
   counted?: SelectQueryBuilder<DB, Table, object>
-  /** For a text search in a large table, whose matches may all lie at the far end of the sort's index. */
+  /** For a filter, such as a text search, whose matches may all lie at the far end of the sort's index. */
   scattered?: boolean
 }
 
@@ -35,6 +35,7 @@ export async function paginate<DB, Table extends keyof DB, Row, Item, Plain, Mai
 
   async function select() {
     const matches = scattered ? await pickAmongMatches(db, all, window) : undefined
+    if (matches?.total === 0) return { total: 0, rows: [] }
     const inPage =
       matches && matches.total <= MAX_TOTAL
         ? sql<SqlBool>`${keys.at(-1)} = any(${matches.ids})`

@@ -24,7 +24,8 @@ function preparingClient(client: pg.PoolClient): PostgresPoolClient {
 
   function query(text: string, values: unknown[]) {
     // The best plan for a text search depends on its words.
-    if (!names.has(text) && values.length > 0 && !text.includes(' like ')) names.set(text, `s${names.size}`)
+    if (!names.has(text) && values.length > 0 && !/ like |starts_with/.test(text))
+      names.set(text, `s${names.size}`)
     return client.query({ name: names.get(text), text, values })
   }
 
