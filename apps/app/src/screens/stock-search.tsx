@@ -1,6 +1,8 @@
+import { exportUnits } from '@crm/domain/spreadsheets/export-contract'
 import { t } from '@lingui/core/macro'
 import House from 'lucide-react-native/icons/house'
 import { paths } from '../data/paths'
+import { ExportButton } from '../features/exports/export-button'
 import { StockFilters } from '../features/stock/stock-filters'
 import { UnitList } from '../features/stock/unit-list'
 import { UnitPanel } from '../features/stock/unit-panel'
@@ -23,6 +25,7 @@ export default function StockSearchScreen({ route, navigation }: ScreenProps<'St
       title={t`Search the stock`}
       back={{ label: t`Stock`, href: paths.stock }}
       scroll={false}
+      actions={<ExportButton route={exportUnits} query={() => search.sortedQuery} />}
       aside={selection.selectedId && <UnitPanel unitId={selection.selectedId} onClose={closePanel} />}
     >
       <StockFilters search={search} />

@@ -1,13 +1,14 @@
 import { t } from '@lingui/core/macro'
 import Check from 'lucide-react-native/icons/check'
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
+import { ActivityIndicator } from 'react-native'
 import { useOffline } from '../platform/connectivity'
-import { IconButton } from './button'
+import { Button, IconButton } from './button'
 import { type Glyph, Icon } from './icon'
 import { useFollowLink } from './links'
 import { Popover } from './popover'
 import { Text } from './text'
-import { makeStyles, radius } from './theme'
+import { makeStyles, radius, useTheme } from './theme'
 import { Touchable } from './touchable'
 
 export interface Choice<Value> {
@@ -27,18 +28,38 @@ export interface MenuAction {
   onPress?: () => void
 }
 
+interface ActionMenuProps {
+  actions: (MenuAction | false)[]
+  framed?: boolean
+  /** One of its actions is under way. */
+  pending?: boolean
+  /** In place of ⋯: a button at a desk, and its icon on a phone. */
+  named?: { label: string; icon: Glyph }
+}
+
 /** The ⋯ menu of rare actions. False entries are skipped, and with none left it is not drawn. */
-export function ActionMenu({ actions, framed }: { actions: (MenuAction | false)[]; framed?: boolean }) {
+export function ActionMenu({ actions, framed, pending, named }: ActionMenuProps) {
+  const { wide, colors, target } = useTheme()
   const follow = useFollowLink()
   const shown = actions.filter((action) => action !== false)
   if (shown.length === 0) return null
-  const title = t`More actions`
+  const face = { label: t`More actions`, icon: Ellipsis, ...named }
   return (
     <Popover
-      title={title}
-      trigger={(open, isOpen) => (
-        <IconButton label={title} icon={Ellipsis} framed={framed} aria-expanded={isOpen} onPress={open} />
-      )}
+      title={face.label}
+      trigger={(open, isOpen) =>
+        named && wide ? (
+          <Button {...face} pending={pending} aria-expanded={isOpen} onPress={open} />
+        ) : pending ? (
+          <ActivityIndicator
+            aria-label={t`Loading`}
+            color={colors.text}
+            style={{ width: target, height: target }}
+          />
+        ) : (
+          <IconButton {...face} framed={framed} aria-expanded={isOpen} onPress={open} />
+        )
+      }
     >
       {(close) =>
         shown.map(({ href, onPress, ...action }) => (

@@ -1,6 +1,7 @@
 import type { SortOrder } from '@crm/domain/route'
 import { listSales, type SaleSort, type SaleSummary } from '@crm/domain/sales/contract'
 import { type SaleStep, saleSteps } from '@crm/domain/sales/steps'
+import { exportSales } from '@crm/domain/spreadsheets/export-contract'
 import { listProjects } from '@crm/domain/stock/project-contract'
 import { t } from '@lingui/core/macro'
 import FilePen from 'lucide-react-native/icons/file-pen-line'
@@ -13,12 +14,13 @@ import { useList } from '../../data/queries'
 import { currentFormats } from '../../platform/language'
 import { ChoiceFilter, FilterBar } from '../../ui/filters'
 import { Item } from '../../ui/item'
-import { Stack } from '../../ui/layout'
+import { Row, Stack } from '../../ui/layout'
 import { List } from '../../ui/list'
 import { SearchBox } from '../../ui/search-box'
 import { Text } from '../../ui/text'
 import { useTheme } from '../../ui/theme'
 import { OwnerToggle } from '../accounts/owner-toggle'
+import { ExportButton } from '../exports/export-button'
 import { lateness } from './due'
 import { buyersLabel, stepLabel } from './labels'
 import { StepChip } from './step-chip'
@@ -44,36 +46,43 @@ export const SalesList = observer(function SalesList({
 }) {
   const { wide } = useTheme()
   const [filters, change] = useFilters<Filters>({ ...NO_FILTERS, sort: 'createdAt', order: 'desc' })
-  const list = useList(listSales, { query: { ...filters, projectId: projectId ?? filters.projectId } })
+  const query = { ...filters, projectId: projectId ?? filters.projectId }
+  const list = useList(listSales, { query })
   const projects = useList(listProjects, {}, { whole: true, enabled: !projectId }).items ?? []
   const filtered =
     filters.q !== '' || filters.step.length > 0 || filters.projectId !== undefined || filters.owner === 'mine'
   const search = (
     <SearchBox label={t`Buyer or lot`} width={220} value={filters.q} onChange={(q) => change({ q })} />
   )
+  const filterBar = (
+    <FilterBar>
+      {wide && search}
+      <ChoiceFilter
+        label={t`Step`}
+        choices={saleSteps.map((value) => ({ value, label: stepLabel(value) }))}
+        values={filters.step}
+        onChange={(step) => change({ step })}
+      />
+      {!projectId && (
+        <ChoiceFilter
+          single
+          label={t`Project`}
+          choices={projects.map(({ id, name }) => ({ value: id, label: name }))}
+          values={filters.projectId ? [filters.projectId] : []}
+          onChange={([chosen]) => change({ projectId: chosen })}
+        />
+      )}
+      <OwnerToggle value={filters.owner} onChange={(owner) => change({ owner })} />
+    </FilterBar>
+  )
 
   return (
     <>
-      {!wide && search}
-      <FilterBar>
-        {wide && search}
-        <ChoiceFilter
-          label={t`Step`}
-          choices={saleSteps.map((value) => ({ value, label: stepLabel(value) }))}
-          values={filters.step}
-          onChange={(step) => change({ step })}
-        />
-        {!projectId && (
-          <ChoiceFilter
-            single
-            label={t`Project`}
-            choices={projects.map(({ id, name }) => ({ value: id, label: name }))}
-            values={filters.projectId ? [filters.projectId] : []}
-            onChange={([chosen]) => change({ projectId: chosen })}
-          />
-        )}
-        <OwnerToggle value={filters.owner} onChange={(owner) => change({ owner })} />
-      </FilterBar>
+      <Row>
+        <Stack grow>{wide ? filterBar : search}</Stack>
+        <ExportButton route={exportSales} query={query} />
+      </Row>
+      {!wide && filterBar}
       <List<SaleSummary, SaleSort>
         list={list}
         header={header}

@@ -47,6 +47,11 @@ export class UnitSearch {
     return { ...choices, q: q.trim() || undefined, minPrice: amount(minPrice), maxPrice: amount(maxPrice) }
   }
 
+  /** With the order, as a list or an export takes them. */
+  get sortedQuery() {
+    return { ...this.query, sort: this.sort, order: this.order }
+  }
+
   get filtered(): boolean {
     return Object.values(this.query).some((value) =>
       Array.isArray(value) ? value.length > 0 : value !== undefined,
