@@ -17,11 +17,24 @@ export interface FetchedFile {
   content: ArrayBuffer
 }
 
+export async function pickFiles(contentTypes: string[], { multiple = true } = {}): Promise<PickedFile[]> {
+  const { assets } = await getDocumentAsync({ type: contentTypes, multiple })
+  return (assets ?? []).map(({ name, uri, mimeType }) => {
+    const file = new File(uri)
+    return { name, bytes: file.size, contentType: mimeType, content: file }
+  })
+}
+
 export async function pickFile(contentTypes: string[]): Promise<PickedFile | null> {
-  const [asset] = (await getDocumentAsync({ type: contentTypes })).assets ?? []
-  if (!asset) return null
-  const file = new File(asset.uri)
-  return { name: asset.name, bytes: file.size, contentType: asset.mimeType, content: file }
+  return (await pickFiles(contentTypes, { multiple: false }))[0] ?? null
+}
+
+export async function fileOfText(name: string, text: string): Promise<PickedFile> {
+  const contentType = 'text/plain'
+  const file = new File(
+    await addressOf({ name, contentType, content: new TextEncoder().encode(text).buffer }),
+  )
+  return { name, bytes: file.size, contentType, content: file }
 }
 
 const downloads = () => new Directory(Paths.cache, 'downloads')

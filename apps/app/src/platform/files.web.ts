@@ -3,11 +3,21 @@ import type { FetchedFile, PickedFile } from './files'
 
 const addresses = new Set<string>()
 
+export function asPicked(file: File): PickedFile {
+  return { name: file.name, bytes: file.size, contentType: file.type, content: file }
+}
+
+export async function pickFiles(contentTypes: string[], { multiple = true } = {}): Promise<PickedFile[]> {
+  const { assets } = await getDocumentAsync({ type: contentTypes, multiple, base64: false })
+  return (assets ?? []).flatMap(({ file }) => (file ? asPicked(file) : []))
+}
+
 export async function pickFile(contentTypes: string[]): Promise<PickedFile | null> {
-  const [asset] = (await getDocumentAsync({ type: contentTypes, base64: false })).assets ?? []
-  return asset?.file
-    ? { name: asset.name, bytes: asset.file.size, contentType: asset.file.type, content: asset.file }
-    : null
+  return (await pickFiles(contentTypes, { multiple: false }))[0] ?? null
+}
+
+export function fileOfText(name: string, text: string): Promise<PickedFile> {
+  return Promise.resolve(asPicked(new File([text], name, { type: 'text/plain' })))
 }
 
 export async function openFile(fetchFile: () => Promise<FetchedFile>): Promise<void> {

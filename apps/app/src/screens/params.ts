@@ -19,9 +19,11 @@ export type ScreenParams = {
   Project: { projectId: string; tab?: ProjectTab; selected?: string }
   EditProject: { projectId: string }
   NewUnit: { projectId: string }
+  ImportGrid: { projectId: string }
   Unit: { unitId: string }
   EditUnit: { unitId: string }
   Contacts: { selected?: string } | undefined
+  ImportContacts: undefined
   Contact: { contactId: string }
   Sales: { tab?: DealsTab } | undefined
   Sale: { saleId: string; tab?: SaleTab }
