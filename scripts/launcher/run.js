@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process'
 import { once } from 'node:events'
 import { delimiter, dirname, join } from 'node:path'
-import { ROOT, SERVER_MAIN } from './paths.js'
+import { ROOT } from './paths.js'
 
 /** Runs a command with `node` and the project's tools first on the PATH, and gives its exit code. */
 export async function run(node, [command, ...args], { env, ...options } = {}) {
@@ -23,7 +23,7 @@ export async function run(node, [command, ...args], { env, ...options } = {}) {
 
 /** The channel lets the server notice that this process was killed outright, and stop too. */
 export function runServer(node, args) {
-  return run(node, [node, SERVER_MAIN, ...args], {
+  return run(node, [node, join(ROOT, 'bin', 'new-home-sales-crm.js'), ...args], {
     cwd: process.cwd(),
     stdio: ['inherit', 'inherit', 'inherit', 'ipc'],
   })

@@ -22,7 +22,7 @@ export function inThreads<Worker extends Tasks>({ worker, beside, megabytes, whe
   return async <Name extends keyof Worker & string>(name: Name, input: Parameters<Worker[Name]>[0]) => {
     pool ??= new Piscina({
       filename: new URL(worker + extname(beside.filename), beside.url).href,
-      resourceLimits: { maxOldGenerationSizeMb: megabytes },
+      resourceLimits: { maxOldGenerationSizeMb: megabytes, maxYoungGenerationSizeMb: 24 },
       minThreads: 0,
       maxThreads: Math.min(4, Math.ceil(availableParallelism() / 2)),
       idleTimeout: 5 * 60_000,
