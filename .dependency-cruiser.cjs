@@ -33,7 +33,9 @@ module.exports = {
       ['platform'],
     ]),
     ...layered(`${SERVER}/features`, [
-      ['imports', 'exports'],
+      ['imports', 'exports', 'deadlines'],
+      ['signatures'],
+      ['follow-up'],
       ['sales'],
       ['options'],
       ['registrations'],
@@ -50,7 +52,11 @@ module.exports = {
       ['platform'],
     ]),
     forbid('domain-imports-an-app', '^packages/', '^apps/'),
-    forbid('domain-is-not-pure', '^packages/', 'node_modules/(?!zod|temporal-polyfill|libphonenumber-js)'),
+    forbid(
+      'domain-is-not-pure',
+      '^packages/',
+      'node_modules/(?!zod|date-easter|temporal-polyfill|libphonenumber-js)',
+    ),
     forbid('server-imports-the-app', '^apps/server/', '^apps/app/'),
     forbid('app-imports-the-server', '^apps/app/', '^apps/server/'),
     {

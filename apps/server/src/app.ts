@@ -3,9 +3,12 @@ import { fileURLToPath } from 'node:url'
 import { accountEndpoints } from './features/accounts/routes.ts'
 import { auditEndpoints } from './features/audit/routes.ts'
 import { contactEndpoints } from './features/contacts/routes.ts'
+import { remindersJob } from './features/deadlines/remind.ts'
+import { deadlinesEndpoint } from './features/deadlines/routes.ts'
 import { documentEndpoints } from './features/documents/routes.ts'
 import { templateEndpoints } from './features/documents/template-routes.ts'
 import { exportEndpoints } from './features/exports/routes.ts'
+import { followUpEndpoints } from './features/follow-up/routes.ts'
 import { importEndpoints } from './features/imports/routes.ts'
 import { pushJob, pushReceiptsJob } from './features/inbox/push.ts'
 import { inboxEndpoints } from './features/inbox/routes.ts'
@@ -16,15 +19,18 @@ import { optionEndJob } from './features/options/expire-options.ts'
 import { optionEndpoints } from './features/options/routes.ts'
 import { registrationEndpoints } from './features/registrations/routes.ts'
 import { saleEndpoints } from './features/sales/routes.ts'
+import { signatureEndpoints } from './features/signatures/routes.ts'
 import { stockEndpoints } from './features/stock/routes.ts'
 import type { Endpoint } from './http/endpoint.ts'
 import { healthEndpoint } from './http/health.ts'
 import { createHttpServer } from './http/server.ts'
 import { dailyBackupJob } from './platform/backup/daily.ts'
 import type { Job } from './platform/jobs.ts'
+import type { Mailer } from './platform/mailer.ts'
 import { type Clock, openRuntime } from './platform/runtime.ts'
 import type { Settings } from './platform/settings.ts'
 import { expiryJob } from './workflows/expiry.ts'
+import { generationEndpoints } from './workflows/generate-document.ts'
 import { mergeEndpoints } from './workflows/merge-contacts.ts'
 import { portfolioEndpoints } from './workflows/portfolio.ts'
 import { searchEndpoint } from './workflows/search.ts'
@@ -41,6 +47,10 @@ export const endpoints: Endpoint[] = [
   ...registrationEndpoints,
   ...optionEndpoints,
   ...saleEndpoints,
+  ...generationEndpoints,
+  ...followUpEndpoints,
+  ...signatureEndpoints,
+  deadlinesEndpoint,
   ...documentEndpoints,
   ...templateEndpoints,
   ...messageEndpoints,
@@ -54,16 +64,24 @@ export const endpoints: Endpoint[] = [
   searchEndpoint,
 ]
 
-const jobs: Job[] = [expiryJob, optionEndJob, mailJob, pushJob, pushReceiptsJob]
+const jobs: Job[] = [expiryJob, optionEndJob, remindersJob, mailJob, pushJob, pushReceiptsJob]
 
 const WEB_ROOT = fileURLToPath(new URL('../../app/dist', import.meta.url))
 
 export type App = Awaited<ReturnType<typeof openApp>>
 
 /** The whole server, not yet listening and with its jobs not yet running. */
-export async function openApp(settings: Settings, clock: Clock, moreEndpoints: Endpoint[] = []) {
-  const runtime = await openRuntime(settings, clock, [...jobs, ...backupJobs(settings)])
-  const http = await createHttpServer(runtime, [...endpoints, ...moreEndpoints], settings.webRoot ?? WEB_ROOT)
+export async function openApp(
+  settings: Settings,
+  clock: Clock,
+  more: { endpoints?: Endpoint[]; mailer?: Mailer } = {},
+) {
+  const runtime = await openRuntime(settings, clock, [...jobs, ...backupJobs(settings)], more.mailer)
+  const http = await createHttpServer(
+    runtime,
+    [...endpoints, ...(more.endpoints ?? [])],
+    settings.webRoot ?? WEB_ROOT,
+  )
   return {
     runtime,
     http,

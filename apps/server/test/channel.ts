@@ -47,5 +47,7 @@ export async function listenAs(user, projects: { id: string }[] = [], url?: stri
   if (!opened) socket.disconnect()
   const joins =
     opened && (await Promise.all([`user:${user.id}`, ...projects.map(({ id }) => `project:${id}`)].map(join)))
+  // What was signalled just before the join may still be on its way.
+  if (opened) await settled()
   return { opened, joins, join, heard, closes, settled, socket }
 }

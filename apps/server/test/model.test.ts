@@ -66,7 +66,14 @@ const operations = {
   step: ({ admin, sales }, _, pick) =>
     admin.try.post(`/sales/${pick(sales.slice(-3)).id}/steps`, {
       to: pick(['submitted', 'approved', 'approved', 'signed', 'notaryDeed']),
+      confirm: true,
     }),
+  async swap({ admin, units }, _, pick) {
+    const { items } = await admin.get('/sales?step=submitted,approved,signed')
+    const { id } = pick(items)
+    await admin.try.post(`/sales/${id}/steps`, { to: 'approved' })
+    return admin.try.post(`/sales/${id}/changes`, { unitId: pick(units).id })
+  },
   cancel: ({ admin, sales }, _, pick) =>
     admin.try.post(`/sales/${pick(sales.slice(-8)).id}/steps`, {
       to: 'cancelled',

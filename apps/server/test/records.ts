@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto'
+import { file } from './http-client.ts'
+import { LEGAL_DETAILS, pdfSaying } from './samples.ts'
 
 export const PASSWORD = 'correct horse battery'
 
@@ -48,6 +50,13 @@ export async function setUpOrganization(client, code: string, settings = {}) {
         ...fields,
       }),
   }
+}
+
+/** A project with all that a final French contract needs. */
+export async function addCompleteProject({ admin, addProject }, fields = {}) {
+  const project = await addProject({ ...LEGAL_DETAILS, ...fields })
+  await admin.post(`/projects/${project.id}/annexes`, file('Notice.pdf', await pdfSaying('Technical note')))
+  return project
 }
 
 export async function joinWith(client, code: string, fields = {}) {

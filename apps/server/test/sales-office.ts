@@ -49,3 +49,38 @@ export async function refusal(request) {
 export async function inboxEvents(user) {
   return (await user.get('/notifications')).items.map(({ event }) => event).toReversed()
 }
+
+/** A couple's sale with a loan, signed today, the 6th of January. */
+export async function signedSale(settings = {}, terms = {}) {
+  const office = await newSalesOffice(settings)
+  const { admin, staff, contact, submit, welcomeBuyer } = office
+  const spouse = await addContact(staff, {
+    firstName: 'Marc',
+    address: '9 rue des Lilas',
+    postcode: '67000',
+    city: 'Strasbourg',
+  })
+  const sale = await submit({
+    buyerContactIds: [contact.id, spouse.id],
+    financing: 'loan',
+    loanAmount: 200_000_00,
+    deposit: 10_000_00,
+    ...terms,
+  })
+  const buyer = await welcomeBuyer(sale)
+  await moveSale(admin, sale, 'signed')
+  const path = `/sales/${sale.id}`
+  const toDo = async (user = staff) =>
+    (await user.get(`/deadlines?saleId=${sale.id}`)).items
+      .map(({ kind, dueOn }) => `${dueOn} ${kind}`)
+      .toSorted((a, b) => a.localeCompare(b))
+  return {
+    ...office,
+    spouse,
+    sale,
+    buyer,
+    path,
+    toDo,
+    record: (days) => staff.patch(`${path}/follow-up`, days),
+  }
+}

@@ -28,6 +28,10 @@ export function addToDay(day: Day, { days = 0, months = 0, years = 0 }): Day {
   )
 }
 
+export function laterDay(a: Day, b: Day): Day {
+  return a > b ? a : b
+}
+
 export function daysBetween(from: Day, to: Day): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS
 }

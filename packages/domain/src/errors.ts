@@ -32,6 +32,7 @@ export const errorStatus = {
   stale_version: 409,
   template_is_default: 409,
   request_changed: 409,
+  signing_closed: 409,
   unit_has_history: 409,
   unit_held: 409,
   units_held: 409,
@@ -68,6 +69,14 @@ export const errorStatus = {
   step_needs_confirmation: 422,
   sale_not_approved: 422,
   sale_cancelled: 422,
+  sale_not_signed: 422,
+  contract_is_draft: 422,
+  contract_out_of_date: 422,
+  buyer_lacks_email: 422,
+  nothing_to_sign: 422,
+  nothing_to_amend: 422,
+  no_withdrawal_right: 422,
+  loan_condition_too_short: 422,
   merge_fields_missing: 422,
   template_invalid: 422,
   text_not_printable: 422,
@@ -99,6 +108,7 @@ interface ErrorDetails {
   loan_over_net_price: { max: number }
   step_date_out_of_range: { earliest: string; latest: string }
   step_needs_confirmation: { outstanding: Outstanding[] }
+  loan_condition_too_short: { earliest: string; article: string | null }
   merge_fields_missing: { fields: string[] }
   template_invalid: { reason: 'syntax' | 'unknownFields' | 'tooHeavy'; fields: string[]; line: number | null }
   text_not_printable: { characters: string[] }

@@ -15,6 +15,8 @@ const fieldErrorCodes = [
   'siren_invalid',
   'time_zone_invalid',
   'date_in_past',
+  'date_in_future',
+  'date_too_early',
   'repeated',
 ] as const
 
@@ -79,6 +81,8 @@ export const ids = (maxCount: number) =>
 export const email = z.string().trim().toLowerCase().min(1).max(254).regex(z.regexes.email, 'email_invalid')
 export const cents = z.int().min(0).max(MAX_CENTS)
 export const day = z.iso.date().refine((value) => value >= '1900' && value < '2200', 'invalid')
+/** `14:30`, in the organization's time zone. */
+export const clockTime = z.iso.time({ precision: -1 })
 export const instant = z.iso.datetime()
 export const language = z.enum(['fr', 'en'])
 export type Language = z.output<typeof language>

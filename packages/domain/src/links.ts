@@ -4,5 +4,6 @@ export const links = {
   /** Once the code is spent, it still leads to the purchase. */
   invitationTo: (saleId: string, code: string) => `/invitation?saleId=${saleId}&code=${code}`,
   passwordReset: (code: string) => `/reset-password?code=${code}`,
+  toDo: '/sales',
   purchase: (saleId: string) => `/portal?saleId=${saleId}`,
 }

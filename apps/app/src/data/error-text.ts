@@ -176,6 +176,28 @@ export function problemText(problem: Problem): string {
     }
     case 'step_needs_confirmation':
       return t`This step needs your confirmation.`
+    case 'signing_closed':
+      return t`This signing has ended or changed.`
+    case 'sale_not_signed':
+      return t`The contract must be signed first.`
+    case 'contract_is_draft':
+      return t`A draft contract cannot be sent for signature. Complete the project’s legal details, then generate it again.`
+    case 'contract_out_of_date':
+      return t`The sale has changed since this document was made. Generate it again first.`
+    case 'buyer_lacks_email':
+      return t`To sign online, each buyer needs an e-mail address.`
+    case 'nothing_to_sign':
+      return t`This document no longer awaits a signature.`
+    case 'nothing_to_amend':
+      return t`Nothing has changed since the last signature.`
+    case 'no_withdrawal_right':
+      return t`This buyer has no withdrawal period.`
+    case 'loan_condition_too_short': {
+      const [earliest, article] = [format.longDay(problem.earliest), problem.article]
+      return article
+        ? t`The loan condition lasts at least a month, so until ${earliest} (consumer code, ${article}).`
+        : t`Choose ${earliest} or a later day.`
+    }
     case 'sale_cancelled':
       return t`This sale is cancelled.`
     case 'sale_not_approved':

@@ -30,6 +30,10 @@ export function fieldErrorText({ code, limit = 0 }: FieldError): string {
       return t`Enter a zone like Europe/Paris or Indian/Reunion.`
     case 'date_in_past':
       return t`Choose today or a later day.`
+    case 'date_in_future':
+      return t`Choose today or an earlier day.`
+    case 'date_too_early':
+      return t`This day is earlier than the one that it follows.`
     case 'repeated':
       return t`The same one is listed twice.`
   }

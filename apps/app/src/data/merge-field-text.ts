@@ -5,7 +5,10 @@ type Field = (typeof mergeFields)[keyof typeof mergeFields][number]
 
 /** What a path such as `buyers[1].phone` holds, in words. */
 export function mergeFieldLabel(path: string): string {
-  const labels: Record<Field, string> = {
+  const labels: Record<Field | 'buyers' | 'units' | 'annexes', string> = {
+    buyers: t`Buyers`,
+    units: t`Units`,
+    annexes: t`Annexes`,
     date: t`Date`,
     frenchLaw: t`French law applies`,
     name: t`Name`,
@@ -27,6 +30,7 @@ export function mergeFieldLabel(path: string): string {
     financing: t`Financing`,
     usesLoan: t`There is a loan`,
     loanAmount: t`Loan amount`,
+    loanDays: t`Days to obtain the loan`,
     deposit: t`Deposit`,
     hasDeposit: t`There is a deposit`,
     plannedDeedOn: t`Planned deed date`,

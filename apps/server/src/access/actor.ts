@@ -1,10 +1,11 @@
 import type { Person } from '@crm/domain/accounts/roles'
 import { type Day, dayOf } from '@crm/domain/calendar'
+import type { Delays } from '@crm/domain/deadlines/delays'
 import type { Language } from '@crm/domain/fields'
 import type { Subject } from '@crm/domain/live/channel'
 import type { Row } from '../platform/database/tables.ts'
 import type { Readers } from '../platform/signals.ts'
-import type { InTransaction, Work } from '../platform/work.ts'
+import type { InTransaction, Work, WorkTx } from '../platform/work.ts'
 
 export interface Actor extends Person {
   orgId: string
@@ -18,7 +19,7 @@ export interface Actor extends Person {
   org: Pick<
     Row<'organizations'>,
     'name' | 'timeZone' | 'language' | 'legalRules' | 'optionDays' | 'registrationDays'
-  >
+  > & { delays: Delays }
 }
 
 /** A signed-in request, outside any transaction. */
@@ -28,6 +29,9 @@ export interface Context extends Work {
 
 /** A signed-in request inside its transaction. Whatever changes data takes one. */
 export type Tx = InTransaction<Context>
+
+/** A transaction on an organization's behalf: a user's, or a job's. */
+export type OrgTx = WorkTx & { actor: Pick<Actor, 'orgId' | 'org'> }
 
 /** Enough to read within the actor's scope, inside a transaction or not. */
 export type Reader = Pick<Context, 'db' | 'now' | 'actor'>

@@ -1,7 +1,10 @@
+import { type Delays, USUAL_DELAYS } from '@crm/domain/deadlines/delays'
 import { refuse } from '@crm/domain/errors'
 import { sql } from 'kysely'
 import type { Work } from '../platform/work.ts'
 import type { Actor } from './actor.ts'
+
+export const delaysOfOrganization = sql<Delays>`${sql.lit(JSON.stringify(USUAL_DELAYS))}::jsonb || delays`
 
 /** The user of each session, if it is open. Read afresh on every request, so that no permission outlives its withdrawal. */
 export async function loadActors(
@@ -16,7 +19,8 @@ export async function loadActors(
       )) end as project_ids,
       json_build_object(
         'name', organizations.name, 'timeZone', time_zone, 'language', organizations.language,
-        'legalRules', legal_rules, 'optionDays', option_days, 'registrationDays', registration_days
+        'legalRules', legal_rules, 'optionDays', option_days, 'registrationDays', registration_days,
+        'delays', ${delaysOfOrganization}
       ) as org
     from sessions join users on users.id = user_id join organizations on organizations.id = users.org_id
     where sessions.id = any((select ${sessionIds}::uuid[])::uuid[]) and expires_at > ${now} and active`.execute(

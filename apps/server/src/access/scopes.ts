@@ -1,6 +1,7 @@
 // Who sees which rows: one scope for each table. Every read starts from one, and so does the loading of
 // every id that a write names. Each rule lists all four roles, so a new role sees nothing by accident.
 import type { Role } from '@crm/domain/accounts/roles'
+import { kindsShownTo } from '@crm/domain/deadlines/kinds'
 import { type Expression, sql, type SqlBool } from 'kysely'
 import { isAnyOf } from '../platform/database/sql.ts'
 import type { Actor, Reader } from './actor.ts'
@@ -141,6 +142,24 @@ export function visibleMessages(reader: Reader) {
         client: sharedWith('buyer'),
       }),
     )
+}
+
+export function visibleDeadlines({ db, actor }: Reader) {
+  const shownTo = (reader: 'partner' | 'buyer') => isAnyOf('deadlines.kind', kindsShownTo(reader))
+  const bought = sql<SqlBool>`deadlines.deal_id in (${purchases(actor)})`
+  return db
+    .selectFrom('deadlines')
+    .where(deals(actor, 'deadlines', 'partnerId', both(bought, shownTo('buyer'))))
+    .where(actor.role === 'partner' ? shownTo('partner') : ALL)
+}
+
+/** For the tables of what passes between the team and a sale's buyers, which no partner sees. */
+export function ofBuyersSale(reader: Reader, table: 'withdrawalNotices' | 'signings' | 'signers'): Condition {
+  const sale = visibleSales(reader)
+    .select('sales.id')
+    .where(sql<SqlBool>`sales.id = ${sql.ref(`${table}.saleId`)}`)
+  const visible = sql<SqlBool>`exists ${sale}`
+  return scope(reader.actor, table, { admin: ALL, staff: visible, partner: NONE, client: visible })
 }
 
 export function visibleAuditEntries({ db, actor }: Reader) {

@@ -1,6 +1,7 @@
 // Options and registrations end on time, not when a job gets to them: every read derives their status here.
 import type { OptionStatus } from '@crm/domain/options/policy'
 import type { RegistrationStatus } from '@crm/domain/registrations/contract'
+import type { SigningStatus } from '@crm/domain/signatures/contract'
 import type { UnitStatus } from '@crm/domain/stock/units'
 import { sql } from 'kysely'
 
@@ -25,3 +26,12 @@ export function registrationStatus(now: Date) {
     else registrations.status
   end)`
 }
+
+/** A signing is void once its document or its buyers are replaced, or its sale is past it. */
+export const signingStatus = sql<SigningStatus>`(case when signings.status <> 'open' or exists (
+  select from documents join sales as sale on sale.id = documents.sale_id
+  where documents.id = signings.document_id and not superseded
+    and case kind when 'contract' then sale.step = 'approved' else sale.step in ('signed', 'loanOffer') end
+    and array(select contact_id from signers where signing_id = signings.id order by 1)
+      = array(select contact_id from sale_buyers where sale_id = sale.id order by 1)
+) then signings.status else 'void' end)`

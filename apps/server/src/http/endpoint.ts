@@ -29,6 +29,8 @@ export interface Input<R extends Route> {
   params: Params<R>
   query: Query<R>
   body: Body<R>
+  /** Read only by whatever keeps it as evidence. */
+  caller: { ip: string }
   file: R['upload'] extends true ? Upload : undefined
 }
 
@@ -96,7 +98,13 @@ export function direct<R extends Route>(
 async function inputOf<R extends Route>(route: R, { request, reply }: Exchange): Promise<Input<R>> {
   const { params, query, body } = request
   // Fastify has already parsed each part with this route's schemas.
-  return { params, query, body, file: route.upload && (await readUpload(request, reply)) } as Input<R>
+  return {
+    params,
+    query,
+    body,
+    caller: request as Input<R>['caller'],
+    file: route.upload && (await readUpload(request, reply)),
+  } as Input<R>
 }
 
 // After any other failure the commit may have gone through unseen, so the files stay.

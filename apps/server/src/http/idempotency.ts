@@ -10,7 +10,7 @@ const KEY_LIFE_MS = 24 * 60 * 60 * 1000
 const MAX_KEY_LENGTH = 200
 
 /** Makes a repeat of a creating request answer with the record that the first one made. */
-export function idempotencyOf(route: Route, request: FastifyRequest, { file, ...input }: { file?: Upload }) {
+export function idempotencyOf(route: Route, request: FastifyRequest, { file }: { file?: Upload }) {
   const key = request.headers['idempotency-key']
   if (!route.creates || typeof key !== 'string' || key === '') return undefined
   if (key.length > MAX_KEY_LENGTH) {
@@ -20,7 +20,9 @@ export function idempotencyOf(route: Route, request: FastifyRequest, { file, ...
     })
   }
   const slot = { route: route.path, key }
-  const requestHash = sha256(JSON.stringify([input, file && sha256(file.content)]))
+  const requestHash = sha256(
+    JSON.stringify([request.params, request.query, request.body, file && sha256(file.content)]),
+  )
 
   async function recall({ db, actor, now }: Context): Promise<string | undefined> {
     const earlier = await db

@@ -1,9 +1,10 @@
 import type { Readable } from 'node:stream'
 import { refuse } from '@crm/domain/errors'
-import { PDF_OR_PICTURE } from '@crm/domain/fields'
+import { PDF, PDF_OR_PICTURE } from '@crm/domain/fields'
 import { fileTypeFromBuffer } from 'file-type'
 import { newId } from './database/sql.ts'
 import type { Row } from './database/tables.ts'
+import { checkPdfOpens } from './pdf/check-pdf.ts'
 import { sha256 } from './secrets.ts'
 import type { Work, WorkTx } from './work.ts'
 
@@ -63,4 +64,11 @@ export async function download(
 /** Stores a PDF or a picture that a user sent. */
 export async function storeUpload(work: Work, orgId: string, upload: Upload): Promise<StoredFile> {
   return storeFile(work, orgId, await identifyUpload(upload, PDF_OR_PICTURE))
+}
+
+/** The same, for one that will go into other PDFs, and so must open. */
+export async function storeOpenable(work: Work, orgId: string, upload: Upload): Promise<StoredFile> {
+  const file = await identifyUpload(upload, PDF_OR_PICTURE)
+  if (file.contentType === PDF) await checkPdfOpens(file.content)
+  return storeFile(work, orgId, file)
 }

@@ -7,7 +7,7 @@ import { migrate } from './database/migrate.ts'
 import { diskSpaceCheck } from './disk-space.ts'
 import { type Job, openJobs } from './jobs.ts'
 import { createLog } from './log.ts'
-import { openMailer } from './mailer.ts'
+import { type Mailer, openMailer } from './mailer.ts'
 import { openMonitor } from './monitoring.ts'
 import { openFileStore } from './open-file-store.ts'
 import { openPushService } from './push-service.ts'
@@ -24,7 +24,7 @@ export const systemClock: Clock = () => new Date()
 export type Runtime = Awaited<ReturnType<typeof openRuntime>>
 
 /** Opens everything that lives as long as the process. */
-export async function openRuntime(settings: Settings, clock: Clock, jobs: Job[]) {
+export async function openRuntime(settings: Settings, clock: Clock, jobs: Job[], mailer?: Mailer) {
   createDataFolder(settings.dataDir)
   const log = createLog(settings.logLevel)
   const files = await openFileStore(settings)
@@ -37,7 +37,7 @@ export async function openRuntime(settings: Settings, clock: Clock, jobs: Job[])
     files,
     jobs: runner.queue,
     report: monitor.report,
-    mailer: await openMailer(settings),
+    mailer: mailer ?? (await openMailer(settings)),
     pushService: await openPushService(settings),
   }
   let address = addressOf(settings)

@@ -23,16 +23,18 @@ export function sha256(content: string | Uint8Array): string {
 }
 
 /** A key made at first use and kept in the database, so that every server process has the same. */
-export async function loadSecret(db: Db, name: string): Promise<string> {
+export async function loadSecret(
+  db: Db,
+  name: string,
+  make: () => string | Promise<string> = randomToken,
+): Promise<string> {
+  const stored = db.selectFrom('secrets').select('value').where('name', '=', name)
+  const found = await stored.executeTakeFirst()
+  if (found) return found.value
   await db
     .insertInto('secrets')
-    .values({ name, value: randomToken() })
+    .values({ name, value: await make() })
     .onConflict((conflict) => conflict.doNothing())
     .execute()
-  const secret = await db
-    .selectFrom('secrets')
-    .select('value')
-    .where('name', '=', name)
-    .executeTakeFirstOrThrow()
-  return secret.value
+  return (await stored.executeTakeFirstOrThrow()).value
 }

@@ -19,7 +19,10 @@ interface Threads {
 /** Runs a worker's tasks away from the thread that answers requests. Threads start when first needed. */
 export function inThreads<Worker extends Tasks>({ worker, beside, megabytes, whenOutOfMemory }: Threads) {
   let pool: Piscina | undefined
-  return async <Name extends keyof Worker & string>(name: Name, input: Parameters<Worker[Name]>[0]) => {
+  return async <Name extends keyof Worker & string>(
+    name: Name,
+    input: Parameters<Worker[Name]>[0],
+  ): Promise<Awaited<ReturnType<Worker[Name]>>> => {
     pool ??= new Piscina({
       filename: new URL(worker + extname(beside.filename), beside.url).href,
       resourceLimits: { maxOldGenerationSizeMb: megabytes, maxYoungGenerationSizeMb: 24 },

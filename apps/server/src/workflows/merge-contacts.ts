@@ -32,15 +32,20 @@ export const mergeEndpoints = [
 
 /** Every table whose rows follow a contact into a merge. A test compares this with the database's foreign keys. */
 export const HISTORY_OF_A_CONTACT = [
+  'buyerDetails',
   'clientContacts',
   'contactNotes',
   'discountRequests',
+  'documents',
+  'emailChanges',
   'files',
   'options',
   'outbox',
   'registrations',
   'saleBuyers',
   'saleRevisionBuyers',
+  'signers',
+  'withdrawalNotices',
 ] as const
 
 async function mergeContacts(tx: Tx, keptId: string, goneId: string): Promise<string> {
@@ -58,14 +63,17 @@ async function mergeContacts(tx: Tx, keptId: string, goneId: string): Promise<st
     ...Object.fromEntries(filled),
   }
   for (const buyer of [kept, gone])
-    if (buyer.isBuyer && buyer.email !== after.email) await leaveBuyerEmail(tx, buyer)
+    if (buyer.isBuyer && buyer.email !== after.email) await leaveBuyerEmail(tx, buyer, after.email)
 
-  const linked = db.selectFrom('clientContacts').select('userId').where('contactId', '=', keptId)
-  await db
-    .deleteFrom('clientContacts')
-    .where('contactId', '=', goneId)
-    .where('userId', 'in', linked)
-    .execute()
+  // A contact has at most one row in each of these.
+  for (const table of ['clientContacts', 'buyerDetails'] as const) {
+    const ofKept = db.selectFrom(table).select('contactId').where('contactId', '=', keptId)
+    await db
+      .deleteFrom(table)
+      .where('contactId', '=', goneId)
+      .where(({ exists }) => exists(ofKept))
+      .execute()
+  }
   for (const table of HISTORY_OF_A_CONTACT)
     await db.updateTable(table).set({ contactId: keptId }).where('contactId', '=', goneId).execute()
   for (const table of ['notifications', 'auditEntries'] as const)
@@ -85,8 +93,14 @@ async function mergeContacts(tx: Tx, keptId: string, goneId: string): Promise<st
 
 async function refuseIfBothAreNeeded(tx: Tx, ids: string[]): Promise<void> {
   const purchases = await tx.db
-    .selectFrom('saleBuyers')
-    .select((row) => ['saleId', row('saleId', 'in', visibleSales(tx).select('sales.id')).as('visible')])
+    .selectFrom('saleRevisionBuyers')
+    .innerJoin('saleRevisions', 'saleRevisions.id', 'revisionId')
+    .distinct()
+    .select((row) => [
+      'saleId',
+      'contactId',
+      row('saleId', 'in', visibleSales(tx).select('sales.id')).as('visible'),
+    ])
     .where('contactId', 'in', ids)
     .execute()
   // A merge can give one contact's account the other's purchases.

@@ -6,9 +6,10 @@ import { visibleSales } from '../access/scopes.ts'
 import { findOption } from '../features/options/queries.ts'
 import { createUnit } from '../features/stock/create-unit.ts'
 import { editUnit } from '../features/stock/edit-unit.ts'
-import { setPlan, storePlan } from '../features/stock/plans.ts'
+import { setPlan } from '../features/stock/plans.ts'
 import { getUnitRecord } from '../features/stock/unit-queries.ts'
 import { read, write } from '../http/endpoint.ts'
+import { storeOpenable } from '../platform/files.ts'
 
 /** The routes that answer with a whole unit, which shows its option or sale and so sits above both. */
 export const unitEndpoints = [
@@ -22,7 +23,7 @@ export const unitEndpoints = [
     present: getUnit,
   }),
   write(routes.setPlan, {
-    prepare: (context, { file }) => storePlan(context, file),
+    prepare: (context, { file }) => storeOpenable(context, context.actor.orgId, file),
     change: (tx, { params }, file) => setPlan(tx, params.id, file),
     present: getUnit,
   }),

@@ -53,6 +53,11 @@ test('each planted value was shown to someone, so the search for leaks can fail'
 })
 
 async function textOf({ headers, body }) {
-  const content = headers.get('content-type') === 'application/pdf' ? await pagesOf(body) : body
+  const content =
+    headers.get('content-type') === 'application/pdf'
+      ? await pagesOf(body)
+      : Buffer.isBuffer(body)
+        ? body.toString()
+        : body
   return JSON.stringify([[...headers], content])
 }

@@ -2,6 +2,7 @@ import { client, file } from '../client.ts'
 import { addContact, newSetupCode, PASSWORD, reservation, uniqueEmail } from '../organization.ts'
 import { moveSale, optionOn } from '../sales-office.ts'
 import { pdfSaying, png } from '../samples.ts'
+import { followUpRows } from './follow-up-rows.ts'
 import { spreadsheetRows } from './spreadsheet-rows.ts'
 import {
   ADMINS,
@@ -326,4 +327,5 @@ export const expectations = [
   ],
   ['POST /notifications/read', done(EVERYONE)],
   ...spreadsheetRows,
+  ...followUpRows,
 ]

@@ -38,6 +38,7 @@ const planted = {
   'Message-with-partner': DEAL,
   'Message-from-buyer': [...TEAM, 'buyer'],
   'Requested-paper': [...TEAM, 'buyer'],
+  'Buyer-entered-town': [...TEAM, 'otherStaff', 'buyer'],
   WITHHELD1: TEAM,
   'Unlaunched project': TEAM,
   'Private-template-text': TEAM,
@@ -96,6 +97,10 @@ export async function buildWorld() {
   const newRequest = () =>
     staff.post(`/sales/${sale.id}/requests`, { name: 'Requested-paper', dueOn: '2027-02-01' })
   await newRequest()
+  await buyer.post(`/sales/${sale.id}/buyer-files`, {
+    contactId: contact.id,
+    birthPlace: 'Buyer-entered-town',
+  })
   await staff.post(`/sales/${sale.id}/messages`, { text: 'Team-only-message' })
   await partner.post(`/sales/${sale.id}/messages`, { text: 'Message-with-partner' })
   await buyer.post(`/sales/${sale.id}/messages`, { text: 'Message-from-buyer' })

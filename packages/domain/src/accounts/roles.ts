@@ -6,6 +6,7 @@ export const ADMINS = ['admin'] as const
 export const TEAM = ['admin', 'staff'] as const
 /** Everyone who sells. */
 export const SELLERS = ['admin', 'staff', 'partner'] as const
+export const TEAM_AND_BUYERS = ['admin', 'staff', 'client'] as const
 export const EVERYONE = roles
 
 /** Who is acting, as far as a policy needs to know. */

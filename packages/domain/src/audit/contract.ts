@@ -32,6 +32,8 @@ export const subjectOfAction = {
   templateEdited: 'templates',
   templateDeleted: 'templates',
   buyerEmailChanged: 'buyers',
+  followUpRecorded: 'buyers',
+  saleChanged: 'buyers',
   contactsMerged: 'data',
   dataImported: 'data',
   dataExported: 'data',

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { EVERYONE, TEAM } from '../accounts/roles.ts'
+import { EVERYONE, TEAM, TEAM_AND_BUYERS } from '../accounts/roles.ts'
 import { day, id, instant, optional, requiredText, text } from '../fields.ts'
 import { defineRoute, pageOf, pageQuery } from '../route.ts'
 
@@ -19,11 +19,18 @@ export type DocumentStatus = (typeof documentStatuses)[number]
 export const documentActions = ['provide', 'review', 'remind', 'withdraw'] as const
 export type DocumentAction = (typeof documentActions)[number]
 
-const saleDocument = z.object({
+/** What the product made or keeps a document for, beyond its kind. */
+const documentPurposes = ['amendment', 'withdrawalNotice', 'noticeProof', 'cashWaiver'] as const
+export type DocumentPurpose = (typeof documentPurposes)[number]
+
+export const saleDocument = z.object({
   id,
   saleId: id,
   kind: z.enum(documentKinds),
+  purpose: z.enum(documentPurposes).nullable(),
   name: z.string(),
+  /** Set on the sealed or scanned copy of a contract or an amendment. */
+  signedOn: day.nullable(),
   templateId: id.nullable(),
   fileUrl: z.string().nullable(),
   status: z.enum(documentStatuses),
@@ -112,7 +119,7 @@ export const provideFile = defineRoute({
   method: 'POST',
   path: '/documents/:id/file',
   summary: 'Answer a request with a PDF or a picture, as a buyer or on their behalf',
-  access: ['admin', 'staff', 'client'],
+  access: TEAM_AND_BUYERS,
   upload: true,
   output: saleDocument,
   creates: true,
@@ -148,12 +155,22 @@ export const withdrawRequest = defineRoute({
   errors: ['request_changed'],
 })
 
+const changes = z.array(
+  z.object({ field: z.string(), from: z.string().nullable(), to: z.string().nullable() }),
+)
+export type PrintedChanges = z.output<typeof changes>
+
 export const getContractChanges = defineRoute({
   method: 'GET',
   path: '/sales/:id/contract-changes',
-  summary: 'List the values that have changed since the contract was made, if it would now read differently',
+  summary: 'List the values that have changed since a sale’s PDFs printed them',
   access: TEAM,
   output: z.object({
-    changes: z.array(z.object({ field: z.string(), from: z.string().nullable(), to: z.string().nullable() })),
+    /** Of the contract, until it is signed. */
+    changes,
+    /** Every unsigned PDF that is out of date, the contract included. */
+    documents: z.array(z.object({ id, changes })),
+    /** Of the price, lots, buyers, financing or deed date, since the last signature. */
+    toAmend: changes,
   }),
 })

@@ -54,6 +54,7 @@ export const mergeFields = {
     'financing',
     'usesLoan',
     'loanAmount',
+    'loanDays',
     'deposit',
     'hasDeposit',
     'plannedDeedOn',

@@ -1,5 +1,6 @@
 import { z } from 'zod'
-import { cents, id } from '../fields.ts'
+import { deadlineKinds } from '../deadlines/kinds.ts'
+import { cents, day, id } from '../fields.ts'
 import { saleSteps } from '../sales/step-names.ts'
 
 export const notificationTypes = ['option', 'sale', 'step', 'message', 'registration'] as const
@@ -23,6 +24,13 @@ export const eventKinds = {
   saleCorrected: { type: 'sale', targetType: 'sale' },
   stepReached: { type: 'step', targetType: 'sale' },
   stepUndone: { type: 'step', targetType: 'sale' },
+  saleChanged: { type: 'sale', targetType: 'sale' },
+  signingStarted: { type: 'sale', targetType: 'sale' },
+  buyerSigned: { type: 'sale', targetType: 'sale' },
+  signingDeclined: { type: 'sale', targetType: 'sale' },
+  buyerFileCompleted: { type: 'sale', targetType: 'sale' },
+  saleReminder: { type: 'step', targetType: 'sale' },
+  unitReminder: { type: 'option', targetType: 'unit' },
   documentAdded: { type: 'sale', targetType: 'sale' },
   fileUploaded: { type: 'sale', targetType: 'sale' },
   fileRequested: { type: 'sale', targetType: 'sale' },
@@ -42,6 +50,8 @@ export const notificationParams = z.object({
   lot: z.string().optional(),
   step: z.enum(saleSteps).optional(),
   amount: cents.optional(),
+  deadline: z.enum(deadlineKinds).optional(),
+  dueOn: day.optional(),
 })
 export type NotificationParams = z.output<typeof notificationParams>
 

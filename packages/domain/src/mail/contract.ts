@@ -10,6 +10,11 @@ export type MailKind =
   | 'emailChanged'
   | 'fileRequested'
   | 'fileRefused'
+  | 'papersRequested'
+  | 'signingRequested'
+  | 'signingCode'
+  | 'buyerReminder'
+  | 'morningList'
 
 /** `kept` is a mail that was written while the server had no SMTP. */
 const mailStatuses = ['queued', 'sent', 'failed', 'kept'] as const

@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { ADMINS, SELLERS } from '../accounts/roles.ts'
+import { delays } from '../deadlines/delays.ts'
 import { id, instant, language, version } from '../fields.ts'
 import { defineRoute } from '../route.ts'
 import { isTimeZone } from '../wall-clock.ts'
@@ -15,6 +16,7 @@ export const organizationSettings = z.object({
   timeZone: z.string().max(60).refine(isTimeZone, 'time_zone_invalid'),
   language,
   legalRules,
+  delays,
 })
 
 const organization = organizationSettings.extend({ id, version: z.int(), createdAt: instant })

@@ -24,7 +24,7 @@ const saleTerms = z.object({
 export const reservation = saleTerms.extend({ unitId: id })
 export type Reservation = z.output<typeof reservation>
 
-const saleLine = z.object({
+export const saleLine = z.object({
   unitId: id,
   lot: z.string(),
   type: z.enum(unitTypes),
@@ -90,6 +90,7 @@ export const saleActions = [
   'advance',
   'stepBack',
   'cancel',
+  'change',
   'inviteBuyer',
   'generateDocument',
   'replaceContract',
@@ -110,7 +111,7 @@ const saleBuyer = saleSummary.shape.buyers.element.extend({
 })
 export type SaleBuyer = z.output<typeof saleBuyer>
 
-const sale = saleSummary.extend({
+export const sale = saleSummary.extend({
   buyers: z.array(saleBuyer),
   userEmail: z.string(),
   partner: named.nullable(),
@@ -126,6 +127,8 @@ const sale = saleSummary.extend({
   nextStep: z.enum(milestones).nullable(),
   previousStep: z.enum(milestones).nullable(),
   correctionNote: z.string().nullable(),
+  /** It came from a spreadsheet, with no contract. */
+  imported: z.boolean(),
   /** What the project lacks today for a final contract. Empty for a client. */
   missingLegalDetails: z.array(z.enum(legalDetails)),
   version: z.int(),

@@ -2,6 +2,7 @@ import * as fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { roles } from '../accounts/roles.ts'
 import { addToDay } from '../calendar.ts'
+import { USUAL_DELAYS } from '../deadlines/delays.ts'
 import { Refusal } from '../errors.ts'
 import { planStep } from './plan-step.ts'
 import { financings, milestonesOf, saleSteps, stepDueOn } from './steps.ts'
@@ -22,7 +23,10 @@ const submitted = (financing) => ({
 /** The sale after the step, or the problem. */
 function take(sale, role, request, today = TODAY) {
   try {
-    const { after, on } = planStep({ id: 'owner', role }, sale, request, today)
+    const { after, on } = planStep({ id: 'owner', role }, { buyers: [], deposit: 0, ...sale }, request, {
+      today,
+      legalRules: 'none',
+    })
     return { ...sale, ...after, events: [...sale.events, { toStep: after.step, on }] }
   } catch (error) {
     if (error instanceof Refusal) return error.problem
@@ -125,5 +129,5 @@ test.each([
   ['cancelled', 'cash', null],
 ])('after %s (%s) the next step is due on %s', (step, financing, dueOn) => {
   const plans = { plannedDeedOn: '2027-07-06', deliveryQuarter: '2028-Q3' }
-  expect(stepDueOn({ step, financing, stepOn: START, ...plans })).toBe(dueOn)
+  expect(stepDueOn({ step, financing, stepOn: START, ...plans }, USUAL_DELAYS)).toBe(dueOn)
 })

@@ -1,4 +1,5 @@
 import { allowedActions, isTeam, type Person } from '../accounts/roles.ts'
+import { refuse } from '../errors.ts'
 import { type SaleAction, saleActions } from './contract.ts'
 import type { DiscountStatus } from './discount-contract.ts'
 import type { SaleStep } from './steps.ts'
@@ -25,6 +26,7 @@ export function actionsOnSale(person: Person, { step, userId, approvedOn }: Sale
     advance: team && (underWay || sold),
     stepBack: admin && (underWay || sold || step === 'delivered'),
     cancel: (team && underWay) || (admin && sold),
+    change: team && underWay,
     inviteBuyer: team && approvedOn !== null,
     generateDocument: team,
     // Buyers see the current version only, and it must stay the one that they signed.
@@ -36,4 +38,9 @@ export function actionsOnSale(person: Person, { step, userId, approvedOn }: Sale
 
 export function actionsOnDiscountRequest(person: Person, request: { status: DiscountStatus }): 'decide'[] {
   return person.role === 'admin' && request.status === 'pending' ? ['decide'] : []
+}
+
+export function checkSaleIsUnderWay({ approvedOn, step }: Pick<SaleStanding, 'approvedOn' | 'step'>): void {
+  if (approvedOn === null) refuse({ code: 'sale_not_approved' })
+  if (step === 'cancelled') refuse({ code: 'sale_cancelled' })
 }

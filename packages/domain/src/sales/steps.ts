@@ -1,6 +1,7 @@
 import { addToDay, type Day, lastDayOfQuarter } from '../calendar.ts'
+import type { Delays } from '../deadlines/delays.ts'
 import type { Hold } from '../stock/units.ts'
-import { type Milestone, milestones, type SaleStep } from './step-names.ts'
+import { type Milestone, milestones, type SaleStep, saleSteps } from './step-names.ts'
 
 export * from './step-names.ts'
 
@@ -11,7 +12,14 @@ export const cancelReasons = ['withdrawal', 'loanRefused', 'buyerDefault', 'sell
 export type CancelReason = (typeof cancelReasons)[number]
 
 /** What makes a step ask for confirmation before it is recorded. */
-export type Outstanding = 'loanOfferMissing' | 'deedSigned'
+export type Outstanding =
+  | 'loanOfferMissing'
+  | 'depositMissing'
+  | 'withdrawalPeriodOpen'
+  | 'draftDeedNotNotified'
+  | 'deedSigned'
+  | 'withdrawalPeriodOver'
+  | 'loanAcceptedEarly'
 
 export const holdAt: Record<Milestone, Exclude<Hold, 'option'>> = {
   submitted: 'pending',
@@ -28,12 +36,12 @@ export function milestonesOf(financing: Financing): Milestone[] {
 
 export function nextStep({ step, financing }: { step: SaleStep; financing: Financing }): Milestone | null {
   if (step === 'cancelled') return null
-  const path = milestonesOf(financing)
-  return path[path.indexOf(step) + 1] ?? null
+  return milestonesOf(financing).find((next) => milestones.indexOf(next) > milestones.indexOf(step)) ?? null
 }
 
-/** The days allowed from the previous step. The deed and the handover have planned dates instead. */
-const STEP_DELAYS = { approved: 2, signed: 7, loanOffer: 60 }
+export function isBeforeDeed(step: SaleStep): boolean {
+  return saleSteps.indexOf(step) < saleSteps.indexOf('notaryDeed')
+}
 
 export interface SaleSchedule {
   step: SaleStep
@@ -41,14 +49,22 @@ export interface SaleSchedule {
   stepOn: Day
   financing: Financing
   plannedDeedOn: Day
+  deedAppointmentOn: Day | null
+  loanConditionUntil: Day | null
   deliveryQuarter: string
 }
 
+export function deedDay(sale: Pick<SaleSchedule, 'deedAppointmentOn' | 'plannedDeedOn'>): Day {
+  return sale.deedAppointmentOn ?? sale.plannedDeedOn
+}
+
 /** When the sale's next step is due, or null when it has ended. */
-export function stepDueOn(sale: SaleSchedule): Day | null {
+export function stepDueOn(sale: SaleSchedule, delays: Delays): Day | null {
   const next = nextStep(sale)
   if (next === null || next === 'submitted') return null
-  if (next === 'notaryDeed') return sale.plannedDeedOn
+  if (next === 'notaryDeed') return deedDay(sale)
   if (next === 'delivered') return lastDayOfQuarter(sale.deliveryQuarter)
-  return addToDay(sale.stepOn, { days: STEP_DELAYS[next] })
+  if (next === 'loanOffer' && sale.loanConditionUntil) return sale.loanConditionUntil
+  const days = { approved: delays.approval, signed: delays.signature, loanOffer: delays.loanOffer }[next]
+  return addToDay(sale.stepOn, { days })
 }

@@ -8,6 +8,12 @@ import { defineRoute, pageOf, pageQuery } from '../route.ts'
 const projectStatuses = ['launched', 'draft', 'delivered'] as const
 export type ProjectStatus = (typeof projectStatuses)[number]
 
+/** The papers that are requested of the buyers at approval. */
+const papers = z
+  .array(z.object({ name: requiredText(80), of: z.enum(['sale', 'eachBuyer', 'loan']) }))
+  .max(30)
+export type Papers = z.output<typeof papers>
+
 export const projectFields = z.object({
   name: requiredText(120),
   city: requiredText(120),
@@ -21,6 +27,7 @@ export const projectFields = z.object({
   completionGuarantor: optional(text(400)),
   mediator: optional(text(400)),
   plannedDeedOn: optional(day),
+  papers: papers.optional(),
 })
 
 /** Homes only: parkings and cellars are left out, and delivered counts under sold. */
@@ -61,6 +68,7 @@ export const project = projectSummary.extend({
   mediator: z.string().nullable(),
   plannedDeedOn: day.nullable(),
   annexes: z.array(annex),
+  papers,
   /** While anything is listed here, the project's contracts are marked as drafts. */
   missingLegalDetails: z.array(z.enum(legalDetails)),
   /** The floors and buildings that its units are on, for filters and forms. */

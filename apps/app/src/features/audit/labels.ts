@@ -36,6 +36,8 @@ export function auditActionLabel(action: AuditAction): string {
     templateCreated: t`Template added`,
     templateEdited: t`Template edited`,
     templateDeleted: t`Template deleted`,
+    followUpRecorded: t`Sale’s follow-up recorded`,
+    saleChanged: t`Sale changed`,
     contactsMerged: t`Contacts merged`,
     dataImported: t`Data imported`,
     dataExported: t`Data exported`,

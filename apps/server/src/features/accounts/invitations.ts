@@ -1,7 +1,7 @@
 import { contactName } from '@crm/domain/contacts/names'
 import { refuse } from '@crm/domain/errors'
 import { sql } from 'kysely'
-import type { Tx } from '../../access/actor.ts'
+import type { OrgTx } from '../../access/actor.ts'
 import { normalizeCode, randomCode } from '../../platform/secrets.ts'
 import type { Work, WorkTx } from '../../platform/work.ts'
 
@@ -11,7 +11,7 @@ const INVITATION_LIFE_MS = 14 * 24 * 60 * 60 * 1000
 type Invitee = { userId: string } | { contactId: string }
 
 /** Gives a new code. The invitee's earlier one stops working. */
-export async function issueInvitation(tx: Tx, invitee: Invitee): Promise<string> {
+export async function issueInvitation(tx: OrgTx, invitee: Invitee): Promise<string> {
   const fresh = { code: randomCode(), expiresAt: new Date(tx.now.getTime() + INVITATION_LIFE_MS) }
   await tx.db
     .insertInto('invitations')
@@ -24,7 +24,10 @@ export async function issueInvitation(tx: Tx, invitee: Invitee): Promise<string>
 }
 
 /** Gives a buyer's open code, which may have been sent already, or else a new one. */
-export async function openInvitationOf(tx: Tx, contactId: string): Promise<{ code: string; isNew: boolean }> {
+export async function openInvitationOf(
+  tx: OrgTx,
+  contactId: string,
+): Promise<{ code: string; isNew: boolean }> {
   // Two of the buyer's sales may ask at once, and must end up with one code.
   const contact = tx.db.selectFrom('contacts').where('id', '=', contactId)
   await contact.select('id').forNoKeyUpdate().execute()

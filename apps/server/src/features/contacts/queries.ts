@@ -7,6 +7,7 @@ import { SNAPSHOT_LIMITS } from '@crm/domain/offline/contract'
 import type { Query, SortOrder } from '@crm/domain/route'
 import { type InferResult, sql, type SqlBool } from 'kysely'
 import type { Reader } from '../../access/actor.ts'
+import { enteredByBuyer } from '../../access/sale-people.ts'
 import { visibleContacts, visibleNotes } from '../../access/scopes.ts'
 import { type Order, paginate } from '../../platform/database/paginate.ts'
 import { hasEveryWord, isoTime } from '../../platform/database/sql.ts'
@@ -78,7 +79,7 @@ function details(reader: Reader, maxNotes: number | null = null) {
   return visibleContacts(reader)
     .select(SUMMARY)
     .select(['siren', 'signatory', 'address', 'city', 'birthDate', 'birthPlace', 'maritalStatus'])
-    .select(['language', 'source', 'version', isBuyer.as('isBuyer')])
+    .select(['language', 'source', 'version', isBuyer.as('isBuyer'), enteredByBuyer(reader)])
     .select(sql<Note[]>`to_json(array${written})`.as('notes'))
 }
 
@@ -86,7 +87,7 @@ function present({ actor }: Reader, row: InferResult<ReturnType<typeof details>>
   return Object.assign<Omit<Contact, 'actions'>, Pick<Contact, 'actions'>, object>(
     summarize(row),
     { actions: actionsOnContact(actor, row) },
-    { isBuyer: undefined },
+    { ...row.entered, entered: undefined, isBuyer: undefined },
   )
 }
 

@@ -126,7 +126,7 @@ test('a contract is out of date once a value that it prints has changed, until i
   expect(await changes()).toEqual([])
   await staff.patch(`/contacts/${contact.id}`, { lastName: 'Roux' })
   expect(await changes()).toContainEqual({
-    field: 'buyers[0].name',
+    field: 'buyers',
     from: 'Hélène Lefèvre',
     to: 'Hélène Roux',
   })

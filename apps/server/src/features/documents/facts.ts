@@ -1,5 +1,6 @@
 import type { Day } from '@crm/domain/calendar'
 import type { mergeFields } from '@crm/domain/documents/merge-fields'
+import type { Actor } from '../../access/actor.ts'
 import type { Row } from '../../platform/database/tables.ts'
 
 type Unit = Row<'units'>
@@ -7,7 +8,7 @@ type Unit = Row<'units'>
 /** All that a sale's documents print. The sale hands it over, so this feature knows nothing of sales. */
 export interface SaleFacts {
   today: Day
-  org: Pick<Row<'organizations'>, 'name' | 'language' | 'legalRules'>
+  org: Pick<Actor['org'], 'name' | 'language' | 'legalRules' | 'delays'>
   project: Row<'projects'>
   annexes: Row<'files'>[]
   /** The main lot comes first, and prices are the sale's. */
@@ -15,7 +16,8 @@ export interface SaleFacts {
     Unit,
     'lot' | 'type' | 'building' | 'floor' | 'surfaceM2' | 'outdoorM2' | 'orientation' | 'price' | 'vatRate'
   >[]
-  buyers: Row<'contacts'>[]
+  /** `entered` is what one of them gave in the portal, which their row then shows. */
+  buyers: (Row<'contacts'> & { entered: object | null })[]
   terms: Pick<Row<'sales'>, 'price' | 'discount' | 'financing' | 'loanAmount' | 'deposit' | 'plannedDeedOn'>
   ownerName: string
 }

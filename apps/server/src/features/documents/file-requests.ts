@@ -1,3 +1,4 @@
+import type { Day } from '@crm/domain/calendar'
 import type * as routes from '@crm/domain/documents/contract'
 import { actionsOnDocument } from '@crm/domain/documents/policy'
 import { notFound, refuse, refuseField } from '@crm/domain/errors'
@@ -10,6 +11,7 @@ import { newId } from '../../platform/database/sql.ts'
 import type { Row, Tables } from '../../platform/database/tables.ts'
 import type { StoredFile } from '../../platform/files.ts'
 import { tellReaders } from '../inbox/notify-readers.ts'
+import { addDocument } from './add-document.ts'
 import { mailRequest } from './mail-request.ts'
 import { recordFileOfSale } from './upload-document.ts'
 
@@ -18,27 +20,19 @@ export async function requestFile(
   saleId: string,
   asked: Body<typeof routes.requestFile>,
 ): Promise<string> {
-  const { actor } = tx
   await checkSaleIsVisible(tx, saleId)
   if (asked.dueOn < today(tx)) refuseField('dueOn', 'date_in_past')
-  const request = await tx.db
-    .insertInto('documents')
-    .values({
-      ...asked,
-      id: newId(),
-      orgId: actor.orgId,
-      saleId,
-      kind: 'upload',
-      status: 'requested',
-      audience: 'buyer',
-      byUserId: actor.id,
-      createdAt: tx.now,
-    })
-    .returningAll()
-    .executeTakeFirstOrThrow()
+  const request = await addRequest(tx, { ...asked, saleId })
   await mailRequest(tx, request)
   await tellReaders(tx, request, 'fileRequested')
   return request.id
+}
+
+export function addRequest(
+  tx: Tx,
+  request: { saleId: string; name: string; dueOn: Day; contactId?: string },
+) {
+  return addDocument(tx, { ...request, kind: 'upload', status: 'requested', audience: 'buyer' })
 }
 
 export async function provideFile(tx: Tx, id: string, file: StoredFile): Promise<string> {

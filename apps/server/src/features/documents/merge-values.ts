@@ -1,7 +1,9 @@
+import { daysBetween } from '@crm/domain/calendar'
 import { contactName } from '@crm/domain/contacts/names'
 import { formatPhone } from '@crm/domain/contacts/phone'
 import { mergeFields, type MergeRecord, type MergeValues } from '@crm/domain/documents/merge-fields'
 import type { Language } from '@crm/domain/fields'
+import { loanConditionFrom } from '@crm/domain/follow-up/check-records'
 import { formats } from '@crm/domain/format'
 import { sum } from '@crm/domain/money'
 import { vatBreakdown } from '@crm/domain/sales/terms'
@@ -39,6 +41,7 @@ export function mergeValuesOf(facts: PrintedFacts, language: Language): MergeVal
       financing: words[language].financing[terms.financing],
       usesLoan: terms.financing === 'loan',
       loanAmount: terms.loanAmount === null ? null : format.money(terms.loanAmount),
+      loanDays: String(daysBetween(facts.today, loanConditionFrom(facts.today, facts.org))),
       deposit: format.money(terms.deposit),
       hasDeposit: terms.deposit > 0,
       plannedDeedOn: format.longDay(terms.plannedDeedOn),

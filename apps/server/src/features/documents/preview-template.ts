@@ -19,7 +19,7 @@ export async function previewTemplate(
   const { name, body, language = actor.org.language } = template
   checkTemplate(body)
   // An empty field shows its name here, since a real sale may well have it.
-  const markdown = fillTemplate(
+  const { markdown } = fillTemplate(
     body,
     mergeValuesOf(sampleSale(actor, today(context)), language),
     (path) => `[${path}]`,

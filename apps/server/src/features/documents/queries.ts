@@ -37,7 +37,17 @@ export async function downloadDocument(context: Context, id: string): Promise<Do
 function documents(reader: Reader) {
   return visibleDocuments(reader)
     .select(['id', 'saleId', 'kind', 'name', 'templateId', 'fileId', 'status', 'audience'])
-    .select(['version', 'superseded', 'draft', 'createdAt', 'dueOn', 'accepted', 'refusalReason'])
+    .select([
+      'purpose',
+      'signedOn',
+      'version',
+      'superseded',
+      'draft',
+      'createdAt',
+      'dueOn',
+      'accepted',
+      'refusalReason',
+    ])
     .select([
       mailOfDocumentFailed.as('mailFailed'),
       sql<Date | null>`(select created_at from files where id = file_id)`.as('fileAt'),

@@ -4,9 +4,9 @@ import { notFound } from '@crm/domain/errors'
 import { sql } from 'kysely'
 import type { Tx } from '../../access/actor.ts'
 import { visibleSales } from '../../access/scopes.ts'
-import { newId } from '../../platform/database/sql.ts'
 import { recordFile, type StoredFile } from '../../platform/files.ts'
 import { tellReaders } from '../inbox/notify-readers.ts'
+import { addDocument } from './add-document.ts'
 
 export async function uploadDocument(
   tx: Tx,
@@ -16,19 +16,15 @@ export async function uploadDocument(
 ): Promise<string> {
   const { actor } = tx
   const fileId = await recordFileOfSale(tx, saleId, file)
-  const document = { id: newId(), saleId, fileId, audience: chooseAudience(actor, asked) }
-  await tx.db
-    .insertInto('documents')
-    .values({
-      ...document,
-      orgId: actor.orgId,
-      kind: 'upload',
-      name: file.name,
-      status: 'received',
-      byUserId: actor.id,
-      createdAt: tx.now,
-    })
-    .execute()
+  const audience = chooseAudience(actor, asked)
+  const document = await addDocument(tx, {
+    saleId,
+    fileId,
+    audience,
+    kind: 'upload',
+    name: file.name,
+    status: 'received',
+  })
   await tellReaders(tx, document, 'fileUploaded')
   return document.id
 }

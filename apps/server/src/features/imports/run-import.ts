@@ -6,6 +6,7 @@ import { sql } from 'kysely'
 import type { Reader, Tx } from '../../access/actor.ts'
 import { contextOf } from '../../http/authenticate.ts'
 import type { Exchange } from '../../http/endpoint.ts'
+import { takeTurn } from '../../platform/database/sql.ts'
 import { transact } from '../../platform/work.ts'
 import { audit, changesOf } from '../audit/record.ts'
 import type { Plan } from './plan.ts'
@@ -34,7 +35,7 @@ export async function runImport(
   await runtime.checkDiskSpace()
   const result = await transact(context, async (tx) => {
     // An organization's imports take turns, or one file sent twice would add its contacts twice.
-    await sql`select pg_advisory_xact_lock(hashtext(${`import ${orgId}`}))`.execute(tx.db)
+    await takeTurn(tx.db, `import ${orgId}`)
     const plan = await makePlan(tx, tx)
     const outcome = checked(plan)
     for (const [index, step] of plan.steps.entries()) {

@@ -1,6 +1,7 @@
+import { deadlineNames } from '@crm/domain/deadlines/names'
 import type { Language } from '@crm/domain/fields'
 import { formats } from '@crm/domain/format'
-import type { NotificationEvent } from '@crm/domain/inbox/events'
+import type { NotificationEvent, NotificationParams } from '@crm/domain/inbox/events'
 import type { SaleStep } from '@crm/domain/sales/steps'
 
 interface Facts {
@@ -8,6 +9,8 @@ interface Facts {
   by: string
   amount: string
   step: string
+  /** A deadline's name and day. */
+  due: string
 }
 
 // These show on lock screens, so an event that a buyer can cause never says who did it.
@@ -26,6 +29,13 @@ const sentences: Record<Language, Record<NotificationEvent, (facts: Facts) => st
     saleCorrected: ({ by, lot }) => `${by} corrected the reservation of lot ${lot}`,
     stepReached: ({ step, lot }) => `Lot ${lot}: ${step}`,
     stepUndone: ({ step, lot }) => `Lot ${lot} is back at “${step}”`,
+    saleChanged: ({ lot }) => `The sale of lot ${lot} was changed`,
+    signingStarted: ({ lot }) => `A document is ready to sign for lot ${lot}`,
+    buyerSigned: ({ lot }) => `A buyer has signed for lot ${lot}`,
+    signingDeclined: ({ lot }) => `A buyer declined to sign for lot ${lot}`,
+    buyerFileCompleted: ({ lot }) => `A buyer updated their details for lot ${lot}`,
+    saleReminder: ({ lot, due }) => `Reminder for lot ${lot}: ${due}`,
+    unitReminder: ({ lot, due }) => `Reminder for lot ${lot}: ${due}`,
     documentAdded: ({ lot }) => `New document for lot ${lot}`,
     fileUploaded: ({ lot }) => `A file was uploaded for lot ${lot}`,
     fileRequested: ({ lot }) => `A document is requested for lot ${lot}`,
@@ -50,6 +60,13 @@ const sentences: Record<Language, Record<NotificationEvent, (facts: Facts) => st
     saleCorrected: ({ by, lot }) => `${by} a corrigé la réservation du lot ${lot}`,
     stepReached: ({ step, lot }) => `Lot ${lot}\u00A0: ${step}`,
     stepUndone: ({ step, lot }) => `Le lot ${lot} revient à «\u00A0${step}\u00A0»`,
+    saleChanged: ({ lot }) => `La vente du lot ${lot} a été modifiée`,
+    signingStarted: ({ lot }) => `Un document est à signer pour le lot ${lot}`,
+    buyerSigned: ({ lot }) => `Un acquéreur a signé pour le lot ${lot}`,
+    signingDeclined: ({ lot }) => `Un acquéreur a refusé de signer pour le lot ${lot}`,
+    buyerFileCompleted: ({ lot }) => `Un acquéreur a complété son dossier pour le lot ${lot}`,
+    saleReminder: ({ lot, due }) => `Rappel pour le lot ${lot}\u00A0: ${due}`,
+    unitReminder: ({ lot, due }) => `Rappel pour le lot ${lot}\u00A0: ${due}`,
     documentAdded: ({ lot }) => `Nouveau document pour le lot ${lot}`,
     fileUploaded: ({ lot }) => `Un fichier a été ajouté pour le lot ${lot}`,
     fileRequested: ({ lot }) => `Un document est demandé pour le lot ${lot}`,
@@ -85,7 +102,7 @@ const steps: Record<Language, Record<SaleStep, string>> = {
 
 interface Wordable {
   event: NotificationEvent
-  params: { lot?: string; amount?: number; step?: SaleStep }
+  params: NotificationParams
   byName: string | null
   projectName: string
 }
@@ -98,6 +115,10 @@ export function wordNotification(
     lot: params.lot ?? '',
     by: byName ?? '',
     amount: formats[language].money(params.amount ?? 0),
+    due:
+      params.deadline && params.dueOn
+        ? `${deadlineNames[params.deadline][language]}, ${formats[language].longDay(params.dueOn)}`
+        : '',
     step: params.step ? steps[language][params.step] : '',
   })
   return `${sentence} · ${projectName}`

@@ -24,9 +24,9 @@ export const mailJob: Job<{ mailId: string }> = {
   },
 }
 
-/** A link that opens an account is for its recipient alone. */
-export function hasSecretLink(kind: MailKind): boolean {
-  return kind === 'passwordReset'
+/** A link that opens an account, or a code that signs, is for its recipient alone. */
+export function holdsSecret(kind: MailKind): boolean {
+  return kind === 'passwordReset' || kind === 'signingCode'
 }
 
 export function signalOutbox(tx: WorkTx, orgId: string): void {
@@ -53,15 +53,16 @@ async function keepUnsent(tx: WorkTx, { id, orgId }: Row<'outbox'>): Promise<voi
 async function recordAttempt(tx: WorkTx, mail: Row<'outbox'>, failure: string | null): Promise<void> {
   const minutes = failure === null ? undefined : MINUTES_BEFORE_RETRY[mail.attempts]
   const status = minutes ? 'queued' : failure === null ? 'sent' : 'failed'
-  const secret = hasSecretLink(mail.kind)
+  const secret = holdsSecret(mail.kind)
   await tx.db
     .updateTable('outbox')
     .set({
       status,
       attempts: mail.attempts + 1,
-      // A spam filter's refusal can quote the link.
-      failure: secret ? (failure?.replace(/\S*code=\S*/g, '…') ?? null) : failure,
+      // A spam filter's refusal can quote the link or the code.
+      failure: secret ? (failure?.replace(/\S*code=\S*|\d{6}/g, '…') ?? null) : failure,
       path: secret && status !== 'queued' ? null : mail.path,
+      secret: status === 'queued' ? mail.secret : null,
     })
     .where('id', '=', mail.id)
     .execute()

@@ -13,14 +13,14 @@ const LAYOUT = html.parse(`<!doctype html>
 <div style="max-width:520px;margin:auto;padding:24px;background:#FFFFFF;border:1px solid #E3E1DA;border-radius:12px">
 <p style="margin:0 0 16px;color:#123F3A;font-size:20px;font-weight:600">{{ orgName }}</p>
 {% for paragraph in paragraphs %}<p style="margin:0 0 16px;white-space:pre-line">{{ paragraph }}</p>
-{% endfor %}{% if link %}<p style="margin:24px 0 16px"><a href="{{ link }}" style="display:inline-block;padding:10px 18px;background:#123F3A;color:#FFFFFF;border-radius:8px;font-weight:600;text-decoration:none">{{ button }}</a></p>
+{% endfor %}{% if secret %}<p style="margin:0;font-size:32px;font-weight:600;letter-spacing:4px">{{ secret }}</p>{% endif %}{% if link %}<p style="margin:24px 0 16px"><a href="{{ link }}" style="display:inline-block;padding:10px 18px;background:#123F3A;color:#FFFFFF;border-radius:8px;font-weight:600;text-decoration:none">{{ button }}</a></p>
 <p style="margin:0;color:#5C6663;font-size:13px;word-break:break-all">{{ link }}</p>{% endif %}
 </div>
 </body>
 </html>`)
 
 export function letterOf(mail: Row<'outbox'>, orgName: string, address: string): Letter {
-  const { subject, body, language, replyTo } = mail
+  const { subject, body, language, replyTo, secret } = mail
   const link = mail.path && address + mail.path
   const button = buttons[language][mail.kind]
   return {
@@ -28,9 +28,17 @@ export function letterOf(mail: Row<'outbox'>, orgName: string, address: string):
     to: mail.recipient,
     replyTo,
     subject,
-    text: [body, link && `${button}\n${link}`, orgName].filter(Boolean).join('\n\n'),
+    text: [body, secret, link && `${button}\n${link}`, orgName].filter(Boolean).join('\n\n'),
     html: String(
-      html.renderSync(LAYOUT, { language, subject, orgName, paragraphs: body.split('\n\n'), link, button }),
+      html.renderSync(LAYOUT, {
+        language,
+        subject,
+        orgName,
+        paragraphs: body.split('\n\n'),
+        link,
+        button,
+        secret,
+      }),
     ),
   }
 }

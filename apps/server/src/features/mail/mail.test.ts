@@ -1,45 +1,19 @@
-import { once } from 'node:events'
-import { buffer } from 'node:stream/consumers'
-import PostalMime from 'postal-mime'
-import { SMTPServer } from 'smtp-server'
-import { afterAll, beforeEach, expect, test } from 'vitest'
+import { beforeEach, expect, test } from 'vitest'
 import { file } from '../../../test/client.ts'
 import { newOrganization as withoutSmtp, PASSWORD, uniqueEmail } from '../../../test/organization.ts'
 import { ownServer } from '../../../test/own-server.ts'
 import { refusal } from '../../../test/sales-office.ts'
 import { png } from '../../../test/samples.ts'
 import { runQueued } from '../../../test/server.ts'
+import { smtpStub } from '../../../test/smtp.ts'
 import { mailJob } from './deliver-mail.ts'
 
-const received = []
-let refusing = false
-
-async function receive(stream, { rcptTo }, done) {
-  received.push({
-    ...(await PostalMime.parse(await buffer(stream))),
-    envelope: rcptTo.map(({ address }) => address),
-  })
-  done()
-}
-
-const smtp = new SMTPServer({
-  disabledCommands: ['STARTTLS'],
-  allowInsecureAuth: true,
-  disableReverseLookup: true,
-  onAuth: ({ username, password }, _session, done) =>
-    done(password === 'p@ss' ? null : new Error('No'), { user: username }),
-  onRcptTo: (_address, _session, done) => done(refusing ? new Error('Mailbox full') : null),
-  onData: (stream, { envelope }, done) => void receive(stream, envelope, done),
-})
-
-const { server, client, newOrganization, approvedSale } = ownServer(async () => {
-  await once(smtp.listen(0, '127.0.0.1'), 'listening')
-  return {
-    SMTP_URL: `smtp://ventes%40example.com:p%40ss@127.0.0.1:${smtp.server.address().port}`,
-    PUBLIC_URL: 'https://crm.example.com',
-  }
-})
-afterAll(() => smtp.close())
+const smtp = await smtpStub()
+const { received } = smtp
+const { server, client, newOrganization, approvedSale } = ownServer(async () => ({
+  SMTP_URL: smtp.url,
+  PUBLIC_URL: 'https://crm.example.com',
+}))
 
 async function deliver() {
   await runQueued(server, mailJob)
@@ -47,7 +21,7 @@ async function deliver() {
 }
 
 beforeEach(async () => {
-  refusing = false
+  smtp.refusing = false
   await deliver()
 })
 
@@ -92,7 +66,7 @@ test('after three retries the user is flagged, until a resend goes through', asy
   const { admin } = await newOrganization()
   const { id } = await invite(admin)
   const flagged = async () => (await admin.get('/users')).items.find((user) => user.id === id).mailFailed
-  refusing = true
+  smtp.refusing = true
   for (const delay of [0, 60, 300, 1800]) {
     expect(await flagged()).toBe(false)
     expect(await runQueued(server, mailJob)).toEqual([delay])
@@ -106,7 +80,7 @@ test('after three retries the user is flagged, until a resend goes through', asy
     failure: expect.stringContaining('Mailbox full'),
   })
 
-  refusing = false
+  smtp.refusing = false
   await Promise.all([1, 2].map(() => admin.post(`/outbox/${failed.id}/resend`)))
   expect(await deliver()).toHaveLength(1)
   expect(await flagged()).toBe(false)
@@ -119,11 +93,11 @@ test('a failed invitation or request is flagged on the buyer or the document, an
     (await admin.get(`/sales/${sale.id}`)).buyers[0].mailFailed,
     (await admin.get(`/sales/${sale.id}/documents`)).items[0].mailFailed,
   ]
-  refusing = true
+  smtp.refusing = true
   for (let attempt = 0; attempt < 4; attempt++) await deliver()
   expect(await flags()).toEqual([true, true])
 
-  refusing = false
+  smtp.refusing = false
   await admin.post(`/sales/${sale.id}/invitations`, { contactId: contact.id, resend: true })
   await admin.post(`/documents/${request.id}/reminder`)
   expect((await deliver()).map(codeIn)).toEqual(Array(2).fill(sale.buyers[0].invitationCode))
@@ -135,13 +109,13 @@ test('mail that waited is not sent once its invitation is revoked or replaced, o
   await deliver()
   const [revoked, replaced] = [await invite(admin), await invite(admin)]
   const request = await admin.post(`/sales/${sale.id}/requests`, { name: 'Passeport', dueOn: '2027-02-01' })
-  refusing = true
+  smtp.refusing = true
   await deliver()
 
   await admin.delete(`/users/${revoked.id}/invitation`)
   await admin.delete(`/documents/${request.id}`)
   const { invitationCode } = await admin.post(`/users/${replaced.id}/invitation`)
-  refusing = false
+  smtp.refusing = false
   expect((await deliver()).map(codeIn)).toEqual([invitationCode])
   expect((await admin.get(`/outbox?q=${revoked.email}`)).items).toMatchObject([{ status: 'kept' }])
 })

@@ -6,7 +6,7 @@ import type { Context, Reader, Tx } from '../../access/actor.ts'
 import { visibleOutbox } from '../../access/scopes.ts'
 import { paginate } from '../../platform/database/paginate.ts'
 import { contains } from '../../platform/database/sql.ts'
-import { hasSecretLink, mailJob, signalOutbox } from './deliver-mail.ts'
+import { holdsSecret, mailJob, signalOutbox } from './deliver-mail.ts'
 import { mailIsOutdated } from './outdated.ts'
 
 export function findMail(context: Context, query: PageQuery) {
@@ -46,7 +46,7 @@ function mails(reader: Reader) {
 type StoredMail = InferResult<ReturnType<typeof mails>>[number]
 
 function canResend({ status, kind, outdated }: StoredMail): boolean {
-  return (status === 'failed' || status === 'kept') && !hasSecretLink(kind) && !outdated
+  return (status === 'failed' || status === 'kept') && !holdsSecret(kind) && !outdated
 }
 
 function present({ address, mailer }: Context, mail: StoredMail): Mail {
@@ -59,7 +59,7 @@ function present({ address, mailer }: Context, mail: StoredMail): Mail {
     status,
     attempts,
     failure,
-    link: path && !hasSecretLink(mail.kind) && !mail.outdated ? address + path : null,
+    link: path && !holdsSecret(mail.kind) && !mail.outdated ? address + path : null,
     createdAt: mail.createdAt.toISOString(),
     actions: mailer && canResend(mail) ? ['resend'] : [],
   }

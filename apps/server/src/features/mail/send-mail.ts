@@ -2,7 +2,7 @@ import type { Language } from '@crm/domain/fields'
 import type { MailKind } from '@crm/domain/mail/contract'
 import { newId } from '../../platform/database/sql.ts'
 import type { WorkTx } from '../../platform/work.ts'
-import { hasSecretLink, mailJob, signalOutbox } from './deliver-mail.ts'
+import { holdsSecret, mailJob, signalOutbox } from './deliver-mail.ts'
 import { greeting, type MailFacts, mails } from './wording.ts'
 
 export interface Recipient {
@@ -14,10 +14,12 @@ export interface Recipient {
   about: ({ userId: string } | { contactId: string }) & { documentId?: string }
 }
 
-interface Content<Kind extends MailKind> {
+export interface Content<Kind extends MailKind> {
   kind: Kind
   facts: MailFacts[Kind]
   path?: string
+  /** A code for the recipient alone, which the outbox never shows. */
+  secret?: string
   replyTo?: string
 }
 
@@ -25,7 +27,7 @@ interface Content<Kind extends MailKind> {
 export async function sendMail<Kind extends MailKind>(
   tx: WorkTx,
   to: Recipient,
-  { kind, facts, path, replyTo }: Content<Kind>,
+  { kind, facts, path, secret, replyTo }: Content<Kind>,
 ): Promise<void> {
   const { orgId, language } = to
   const [subject, ...paragraphs] = mails[language][kind](facts)
@@ -42,7 +44,8 @@ export async function sendMail<Kind extends MailKind>(
       subject,
       recipient: to.email,
       body: [greeting[language](to.name), ...paragraphs].join('\n\n'),
-      path: tx.mailer || !hasSecretLink(kind) ? path : null,
+      path: tx.mailer || !holdsSecret(kind) ? path : null,
+      secret,
       status: tx.mailer ? 'queued' : 'kept',
       createdAt: tx.now,
     })

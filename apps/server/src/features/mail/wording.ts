@@ -2,6 +2,7 @@ import type { Day } from '@crm/domain/calendar'
 import type { Language } from '@crm/domain/fields'
 import { formats } from '@crm/domain/format'
 import type { MailKind } from '@crm/domain/mail/contract'
+import { type SaleMailFacts, saleMails } from './sale-wording.ts'
 
 interface FileFacts {
   org: string
@@ -11,17 +12,19 @@ interface FileFacts {
   dueOn: Day
 }
 
-export interface MailFacts extends Record<MailKind, { org: string }> {
+export interface MailFacts
+  extends SaleMailFacts, Record<'buyerInvitation' | 'passwordReset' | 'emailChanged', { org: string }> {
   userInvitation: { org: string; by: string }
   fileRequested: FileFacts
   fileRefused: FileFacts & { reason: string }
 }
 
 /** A subject, then paragraphs. */
-type Mails = { [Kind in MailKind]: (facts: MailFacts[Kind]) => [string, ...string[]] }
+export type Mails<Facts> = { [Kind in keyof Facts]: (facts: Facts[Kind]) => [string, ...string[]] }
 
-export const mails: Record<Language, Mails> = {
+export const mails: Record<Language, Mails<MailFacts>> = {
   en: {
+    ...saleMails.en,
     userInvitation: ({ org, by }) => [
       `Join ${org}’s sales workspace`,
       `${by} invites you to ${org}’s sales workspace, where you will find the stock, your contacts and your sales.`,
@@ -54,6 +57,7 @@ export const mails: Record<Language, Mails> = {
     ],
   },
   fr: {
+    ...saleMails.fr,
     userInvitation: ({ org, by }) => [
       `${org} vous invite dans son espace de vente`,
       `${by} vous invite dans l’espace de vente ${org}. Vous y trouverez le stock, vos contacts et vos ventes.`,
@@ -100,11 +104,19 @@ export const buttons: Record<Language, Partial<Record<MailKind, string>>> = {
     passwordReset: 'Choose a password',
     fileRequested: 'Send the document',
     fileRefused: 'Send it again',
+    papersRequested: 'Complete my file',
+    signingRequested: 'Read and sign',
+    buyerReminder: 'Open my space',
+    morningList: 'Open the list',
   },
   fr: {
     userInvitation: 'Créer mon compte',
     buyerInvitation: 'Ouvrir mon espace',
     passwordReset: 'Choisir un mot de passe',
+    papersRequested: 'Compléter mon dossier',
+    signingRequested: 'Lire et signer',
+    buyerReminder: 'Ouvrir mon espace',
+    morningList: 'Ouvrir la liste',
     fileRequested: 'Envoyer le document',
     fileRefused: 'Renvoyer le document',
   },

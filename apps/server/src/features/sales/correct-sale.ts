@@ -2,16 +2,13 @@ import type { Body } from '@crm/domain/route'
 import type * as routes from '@crm/domain/sales/contract'
 import type { Context, Reader, Tx } from '../../access/actor.ts'
 import { checkVersion, nextVersion } from '../../platform/database/sql.ts'
-import { hideDocumentsFromBuyers } from '../documents/hide-from-buyers.ts'
 import { type ProducedDocument, produceDocument } from '../documents/produce-document.ts'
-import { hideMessagesFromBuyers } from '../messages/hide-from-buyers.ts'
-import { setHolder } from '../stock/holder.ts'
-import { recordUnitEvent } from '../stock/record-unit-event.ts'
+import { partWithBuyers } from './buyers.ts'
 import { type Draft, loadDraft } from './draft.ts'
 import { lockSale } from './lock-sale.ts'
 import { notifySale } from './notify-sale.ts'
-import { recordDraft } from './record-draft.ts'
-import { recordCorrection, recordStepOfUnits } from './record-step.ts'
+import { recordDraft, recordLotChanges } from './record-draft.ts'
+import { recordCorrection } from './record-step.ts'
 import { getSaleToCorrect } from './sale-record.ts'
 
 type Correction = Body<typeof routes.correctSale>
@@ -19,25 +16,16 @@ type Correction = Body<typeof routes.correctSale>
 export async function correctSale(tx: Tx, id: string, correction: Correction, contract: ProducedDocument) {
   const { sale, heldUnits } = await lockSale(tx, id, correction.annexUnitIds)
   const draft = await loadCorrectedDraft(tx, id, correction)
-  const added = draft.lots.filter((lot) => lot.saleId !== id)
-  const dropped = heldUnits.filter((unit) => !draft.lots.some((lot) => lot.id === unit.id))
-  const droppedIds = dropped.map((unit) => unit.id)
 
   await tx.db
     .updateTable('sales')
     .set({ ...draft.facts.terms, correctionNote: null, version: nextVersion })
     .where('id', '=', id)
     .execute()
-  // What passed with a buyer who has left the sale is not for whoever takes their place.
-  if (sale.buyerContactIds.some((buyerId) => !draft.facts.buyers.some((buyer) => buyer.id === buyerId))) {
-    await hideDocumentsFromBuyers(tx, id)
-    await hideMessagesFromBuyers(tx, id)
-  }
+  await partWithBuyers(tx, sale, draft.facts.buyers)
   await recordDraft(tx, id, draft, contract)
   await recordCorrection(tx, id, null)
-  await setHolder(tx, droppedIds, null)
-  await recordStepOfUnits(tx, id, 'submitted', added)
-  await recordUnitEvent(tx, dropped, { kind: 'leftSale', byUserId: tx.actor.id, saleId: id })
+  await recordLotChanges(tx, sale, heldUnits, draft.lots)
   await notifySale(tx, id, 'saleCorrected')
   return id
 }

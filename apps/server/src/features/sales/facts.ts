@@ -11,7 +11,6 @@ interface Deal extends Pick<SaleFacts, 'lines' | 'buyers' | 'terms'> {
 /** Completes a deal with everything else that its documents print. */
 export async function gatherFacts(reader: Reader, { projectId, ownerId, ...deal }: Deal): Promise<SaleFacts> {
   const { db, actor } = reader
-  const { name, language, legalRules } = actor.org
   const project = await db
     .selectFrom('projects')
     .selectAll()
@@ -32,7 +31,7 @@ export async function gatherFacts(reader: Reader, { projectId, ownerId, ...deal 
   return {
     ...deal,
     today: today(reader),
-    org: { name, language, legalRules },
+    org: actor.org,
     project,
     annexes,
     ownerName: owner.name,

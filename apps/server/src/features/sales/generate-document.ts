@@ -7,6 +7,7 @@ import type { Context, Reader, Tx } from '../../access/actor.ts'
 import { visibleTemplates } from '../../access/scopes.ts'
 import type { SaleFacts } from '../documents/facts.ts'
 import { type ProducedDocument, produceDocument, recordDocument } from '../documents/produce-document.ts'
+import { templateFor } from '../documents/templates.ts'
 import { tellReaders } from '../inbox/notify-readers.ts'
 import { factsOfSale } from './facts.ts'
 import { lockSale } from './lock-sale.ts'
@@ -24,7 +25,8 @@ export async function generateDocument(tx: Tx, saleId: string, asked: Asked, pro
 
 export async function prepareDocument(context: Context, saleId: string, { templateId }: Asked) {
   const sale = await getSaleRecord(context, saleId)
-  return produceDocument(context, await factsFor(context, sale, templateId), templateId)
+  const facts = await factsFor(context, sale, templateId)
+  return produceDocument(context, facts, await templateFor(context, facts, templateId))
 }
 
 async function factsFor(reader: Reader, sale: SaleRecord, templateId: string): Promise<SaleFacts> {
@@ -37,17 +39,21 @@ async function factsFor(reader: Reader, sale: SaleRecord, templateId: string): P
   return factsOfSale(reader, sale)
 }
 
-// The organization may have adopted the French rules since. The cap runs from the day these terms were submitted.
-async function refuseUnlawfulContract({ db, actor }: Reader, sale: SaleRecord): Promise<void> {
-  if (!actionsOnSale(actor, sale).includes('replaceContract')) {
+async function refuseUnlawfulContract(reader: Reader, sale: SaleRecord): Promise<void> {
+  if (!actionsOnSale(reader.actor, sale).includes('replaceContract')) {
     refuse({ code: sale.step === 'cancelled' ? 'step_not_allowed' : 'contract_already_signed' })
   }
+  await refuseUnlawfulDeposit(reader, sale)
+}
+
+/** The price or the rules may have changed since the sale was submitted. The cap runs from the day of its contract. */
+export async function refuseUnlawfulDeposit({ db, actor }: Reader, sale: SaleRecord): Promise<void> {
   const { effectiveOn } = await db
     .selectFrom('saleRevisions')
     .select('effectiveOn')
     .where('saleId', '=', sale.id)
     .orderBy('effectiveOn', 'desc')
     .executeTakeFirstOrThrow()
-  const problem = depositProblem(sale, actor.org.legalRules, effectiveOn)
+  const problem = depositProblem(sale, actor.org.legalRules, sale.signedOn ?? effectiveOn)
   if (problem) refuse(problem)
 }

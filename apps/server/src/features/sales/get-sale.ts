@@ -43,6 +43,7 @@ export async function getSale(reader: Reader, id: string): Promise<Sale> {
     nextStep: nextStep(sale),
     previousStep: previousMilestone({ ...sale, events })?.step ?? null,
     correctionNote: sale.correctionNote,
+    imported: sale.imported,
     missingLegalDetails,
     version: sale.version,
     actions: actionsOnSale(actor, sale),

@@ -1,6 +1,7 @@
 import { contactName } from '@crm/domain/contacts/names'
 import type { Named } from '@crm/domain/fields'
 import type { Quote, SaleLine } from '@crm/domain/sales/contract'
+import { actionsOnSale } from '@crm/domain/sales/policy'
 import { annexTypes } from '@crm/domain/stock/units'
 import type { Reader } from '../../access/actor.ts'
 import { visibleUnits } from '../../access/scopes.ts'
@@ -9,10 +10,10 @@ import type { Row } from '../../platform/database/tables.ts'
 import { projectMissingLegalDetails } from '../stock/legal-details.ts'
 import { convertedOptionContactId, offeredDeedDay } from './draft.ts'
 import { isOurs, loadLots, type Lot, priceLots } from './lots.ts'
-import { getSaleToCorrect, type SaleRecord } from './sale-record.ts'
+import { getSaleRecord, getSaleToCorrect, type SaleRecord } from './sale-record.ts'
 
 export async function getQuote(reader: Reader, unitId: string, saleId?: string): Promise<Quote> {
-  const corrected = saleId ? await getSaleToCorrect(reader, saleId) : undefined
+  const corrected = saleId ? await getSaleToRework(reader, saleId) : undefined
   const { unit, lots } = await loadLots(reader, { unitId, annexUnitIds: [] }, corrected)
   const { projectId } = unit
   const contactId = lots[0]?.option?.contactId ?? (await convertedOptionContactId(reader, corrected))
@@ -34,6 +35,11 @@ export async function getQuote(reader: Reader, unitId: string, saleId?: string):
     plannedDeedOn: await offeredDeedDay(reader, projectId, corrected),
     missingLegalDetails: await projectMissingLegalDetails(reader, projectId),
   }
+}
+
+async function getSaleToRework(reader: Reader, id: string): Promise<SaleRecord> {
+  const sale = await getSaleRecord(reader, id)
+  return actionsOnSale(reader.actor, sale).includes('change') ? sale : getSaleToCorrect(reader, id)
 }
 
 async function freeAnnexes(reader: Reader, unit: Row<'units'>, corrected?: SaleRecord): Promise<Lot[]> {
@@ -60,6 +66,6 @@ async function nameContact({ db }: Reader, id: string): Promise<Named> {
   return { id, name: contactName(contact) }
 }
 
-function presentLine({ id, lot, type, surfaceM2, homeId, price, vatRate }: Lot): SaleLine {
+export function presentLine({ id, lot, type, surfaceM2, homeId, price, vatRate }: Lot): SaleLine {
   return { unitId: id, lot, type, surfaceM2, homeId, price, vatRate }
 }

@@ -71,7 +71,16 @@ function rowsOf(
   const lines = lots.map(({ id, price, vatRate }) => ({ orgId, unitId: id, price, vatRate }))
   const buyer = { orgId, contactId: buyerId }
   const entry = { orgId, saleId, byUserId: userId, at: now }
-  const standing = { step, stepOn, approvedOn: signedOn, imported: true, createdAt: now }
+  const standing = {
+    step,
+    stepOn,
+    approvedOn: signedOn,
+    signedOn,
+    depositReceivedOn: terms.deposit > 0 ? signedOn : null,
+    deedOn: later[0]?.on,
+    imported: true,
+    createdAt: now,
+  }
   return {
     sales: [{ ...terms, ...standing, id: saleId, orgId, projectId, unitId: lots[0].id, userId }],
     saleLines: lines.map((line, position) => ({ ...line, saleId, position })),

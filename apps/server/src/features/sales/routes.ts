@@ -1,16 +1,16 @@
 import * as documentRoutes from '@crm/domain/documents/contract'
+import * as changeRoutes from '@crm/domain/sales/change-contract'
 import * as routes from '@crm/domain/sales/contract'
 import * as discountRoutes from '@crm/domain/sales/discount-contract'
 import { read, write } from '../../http/endpoint.ts'
-import { contractChanges } from '../documents/contract-changes.ts'
-import { getDocument } from '../documents/queries.ts'
+import { changesOfDocuments } from '../documents/drift.ts'
+import { changeSale, previewSaleChange } from './change-sale.ts'
 import { changeStep } from './change-step.ts'
 import { correctSale, prepareCorrection } from './correct-sale.ts'
 import { decideDiscount } from './decide-discount.ts'
 import { findDiscountRequests, getDiscountRequest } from './discount-queries.ts'
 import { factsOfSale } from './facts.ts'
 import { findSales } from './find-sales.ts'
-import { generateDocument, prepareDocument } from './generate-document.ts'
 import { getSale } from './get-sale.ts'
 import { inviteBuyer } from './invite-buyers.ts'
 import { previewContract } from './preview-contract.ts'
@@ -50,15 +50,17 @@ export const saleEndpoints = [
     change: (tx, { params, body }) => inviteBuyer(tx, params.id, body),
     present: (_context, invitationCode) => Promise.resolve({ invitationCode }),
   }),
-  write(documentRoutes.generateDocument, {
-    prepare: (context, { params, body }) => prepareDocument(context, params.id, body),
-    change: (tx, { params, body }, produced) => generateDocument(tx, params.id, body, produced),
-    present: getDocument,
+  read(changeRoutes.previewSaleChange, (context, { params, body }) =>
+    previewSaleChange(context, params.id, body),
+  ),
+  write(changeRoutes.changeSale, {
+    change: (tx, { params, body }) => changeSale(tx, params.id, body),
+    present: getSale,
   }),
-
-  read(documentRoutes.getContractChanges, async (context, { params: { id } }) => ({
-    changes: await contractChanges(context, id, await factsOfSale(context, await getSaleRecord(context, id))),
-  })),
+  read(documentRoutes.getContractChanges, async (context, { params }) => {
+    const sale = await getSaleRecord(context, params.id)
+    return changesOfDocuments(context, sale, await factsOfSale(context, sale))
+  }),
 
   read(discountRoutes.listDiscountRequests, (context, { query }) => findDiscountRequests(context, query)),
   write(discountRoutes.requestDiscount, {

@@ -1,4 +1,5 @@
 import { authorize, notFound, refuse } from '@crm/domain/errors'
+import type { SaleRecords } from '@crm/domain/follow-up/records'
 import { actionsOnSale } from '@crm/domain/sales/policy'
 import { sql } from 'kysely'
 import type { Reader } from '../../access/actor.ts'
@@ -9,16 +10,17 @@ export interface SaleRecord extends Row<'sales'> {
   /** The main lot comes first. */
   lines: Pick<Row<'saleLines'>, 'unitId' | 'price' | 'vatRate'>[]
   buyerContactIds: string[]
+  buyers: SaleRecords['buyers']
 }
 
 /** A sale as it is stored, for the verbs that change it. */
 export async function getSaleRecord(reader: Reader, id: string): Promise<SaleRecord> {
   const sale = await visibleSales(reader)
     .selectAll('sales')
-    .select([lines.as('lines'), buyerContactIds.as('buyerContactIds')])
+    .select([lines.as('lines'), standingOfBuyers.as('buyers')])
     .where('sales.id', '=', id)
     .executeTakeFirst()
-  return sale ?? notFound()
+  return sale ? { ...sale, buyerContactIds: sale.buyers.map((buyer) => buyer.id) } : notFound()
 }
 
 /** The pending sale that a request corrects. */
@@ -34,6 +36,14 @@ const lines = sql<SaleRecord['lines']>`(
   from sale_lines where sale_id = sales.id
 )`
 
-const buyerContactIds = sql<string[]>`array(
-  select contact_id::text from sale_buyers where sale_id = sales.id order by position
+/** To select beside `sales`. */
+export const standingOfBuyers = sql<SaleRecords['buyers']>`(
+  select json_agg(json_build_object(
+    'id', contacts.id,
+    'isCompany', company_name is not null,
+    'withdrawalEndsOn', (
+      select ends_on from withdrawal_notices where sale_id = sales.id and contact_id = contacts.id and not superseded
+    )
+  ) order by position)
+  from sale_buyers join contacts on contacts.id = contact_id where sale_id = sales.id
 )`

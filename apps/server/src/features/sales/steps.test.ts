@@ -43,7 +43,7 @@ test('a home and its parking go from an option to delivered', async () => {
     ['notaryDeed', '2027-01-12', 'sold'],
     ['delivered', '2027-01-16', 'delivered'],
   ]) {
-    expect((await moveSale(staff, sale, to, { on })).timeline).toContainEqual({ step: to, on })
+    expect((await moveSale(staff, sale, to, { on, confirm: true })).timeline).toContainEqual({ step: to, on })
     expect([await statusOf(unit), await statusOf(parking)]).toEqual([status, status])
   }
 
@@ -85,7 +85,7 @@ test('only an admin approves, rejects, steps back, or cancels after the deed', a
   const reason = 'buyerDefault'
   expect((await refusedStep(staff, sale, 'approved')).status).toBe(403)
   expect((await refusedStep(staff, sale, 'cancelled', { reason })).status).toBe(403)
-  for (const to of ['approved', 'signed', 'notaryDeed']) await moveSale(admin, sale, to)
+  for (const to of ['approved', 'signed', 'notaryDeed']) await moveSale(admin, sale, to, { confirm: true })
 
   expect((await refusedStep(staff, sale, 'signed')).status).toBe(403)
   expect((await refusedStep(staff, sale, 'cancelled', { reason, confirm: true })).status).toBe(403)

@@ -21,7 +21,7 @@ export function presentSummary(
   { actor }: Reader,
   sale: InferResult<ReturnType<typeof saleSummaries>>[number],
 ): SaleSummary {
-  const dueOn = stepDueOn(sale)
+  const dueOn = stepDueOn(sale, actor.org.delays)
   return {
     id: sale.id,
     unitId: sale.unitId,

@@ -1,26 +1,10 @@
 import { notFound } from '@crm/domain/errors'
-import { PDF, PDF_OR_PICTURE } from '@crm/domain/fields'
 import type { Context, Tx } from '../../access/actor.ts'
 import { visibleUnits } from '../../access/scopes.ts'
-import {
-  type Download,
-  download,
-  identifyUpload,
-  recordFile,
-  type StoredFile,
-  storeFile,
-  type Upload,
-} from '../../platform/files.ts'
-import { checkPdfOpens } from '../../platform/pdf/check-pdf.ts'
+import { type Download, download, recordFile, type StoredFile } from '../../platform/files.ts'
 import { announceUnits } from './announce-units.ts'
 import { recordUnitEvent } from './record-unit-event.ts'
 import { lockVisibleUnits } from './unit-rules.ts'
-
-export async function storePlan(context: Context, upload: Upload): Promise<StoredFile> {
-  const file = await identifyUpload(upload, PDF_OR_PICTURE)
-  if (file.contentType === PDF) await checkPdfOpens(file.content)
-  return storeFile(context, context.actor.orgId, file)
-}
 
 export async function setPlan(tx: Tx, id: string, file: StoredFile): Promise<string> {
   const unit = (await lockVisibleUnits(tx, [id])).find((locked) => locked.id === id) ?? notFound()

@@ -42,6 +42,7 @@ export async function getProject(reader: Reader, id: string): Promise<Project> {
     mediator: row.mediator,
     plannedDeedOn: row.plannedDeedOn,
     annexes,
+    papers: row.papers,
     missingLegalDetails: missingLegalDetails(reader.actor.org.legalRules, row, annexes.length),
     floors: [...new Set(places.flatMap(({ floor }) => floor ?? []))],
     buildings: [...new Set(places.flatMap(({ building }) => building ?? []))].sort(),

@@ -14,6 +14,7 @@ export async function createProject(tx: Tx, fields: Body<typeof routes.createPro
     .insertInto('projects')
     .values({
       ...fields,
+      papers: JSON.stringify(fields.papers),
       id,
       orgId: tx.actor.orgId,
       searchText: projectSearchText(fields),
@@ -31,12 +32,21 @@ export async function editProject(tx: Tx, id: string, { version, ...edit }: Body
   checkVersion(project, version)
   await tx.db
     .updateTable('projects')
-    .set({ ...edit, searchText: projectSearchText({ ...project, ...edit }), version: nextVersion })
+    .set({
+      ...edit,
+      papers: JSON.stringify(edit.papers),
+      searchText: projectSearchText({ ...project, ...edit }),
+      version: nextVersion,
+    })
     .where('id', '=', id)
     .execute()
-  await auditEdit(tx, 'projectEdited', id, changesOf(project, edit))
+  await auditEdit(tx, 'projectEdited', id, changesOf(withPaperNames(project), withPaperNames(edit)))
   // Partners see a project only while it is no draft.
   if (edit.status && edit.status !== project.status) tx.signal({ kind: 'access', orgId: project.orgId })
   announceProject(tx, id)
   return id
+}
+
+function withPaperNames(project: { papers?: routes.Papers }) {
+  return { ...project, papers: project.papers?.map(({ name }) => name) }
 }

@@ -25,7 +25,8 @@ test('counts are of homes: delivered is sold, withheld is apart, and a lapsed op
   await addUnit(project, { withheld: true })
   await staff.post('/options', optionOn(await addUnit(project), contact))
   const sale = await submit()
-  for (const step of ['approved', 'signed', 'notaryDeed', 'delivered']) await moveSale(admin, sale, step)
+  for (const step of ['approved', 'signed', 'notaryDeed', 'delivered'])
+    await moveSale(admin, sale, step, { confirm: true })
   expect(await admin.get(`/projects/${project.id}`)).toMatchObject({
     counts: { available: 0, optioned: 1, reserved: 0, sold: 1 },
     withheldCount: 1,

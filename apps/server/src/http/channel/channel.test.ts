@@ -28,7 +28,8 @@ test('every change of status is heard, and a refused write is not', async () => 
   clock.advance({ days: 8 })
   await runExpiryJob()
   const sale = await submit()
-  for (const step of ['approved', 'signed', 'notaryDeed', 'delivered']) await moveSale(admin, sale, step)
+  for (const step of ['approved', 'signed', 'notaryDeed', 'delivered'])
+    await moveSale(admin, sale, step, { confirm: true })
   expect(unitEvents(await socket.settled())).toEqual([
     'available',
     'optioned',

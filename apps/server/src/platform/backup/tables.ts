@@ -68,7 +68,17 @@ export async function withoutForeignKeys(db: Db, load: () => Promise<void>): Pro
     from pg_constraint join pg_class on pg_class.oid = conrelid where contype = 'f' and ${ours}`.execute(db)
   for (const { owner, name } of keys)
     await sql`alter table ${sql.id(owner)} drop constraint ${sql.id(name)}`.execute(db)
+  // What triggers would write is in the archive already.
+  const setTriggers = async (state: 'enable' | 'disable') => {
+    const { rows } = await sql<{
+      name: string
+    }>`select relname as name from pg_class where relhastriggers and ${ours}`.execute(db)
+    for (const { name } of rows)
+      await sql`alter table ${sql.id(name)} ${sql.raw(state)} trigger user`.execute(db)
+  }
+  await setTriggers('disable')
   await load()
+  await setTriggers('enable')
   for (const { owner, name, definition } of keys)
     await sql`alter table ${sql.id(owner)} add constraint ${sql.id(name)} ${sql.raw(definition)}`.execute(db)
 }

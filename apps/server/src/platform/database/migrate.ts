@@ -3,9 +3,10 @@ import { type Migration, Migrator } from 'kysely/migration'
 import { StartupError } from '../startup-error.ts'
 import type { Db } from './database.ts'
 import { model } from './migrations/0001-model.ts'
+import { followUp } from './migrations/0002-follow-up.ts'
 
 /** Applied in order, and never edited once released. */
-const scripts = { '0001-model': model }
+const scripts = { '0001-model': model, '0002-follow-up': followUp }
 
 export function isKnownVersion(version: string): boolean {
   return Object.hasOwn(scripts, version)

@@ -1,6 +1,7 @@
 import type { Day } from '@crm/domain/calendar'
 import { type Problem, refuse } from '@crm/domain/errors'
 import { type Expression, sql, type SqlBool } from 'kysely'
+import type { Db } from './database.ts'
 
 export { v7 as newId } from 'uuid'
 
@@ -48,4 +49,9 @@ export function isoTime(column: string) {
 
 export function dayIn(timeZone: string, column: string) {
   return sql<Day>`(${sql.ref(column)} at time zone ${timeZone})::date`
+}
+
+/** Transactions that give the same name run one after another from here on, on every server process. */
+export async function takeTurn(db: Db, name: string): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(db)
 }

@@ -2,8 +2,16 @@ import type { Role } from '@crm/domain/accounts/roles'
 import type { AuditAction, AuditValue } from '@crm/domain/audit/contract'
 import type { Day } from '@crm/domain/calendar'
 import type { MaritalStatus } from '@crm/domain/contacts/contract'
-import type { Audience, DocumentKind, DocumentStatus, TemplateKind } from '@crm/domain/documents/contract'
+import type { Delays } from '@crm/domain/deadlines/delays'
+import type {
+  Audience,
+  DocumentKind,
+  DocumentPurpose,
+  DocumentStatus,
+  TemplateKind,
+} from '@crm/domain/documents/contract'
 import type { Language } from '@crm/domain/fields'
+import type { RecordedDay } from '@crm/domain/follow-up/records'
 import type { NotificationEvent, NotificationParams } from '@crm/domain/inbox/events'
 import type { MailKind, MailStatus } from '@crm/domain/mail/contract'
 import type { OptionStatus } from '@crm/domain/options/policy'
@@ -11,18 +19,19 @@ import type { LegalRules } from '@crm/domain/organization/contract'
 import type { RegistrationStatus } from '@crm/domain/registrations/contract'
 import type { DiscountStatus } from '@crm/domain/sales/discount-contract'
 import type { CancelReason, Financing, SaleStep } from '@crm/domain/sales/steps'
-import type { ProjectStatus } from '@crm/domain/stock/project-contract'
+import type { Papers, ProjectStatus } from '@crm/domain/stock/project-contract'
 import type { UnitEventDetails, UnitEventKind } from '@crm/domain/stock/unit-contract'
 import type { Hold, UnitType } from '@crm/domain/stock/units'
-import type { Generated, Selectable } from 'kysely'
+import type { ColumnType, Generated, Selectable } from 'kysely'
+import type { FollowUpTables } from './follow-up-tables.ts'
 
 export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>
 
-interface InOrg {
+export interface InOrg {
   orgId: string
 }
 
-interface Entity extends InOrg {
+export interface Entity extends InOrg {
   id: string
 }
 
@@ -46,7 +55,7 @@ interface SaleTerms {
 }
 
 /** The schema as the migrations leave it, in camel case. */
-export interface Tables {
+export interface Tables extends FollowUpTables {
   secrets: { name: string; value: string }
   attempts: { keyHash: string; count: number; expiresAt: Date }
   setupCodes: { codeHash: string; expiresAt: Date }
@@ -58,6 +67,9 @@ export interface Tables {
     timeZone: string
     language: Language
     legalRules: LegalRules
+    /** Those that the organization has set. */
+    delays: Generated<Partial<Delays>>
+    remindedOn: Day | null
     createdAt: Date
   }
   users: Entity &
@@ -141,6 +153,7 @@ export interface Tables {
       completionGuarantor: string | null
       mediator: string | null
       plannedDeedOn: Day | null
+      papers: ColumnType<Papers, string | undefined, string>
       searchText: string
       createdAt: Date
     }
@@ -216,7 +229,10 @@ export interface Tables {
   }
   sales: Entity &
     Versioned &
-    SaleTerms & {
+    SaleTerms &
+    Record<RecordedDay | 'signedOn' | 'loanOfferOn' | 'deedOn' | 'amendedOn', Day | null> & {
+      deedAppointmentTime: string | null
+      cancelReason: CancelReason | null
       projectId: string
       unitId: string
       optionId: string | null
@@ -232,7 +248,7 @@ export interface Tables {
       createdAt: Date
     }
   saleLines: PricedLot & { saleId: string; position: number; live: Generated<boolean> }
-  saleBuyers: InOrg & { saleId: string; contactId: string; position: number }
+  saleBuyers: InOrg & { saleId: string; contactId: string; position: number; withdrawnOn: Day | null }
   saleEvents: Entity & {
     saleId: string
     fromStep: SaleStep | null
@@ -268,8 +284,13 @@ export interface Tables {
       audience: Audience
       superseded: Generated<boolean>
       draft: Generated<boolean>
-      /** The values that a generated PDF was made from. */
-      mergeValues: object | null
+      /** The values that a generated PDF used, by their path. */
+      mergeValues: Record<string, string | null> | null
+      language: Language | null
+      purpose: DocumentPurpose | null
+      /** The one buyer that it is about. */
+      contactId: string | null
+      signedOn: Day | null
       dueOn: Day | null
       accepted: Generated<boolean>
       refusalReason: string | null
@@ -299,6 +320,8 @@ export interface Tables {
     body: string
     /** The screen that the mail links to. A secret one is erased once the mail has left or failed. */
     path: string | null
+    /** A code that the mail ends with, erased in the same way. */
+    secret: string | null
     status: MailStatus
     attempts: Generated<number>
     failure: string | null

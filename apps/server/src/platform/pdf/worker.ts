@@ -3,6 +3,7 @@ import { refuseFromThread } from '../threads.ts'
 import { parseBlocks, textOf } from './blocks.ts'
 import { drawPicture } from './draw-picture.ts'
 import { unprintableIn } from './fonts.ts'
+import type { SealRequest } from './seal.ts'
 import { type PdfRequest, typeset } from './typeset.ts'
 
 export async function render(request: PdfRequest): Promise<Uint8Array> {
@@ -17,6 +18,16 @@ export async function render(request: PdfRequest): Promise<Uint8Array> {
   for (const annex of request.annexes) await append(whole, annex)
   return whole.save()
 }
+
+export async function join([first, second]: [Uint8Array, Uint8Array]): Promise<Uint8Array> {
+  const whole = await PDFDocument.load(first, { updateMetadata: false })
+  await append(whole, second)
+  return whole.save()
+}
+
+// Loaded on demand: most threads never seal anything.
+export const seal = async (request: SealRequest) => (await import('./seal.ts')).seal(request)
+export const makeSealKey = async () => (await import('./seal.ts')).makeSealKey()
 
 export async function opens(content: Uint8Array): Promise<boolean> {
   const trial = await PDFDocument.create()

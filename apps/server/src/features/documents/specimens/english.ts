@@ -47,7 +47,7 @@ The price is firm, save for a change in the rate of VAT. It leaves out the costs
 
 ## 4. Financing
 
-{% if sale.usesLoan %}The Buyer will pay with the help of a loan{% if sale.loanAmount %} of **{{ sale.loanAmount }}**{% endif %}. This contract depends on the Buyer obtaining an offer of that loan within 60 days of signature. The Buyer will apply without delay, and pass each offer or refusal to the Seller.
+{% if sale.usesLoan %}The Buyer will pay with the help of a loan{% if sale.loanAmount %} of **{{ sale.loanAmount }}**{% endif %}. This contract depends on the Buyer obtaining an offer of that loan within {{ sale.loanDays }} days of signature. The Buyer will apply without delay, and pass each offer or refusal to the Seller.
 {% else %}The Buyer will pay without a loan.{% if document.frenchLaw %} A Buyer who is a consumer must write by hand, above their signature, that they know they lose the protection of the French consumer code if they borrow all the same (article L313-42).{% endif %}
 {% endif %}
 ## 5. Deposit

@@ -47,7 +47,7 @@ Ce prix est ferme, sauf changement du taux de TVA. Il ne comprend ni les frais d
 
 ## 4. Financement
 
-{% if sale.usesLoan %}Le Réservataire financera son achat à l’aide d’un prêt{% if sale.loanAmount %} de **{{ sale.loanAmount }}**{% endif %}. Le contrat est conclu sous la condition qu’il en obtienne l’offre dans les 60 jours de la signature. Il déposera sa demande sans tarder et transmettra au Réservant toute offre et tout refus.
+{% if sale.usesLoan %}Le Réservataire financera son achat à l’aide d’un prêt{% if sale.loanAmount %} de **{{ sale.loanAmount }}**{% endif %}. Le contrat est conclu sous la condition qu’il en obtienne l’offre dans les {{ sale.loanDays }} jours de la signature. Il déposera sa demande sans tarder et transmettra au Réservant toute offre et tout refus.
 {% else %}Le Réservataire déclare payer le prix sans recourir à un prêt.{% if document.frenchLaw %} S’il est consommateur, il écrit de sa main, au-dessus de sa signature, qu’il sait perdre la protection du code de la consommation s’il emprunte néanmoins (article L313-42).{% endif %}
 {% endif %}
 ## 5. Dépôt de garantie
@@ -109,6 +109,6 @@ function inTown(field: string): string {
 }
 
 /** A line never breaks before a colon or a unit. */
-function withFrenchSpacing(text: string): string {
+export function withFrenchSpacing(text: string): string {
   return text.replace(/ (:|%(?!\})|m²)/g, '\u00A0$1')
 }
