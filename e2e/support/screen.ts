@@ -44,9 +44,13 @@ export async function countTaps(page) {
   return () => page.evaluate(() => window.taps)
 }
 
-/** Records a sale's next step with its main button. */
-export async function recordStep(page, name) {
+/** Records a sale's next step with its main button. A deed with no follow-up behind it needs confirming. */
+export async function recordStep(page, name, { confirm = name === 'Record deed' } = {}) {
   await button(page, name).click()
   await button(dialog(page), name).click()
+  if (confirm) {
+    await page.getByRole('checkbox', { name: 'Record it all the same' }).click()
+    await button(dialog(page), name).click()
+  }
   await dialog(page).waitFor({ state: 'hidden' })
 }

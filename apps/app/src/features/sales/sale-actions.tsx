@@ -8,7 +8,7 @@ import { FormDialog } from '../../ui/form/form'
 import { TextField } from '../../ui/form/text-field'
 import { ActionMenu } from '../../ui/menu'
 import { useTheme } from '../../ui/theme'
-import { advanceTo, cancellation, deedWithoutLoanOffer, stepBackTo } from './step-changes'
+import { advanceTo, cancellation, stepBackTo } from './step-changes'
 import { type StepChange, StepDialog } from './step-dialog'
 
 /** The one main button, the ⋯ menu and whichever dialog they opened, for the screen to place. */
@@ -36,7 +36,7 @@ export function useSaleActions(sale: Sale) {
     can('sendBack') && { label: t`Send back for correction`, onPress: () => setOpen('sendBack') },
     can('advance') &&
       nextStep === 'loanOffer' && {
-        ...opening(deedWithoutLoanOffer()),
+        ...opening(advanceTo('notaryDeed')),
         label: t`Record deed without a loan offer`,
       },
     can('stepBack') && previousStep !== null && opening(stepBackTo(previousStep)),

@@ -26,13 +26,6 @@ export function advanceTo(to: Exclude<Milestone, 'submitted'>): StepChange {
   return { to, dated: to !== 'approved', ...words }
 }
 
-export function deedWithoutLoanOffer(): StepChange {
-  return {
-    ...advanceTo('notaryDeed'),
-    confirmation: t`No loan offer is recorded. The deed was signed all the same.`,
-  }
-}
-
 export function stepBackTo(to: Milestone): StepChange {
   const step = stepLabel(to)
   return {
@@ -56,14 +49,9 @@ export function cancellation({ step }: Sale): StepChange {
       done: t`Reservation rejected`,
       readers: t`The team and the sale’s partner, if any, will read it.`,
     }
-  const confirmation =
-    step === 'notaryDeed'
-      ? t`The deed is signed. I confirm that this sale has been legally undone.`
-      : undefined
   return {
     to: 'cancelled',
     effect,
-    confirmation,
     dated: true,
     readers: t`Only the team will read it. The buyers and any partner see the reason.`,
     title: t`Cancel sale`,

@@ -6,13 +6,12 @@ import { useState } from 'react'
 import { today } from '../../data/dates'
 import { useRouteForm } from '../../data/forms'
 import { toast } from '../../platform/toast'
-import { CheckField } from '../../ui/form/choice-field'
 import { DayField } from '../../ui/form/day-field'
-import { FormDialog } from '../../ui/form/form'
 import { SelectField } from '../../ui/form/select-field'
 import { TextField } from '../../ui/form/text-field'
 import { Notice } from '../../ui/notice'
 import { Text } from '../../ui/text'
+import { ConfirmingDialog } from './confirming-dialog'
 import { cancelReasonLabel, stepLabel } from './labels'
 
 export interface StepChange {
@@ -21,8 +20,6 @@ export interface StepChange {
   title: string
   effect?: string
   done: string
-  /** What the user must tick first, when something is outstanding. */
-  confirmation?: string
   /** Approving and stepping back happen now; the other steps may have happened earlier. */
   dated?: boolean
   /** Who will read the reason and the comment of a cancellation. */
@@ -38,7 +35,7 @@ export function StepDialog({
   change: StepChange
   onClose: () => void
 }) {
-  const { to, title, effect, done, confirmation, dated, readers } = change
+  const { to, title, effect, done, dated, readers } = change
   const cancels = to === 'cancelled'
   const form = useRouteForm(changeStep, {
     params: { id: sale.id },
@@ -52,7 +49,7 @@ export function StepDialog({
     },
     // The route takes no date for today, and a half-typed one reads as none.
     schema: dated ? changeStep.body.extend({ on: day }) : undefined,
-    fieldOf: { step_date_out_of_range: 'on', step_needs_confirmation: 'confirm' },
+    fieldOf: { step_date_out_of_range: 'on' },
     onDone() {
       toast.success(done)
       onClose()
@@ -65,11 +62,13 @@ export function StepDialog({
   const step = stepLabel(sale.step)
 
   return (
-    <FormDialog
+    <ConfirmingDialog
       title={title}
       form={overtaken ? { ...form, submit: onClose, failure: null } : form}
       submit={
-        overtaken ? { label: t`Back to the sale` } : { label: title, kind: cancels ? 'danger' : 'primary' }
+        overtaken
+          ? { label: t`Back to the sale`, disabled: false }
+          : { label: title, kind: cancels ? 'danger' : 'primary' }
       }
       onClose={onClose}
     >
@@ -95,7 +94,6 @@ export function StepDialog({
           hint={readers}
         />
       )}
-      {confirmation !== undefined && <CheckField control={control} name="confirm" label={confirmation} />}
-    </FormDialog>
+    </ConfirmingDialog>
   )
 }
