@@ -1,0 +1,17 @@
+import { getSigning } from '@crm/domain/signatures/contract'
+import { useRead } from '../../data/queries'
+
+/** The document that awaits signatures, and its online signing if one is open or was declined. */
+export function useSigning(saleId: string, { enabled = true } = {}) {
+  const { data, ...read } = useRead(getSigning, { params: { id: saleId } }, { enabled })
+  const signing = data?.signing?.documentId === data?.unsigned?.id ? data?.signing : undefined
+  return {
+    ...read,
+    loaded: data !== undefined,
+    unsigned: data?.unsigned ?? undefined,
+    open: signing?.status === 'open' ? signing : undefined,
+    declined: signing?.status === 'declined' ? signing : undefined,
+  }
+}
+
+export type Unsigned = NonNullable<ReturnType<typeof useSigning>['unsigned']>
