@@ -5,8 +5,8 @@ import { button, choose, field, link, openTab, pickFile, shown } from './support
 async function fillUnit(page, lot, price = '245000,50') {
   await field(page, 'Lot number').fill(lot)
   await choose(page, 'Type', 'T2')
-  await field(page, 'Floor').fill('0')
-  await field(page, 'Surface').fill('44')
+  await field(page, 'Floor').fill('RDC')
+  await field(page, 'Surface').fill('44,5 m²')
   await field(page, 'Price with VAT').fill(price)
 }
 
@@ -59,7 +59,7 @@ test('the unit form shows each mistake under its field, and loses nothing', asyn
   await expect(link(page, /A2/)).toBeVisible()
   expect((await org.admin.get('/units')).items).toMatchObject([
     { lot: 'A1' },
-    { lot: 'A2', price: 245_000_50, planUrl: expect.any(String) },
+    { lot: 'A2', floor: 0, surfaceM2: 44.5, price: 245_000_50, planUrl: expect.any(String) },
   ])
 })
 

@@ -156,7 +156,7 @@ test('a unit shows its plan and its history, and an admin can delete it', async 
 
   await expect(button(page, 'Open the plan').locator('img')).toHaveJSProperty('naturalWidth', 1)
   await expect(page.getByText('€5,000/m²')).toBeVisible()
-  await expect(page.getByText('Price raised from €300,000 to €315,000')).toBeVisible()
+  await expect(page.getByText('€300,000 → €315,000')).toBeVisible()
 
   await button(page, 'More actions').click()
   await button(page, 'Delete').click()

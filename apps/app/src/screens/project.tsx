@@ -1,18 +1,18 @@
 import { getProject, type Project } from '@crm/domain/stock/project-contract'
 import { t } from '@lingui/core/macro'
-import Plus from 'lucide-react-native/icons/plus'
-import { useDeferredValue } from 'react'
+import { useDeferredValue, useEffect, useState } from 'react'
 import { paths, type ProjectTab } from '../data/paths'
 import { useRead } from '../data/queries'
+import { UnitBatch } from '../features/prices/unit-batch'
 import { SalesList } from '../features/sales/sales-list'
 import { CountsCard } from '../features/stock/counts'
+import { ProjectActions } from '../features/stock/project-actions'
 import { ProjectDetails } from '../features/stock/project-details'
 import { ProjectUnits, UnitTools } from '../features/stock/project-units'
 import { ProjectStatusChip } from '../features/stock/status-chips'
 import { UnitPanel } from '../features/stock/unit-panel'
 import { useUnitSelection } from '../features/stock/unit-selection'
 import { currentFormats } from '../platform/language'
-import { Button, IconButton } from '../ui/button'
 import type { Choice } from '../ui/menu'
 import { LoadedScreen, Screen } from '../ui/screen'
 import { Scroll } from '../ui/scroll'
@@ -34,7 +34,13 @@ export default function ProjectScreen({ route: { params }, navigation }: ScreenP
   const selection = useUnitSelection(tab === 'units' ? params.selected : undefined)
   // The panel comes first, and the units make room for it just after.
   const markedId = useDeferredValue(selection.selectedId)
-  const AddButton = wide ? Button : IconButton
+  const [batch] = useState(() => new UnitBatch())
+  useEffect(() => batch.end, [batch, params.projectId])
+
+  function managePrices() {
+    navigation.setParams({ tab: undefined, selected: undefined })
+    batch.start()
+  }
 
   return (
     <LoadedScreen read={read} back={back}>
@@ -46,9 +52,7 @@ export default function ProjectScreen({ route: { params }, navigation }: ScreenP
           back={back}
           scroll={false}
           actions={
-            project.actions.includes('addUnit') && (
-              <AddButton label={t`Add unit`} icon={Plus} href={paths.newUnit(project.id)} />
-            )
+            <ProjectActions project={project} unitsShown={tab === 'units'} onManagePrices={managePrices} />
           }
           aside={selection.selectedId && <UnitPanel unitId={selection.selectedId} onClose={closePanel} />}
         >
@@ -59,7 +63,9 @@ export default function ProjectScreen({ route: { params }, navigation }: ScreenP
             onChange={(next) => navigation.setParams({ tab: next, selected: undefined })}
             trailing={!wide && tab === 'units' && <UnitTools projectId={project.id} />}
           />
-          {tab === 'units' && <ProjectUnits project={project} {...selection} selectedId={markedId} />}
+          {tab === 'units' && (
+            <ProjectUnits project={project} batch={batch} {...selection} selectedId={markedId} />
+          )}
           {tab === 'sales' && <SalesList projectId={project.id} />}
           {tab === 'details' && (
             <Scroll>

@@ -2,11 +2,12 @@ import { LegendList, type LegendListRef } from '@legendapp/list/react-native'
 import { memo, type ReactNode, useEffect, useMemo, useRef } from 'react'
 import { View } from 'react-native'
 import { useCardSlices } from './card-slice'
-import { Stack } from './layout'
+import { Row, Stack } from './layout'
 import { ListState, type ListStateProps } from './list-state'
 import { useEdgeToEdge } from './scroll'
 import { type Column, type Sorting, TableCells, TableHead } from './table'
 import { makeStyles, useTheme } from './theme'
+import { asCheckbox, TickMark, tickOf, type Ticks, type TickState } from './ticks'
 import { Touchable } from './touchable'
 
 interface Rows<Item> {
@@ -33,6 +34,7 @@ interface ListProps<Item, Sort> extends ListStateProps {
   /** A finger or a button has come down on the row. */
   onTouch?: (item: Item) => void
   selectedId?: string
+  ticks?: Ticks<Item>
   /** Scrolls away with the rows. */
   header?: ReactNode
   /** For rows that keep no state: one that leaves the view is used again for another record. */
@@ -44,7 +46,7 @@ interface ListProps<Item, Sort> extends ListStateProps {
  * drawn again when `row`, `columns`, `href` or `onSelect` change, so a long list keeps those steady.
  */
 export function List<Item extends { id: string }, Sort>(props: ListProps<Item, Sort>) {
-  const { list, row, sorting, href, onSelect, onTouch, selectedId, header, recycled = false } = props
+  const { list, row, sorting, href, onSelect, onTouch, selectedId, ticks, header, recycled = false } = props
   const { wide } = useTheme()
   const styles = useStyles()
   const slices = useCardSlices()
@@ -58,20 +60,26 @@ export function List<Item extends { id: string }, Sort>(props: ListProps<Item, S
   const firstId = columns || list.hasEarlier ? undefined : items[0]?.id
   const lastId = list.hasMore ? undefined : items.at(-1)?.id
   const drawnWith = useMemo(
-    () => [row, columns, href, onSelect, onTouch, selectedId, firstId, lastId, styles],
-    [row, columns, href, onSelect, onTouch, selectedId, firstId, lastId, styles],
+    () => [row, columns, href, onSelect, onTouch, selectedId, ticks, firstId, lastId, styles],
+    [row, columns, href, onSelect, onTouch, selectedId, ticks, firstId, lastId, styles],
   )
   const head = useMemo(() => columns && <TableHead columns={columns} sorting={sorting} />, [columns, sorting])
   const view = useStartAgain(list.name)
 
   function renderItem({ item }: { item: Item }) {
-    const selected = item.id === selectedId
+    const tick = ticks && tickOf(ticks, item)
+    const selected = item.id === selectedId || tick === 'on'
     const first = item.id === firstId
+    const pressing = tick
+      ? asCheckbox(tick, () => ticks.onToggle(item))
+      : {
+          href: href?.(item),
+          onPress: onSelect && (() => onSelect(item)),
+          onPointerDown: onTouch && (() => onTouch(item)),
+        }
     return (
       <Touchable
-        href={href?.(item)}
-        onPress={onSelect && (() => onSelect(item))}
-        onPointerDown={onTouch && (() => onTouch(item))}
+        {...pressing}
         feedback={selected ? 'fade' : 'fill'}
         style={[
           slices.any,
@@ -80,7 +88,7 @@ export function List<Item extends { id: string }, Sort>(props: ListProps<Item, S
           selected && styles.selected,
         ]}
       >
-        <Content item={item} row={row} columns={columns} first={first} />
+        <Content item={item} row={row} columns={columns} first={first} tick={tick} />
       </Touchable>
     )
   }
@@ -109,7 +117,11 @@ export function List<Item extends { id: string }, Sort>(props: ListProps<Item, S
             </Stack>
           )}
           {items.length === 0 && <ListState {...props} />}
-          {items.length > 0 && columns && <View style={[slices.any, slices.first]}>{head}</View>}
+          {items.length > 0 && columns && (
+            <View style={[slices.any, slices.first]}>
+              <View style={ticks && styles.pastTicks}>{head}</View>
+            </View>
+          )}
         </>
       }
     />
@@ -131,13 +143,22 @@ interface ContentProps<Item, Sort> extends Pick<ListProps<Item, Sort>, 'row'> {
   item: Item
   columns?: Column<Item, Sort>[]
   first: boolean
+  tick?: TickState
 }
 
-function RowContent<Item, Sort>({ item, row, columns, first }: ContentProps<Item, Sort>) {
+function RowContent<Item, Sort>({ item, row, columns, first, tick }: ContentProps<Item, Sort>) {
   const styles = useStyles()
+  const content = columns ? <TableCells columns={columns} item={item} /> : row(item)
   return (
     <View style={!first && styles.divided}>
-      {columns ? <TableCells columns={columns} item={item} /> : row(item)}
+      {tick ? (
+        <Row gap={12}>
+          <TickMark tick={tick} />
+          <Stack grow>{content}</Stack>
+        </Row>
+      ) : (
+        content
+      )}
     </View>
   )
 }
@@ -146,6 +167,7 @@ const Content = memo(RowContent) as typeof RowContent
 
 const useStyles = makeStyles(({ colors }) => ({
   header: { paddingBottom: 12 },
+  pastTicks: { paddingLeft: 30 },
   divided: { borderTopWidth: 1, borderColor: colors.border },
   selected: { backgroundColor: colors.tint },
 }))

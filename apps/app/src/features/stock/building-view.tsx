@@ -18,6 +18,7 @@ import { Notice } from '../../ui/notice'
 import { useEdgeToEdge } from '../../ui/scroll'
 import { Text } from '../../ui/text'
 import { makeStyles, useTheme } from '../../ui/theme'
+import { tickOf } from '../../ui/ticks'
 import { type BuildingRow, buildingRows, TILE_GAP } from './building-rows'
 import { buildingLabel, floorLabel } from './labels'
 import type { UnitListProps } from './unit-list'
@@ -33,6 +34,7 @@ export const BuildingView = observer(function BuildingView({
   empty,
   selectedId,
   onSelect,
+  ticks,
 }: UnitListProps & { projectId: string }) {
   const { wide } = useTheme()
   const { data: snapshot, ...read } = useRead(getProjectSnapshot, { params: { id: projectId } })
@@ -44,7 +46,7 @@ export const BuildingView = observer(function BuildingView({
     () => (room > 0 ? buildingRows(groups, room - SLICE_SIDES, wide ? FLOOR_WIDTH : 0) : []),
     [groups, room, wide],
   )
-  const selection = useMemo(() => ({ selectedId, onSelect }), [selectedId, onSelect])
+  const selection = useMemo(() => ({ selectedId, onSelect, ticks }), [selectedId, onSelect, ticks])
   const view = useStartAgain(query)
   const edges = useEdgeToEdge()
   const limit = currentFormats().number(SNAPSHOT_LIMITS.units)
@@ -79,7 +81,12 @@ export const BuildingView = observer(function BuildingView({
 // Lines and tiles are known by their place, so that a new filter fills them again instead of making others.
 const placeOf = (_: unknown, index: number) => String(index)
 
-function Line({ row, selectedId, onSelect }: UnitSelection & { row: BuildingRow }) {
+function Line({
+  row,
+  selectedId,
+  onSelect,
+  ticks,
+}: UnitSelection & Pick<UnitListProps, 'ticks'> & { row: BuildingRow }) {
   const styles = useStyles()
   const slices = useCardSlices()
   const { group, floor, units, tileWidth, first, last } = row
@@ -104,6 +111,8 @@ function Line({ row, selectedId, onSelect }: UnitSelection & { row: BuildingRow 
               width={tileWidth}
               selected={unit.id === selectedId}
               onSelect={onSelect}
+              tick={ticks && tickOf(ticks, unit)}
+              onToggle={ticks?.onToggle}
             />
           ))}
         </Row>

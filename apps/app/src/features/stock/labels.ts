@@ -1,6 +1,7 @@
 import type { LegalDetail } from '@crm/domain/french-law/contract-details'
+import { pricePerM2 } from '@crm/domain/stock/prices'
 import type { UnitSummary } from '@crm/domain/stock/unit-contract'
-import type { UnitStatus, UnitType } from '@crm/domain/stock/units'
+import { isAnnex, type UnitStatus, type UnitType } from '@crm/domain/stock/units'
 import { t } from '@lingui/core/macro'
 import { currentFormats } from '../../platform/language'
 import type { Tone } from '../../ui/theme'
@@ -80,6 +81,12 @@ export function typeAndSurface({ type, surfaceM2 }: Pick<UnitSummary, 'type' | '
 
 export function unitPriceLabel({ price, homeId }: Pick<UnitSummary, 'price' | 'homeId'>): string {
   return price === 0 && homeId !== null ? t`Included` : currentFormats().money(price)
+}
+
+/** `€4,762/m²`. A parking or a cellar has none. */
+export function perM2Label(unit: { type?: UnitType; price: number; surfaceM2: number }): string {
+  const cents = unit.type && isAnnex(unit.type) ? null : pricePerM2(unit)
+  return cents === null ? '' : `${currentFormats().money(cents)}/m²`
 }
 
 /** A letter or a number needs the word before it; a name such as “Les Tilleuls” does not. */

@@ -13,6 +13,8 @@ import { Row, Stack } from '../../ui/layout'
 import { SearchBox } from '../../ui/search-box'
 import type { EmptyStateProps } from '../../ui/states'
 import { useTheme } from '../../ui/theme'
+import { BatchBar } from '../prices/batch-bar'
+import type { UnitBatch } from '../prices/unit-batch'
 import { BuildingView } from './building-view'
 import { UnitFilters } from './unit-filters'
 import { UnitList } from './unit-list'
@@ -22,8 +24,9 @@ import type { UnitSelection } from './unit-selection'
 /** The Units tab. It fills its parent. */
 export const ProjectUnits = observer(function ProjectUnits({
   project,
+  batch,
   ...selection
-}: UnitSelection & { project: Project }) {
+}: UnitSelection & { project: Project; batch: UnitBatch }) {
   const { wide } = useTheme()
   const search = unitSearchOf(project.id)
   const view = search.viewAt(wide)
@@ -56,7 +59,14 @@ export const ProjectUnits = observer(function ProjectUnits({
           <FilterBar>{filters}</FilterBar>
         </>
       )}
-      <Units search={search} projectId={project.id} empty={noUnits(project)} {...selection} />
+      <Units
+        search={search}
+        projectId={project.id}
+        empty={noUnits(project)}
+        {...selection}
+        ticks={batch.ticks}
+      />
+      {batch.ticks && <BatchBar projectId={project.id} search={search} batch={batch} />}
     </>
   )
 })
@@ -86,8 +96,8 @@ function noUnits({ id, actions }: Project): EmptyStateProps {
     icon: House,
     title: t`No units yet`,
     text: canAdd
-      ? t`Add each home, parking and cellar with its price and plan.`
+      ? t`Bring in your spreadsheet as it is, or add the units one by one.`
       : t`They appear here once an admin puts them on sale.`,
-    action: canAdd && { label: t`Add unit`, href: paths.newUnit(id) },
+    action: canAdd && { label: t`Import a price grid`, href: paths.importGrid(id) },
   }
 }

@@ -1,23 +1,24 @@
+import { sum } from '@crm/domain/money'
 import type { Unit } from '@crm/domain/stock/unit-contract'
 import { isAnnex } from '@crm/domain/stock/units'
 import { t } from '@lingui/core/macro'
 import type { ReactNode } from 'react'
-import { paths } from '../../data/paths'
 import { currentFormats } from '../../platform/language'
 import { Divided, Fact } from '../../ui/card'
 import { Row, Stack } from '../../ui/layout'
 import { Text } from '../../ui/text'
-import { useTheme } from '../../ui/theme'
-import { Touchable } from '../../ui/touchable'
 import { DiscountRequests } from '../discounts/discount-requests'
+import { PriceHistory } from '../prices/price-history'
+import { isUnheld } from '../prices/unit-batch'
 import {
   buildingLabel,
   floorNumber,
   orientationLabel,
+  perM2Label,
   typeAndSurface,
   unitPriceLabel,
-  unitTypeLabel,
 } from './labels'
+import { AttachButton, LinkedLot } from './linked-lots'
 import { Plan } from './plan'
 import { UnitHistory } from './unit-history'
 import { UnitHolder } from './unit-holder'
@@ -36,21 +37,19 @@ export function UnitDetail({ unit, buttons }: { unit: Unit; buttons?: ReactNode 
       <UnitHolder unit={unit} />
       {buttons && <Row wrap>{buttons}</Row>}
       <DiscountRequests unitId={unit.id} />
+      <PriceHistory events={unit.history} />
       <UnitHistory events={unit.history} />
     </>
   )
 }
 
 function Price({ unit }: { unit: Unit }) {
-  const wholeEurosPerM2 = !isAnnex(unit.type) && Math.round(unit.price / unit.surfaceM2 / 100)
   return (
     <Row wrap gap={6} align="baseline">
       <Text size="title" selectable>
         {unitPriceLabel(unit)}
       </Text>
-      {wholeEurosPerM2 !== false && (
-        <Text color="muted">{`${currentFormats().money(wholeEurosPerM2 * 100)}/m²`}</Text>
-      )}
+      <Text color="muted">{perM2Label(unit)}</Text>
     </Row>
   )
 }
@@ -58,6 +57,8 @@ function Price({ unit }: { unit: Unit }) {
 function Facts({ unit }: { unit: Unit }) {
   const format = currentFormats()
   const { building, floor, orientation, outdoorM2, home } = unit
+  const attaches = unit.actions.includes('edit') && !isAnnex(unit.type) && isUnheld(unit)
+  const extra = sum(unit.annexes.map(({ price }) => price))
   return (
     <Divided>
       <Fact label={t`Type`}>{typeAndSurface(unit)}</Fact>
@@ -70,26 +71,20 @@ function Facts({ unit }: { unit: Unit }) {
       {outdoorM2 ? <Fact label={t`Outdoor`}>{format.area(outdoorM2)}</Fact> : null}
       <Fact label={t`VAT included`}>{format.percent(unit.vatRate)}</Fact>
       {unit.annexes.map((annex) => (
-        <LinkedLot key={annex.id} linked={annex} label={annex.price === 0 ? t`Includes` : t`Sold with`} />
+        <LinkedLot
+          key={annex.id}
+          linked={annex}
+          label={annex.price === 0 ? t`Includes` : t`Sold with`}
+          detachFrom={attaches ? unit.id : undefined}
+        />
       ))}
+      {extra > 0 && (
+        <Fact strong label={t`Total`}>
+          {format.money(unit.price + extra)}
+        </Fact>
+      )}
+      {attaches && <AttachButton home={unit} />}
       {home && <LinkedLot linked={{ ...home, price: 0 }} label={t`Sold with`} />}
     </Divided>
-  )
-}
-
-function LinkedLot({ label, linked }: { label: string; linked: Unit['annexes'][number] }) {
-  const { target } = useTheme()
-  const extra = linked.price > 0 ? ` · +${currentFormats().money(linked.price)}` : ''
-  return (
-    <Touchable
-      href={paths.unit(linked.id)}
-      feedback="fade"
-      style={{ minHeight: target, justifyContent: 'center' }}
-    >
-      <Fact label={label}>
-        <Text strong color="accent">{`${unitTypeLabel(linked.type)} ${linked.lot}`}</Text>
-        {extra}
-      </Fact>
-    </Touchable>
   )
 }

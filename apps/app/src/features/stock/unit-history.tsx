@@ -2,13 +2,15 @@ import { type SaleStep, saleSteps } from '@crm/domain/sales/steps'
 import type { UnitEvent } from '@crm/domain/stock/unit-contract'
 import { t } from '@lingui/core/macro'
 import { dayAndTime } from '../../data/dates'
-import { currentFormats } from '../../platform/language'
 import { Stack } from '../../ui/layout'
 import { Text } from '../../ui/text'
 import { stepLabel } from '../sales/labels'
 
-/** `events` come newest first. */
-export function UnitHistory({ events }: { events: UnitEvent[] }) {
+type Happening = UnitEvent & { kind: Exclude<UnitEvent['kind'], 'priceChanged'> }
+
+/** `events` come newest first. Prices have a history of their own. */
+export function UnitHistory({ events: all }: { events: UnitEvent[] }) {
+  const events = all.filter((event): event is Happening => event.kind !== 'priceChanged')
   if (events.length === 0) return null
   return (
     <Stack gap={12}>
@@ -25,12 +27,10 @@ export function UnitHistory({ events }: { events: UnitEvent[] }) {
   )
 }
 
-function eventText(event: UnitEvent, earlier: UnitEvent[]): string {
+function eventText(event: Happening, earlier: UnitEvent[]): string {
   switch (event.kind) {
     case 'edited':
       return t`Details edited`
-    case 'priceChanged':
-      return priceText(event)
     case 'planChanged':
       return t`Plan updated`
     case 'withheld':
@@ -55,12 +55,6 @@ function eventText(event: UnitEvent, earlier: UnitEvent[]): string {
         earlier.find(({ saleId, step }) => step && saleId === event.saleId)?.step,
       )
   }
-}
-
-function priceText({ fromPrice = 0, toPrice = 0 }: UnitEvent): string {
-  const from = currentFormats().money(fromPrice)
-  const to = currentFormats().money(toPrice)
-  return toPrice > fromPrice ? t`Price raised from ${from} to ${to}` : t`Price lowered from ${from} to ${to}`
 }
 
 function stepText(reached: SaleStep, previous: SaleStep | undefined): string {

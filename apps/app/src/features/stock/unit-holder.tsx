@@ -30,7 +30,8 @@ export function UnitHolder({ unit }: { unit: Unit }) {
     )
   }
   if (unit.reservationPending) return <Notice tone="amber" title={t`Reservation pending`} />
-  if (status === 'withheld') return <Notice tone="grey" text={t`This unit is withheld from sale.`} />
+  if (status === 'withheld')
+    return <Notice tone="grey" title={t`Withheld from sale`} text={unit.withheldReason ?? undefined} />
   if (unit.home && status === 'available')
     return <Notice tone="grey" text={t`This unit is sold only with its home.`} />
   return null

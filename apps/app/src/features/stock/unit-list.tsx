@@ -11,10 +11,12 @@ import { List } from '../../ui/list'
 import type { EmptyStateProps } from '../../ui/states'
 import type { Column } from '../../ui/table'
 import { Text } from '../../ui/text'
+import type { Ticks } from '../../ui/ticks'
 import {
   floorLabel,
   floorNumber,
   orientationLabel,
+  perM2Label,
   typeAndSurface,
   unitPriceLabel,
   unitTypeLabel,
@@ -28,14 +30,15 @@ export interface UnitListProps extends UnitSelection {
   /** Without it, the units of every project. */
   projectId?: string
   empty: EmptyStateProps
+  ticks?: Ticks<UnitSummary>
 }
 
 export const UnitList = observer(function UnitList({ search, projectId, ...props }: UnitListProps) {
-  const { query, sort, order } = search
+  const { sortedQuery: query, sort, order } = search
   const list = useList(
     listUnits,
     {
-      query: { ...query, projectId: projectId ?? query.projectId, sort, order },
+      query: { ...query, projectId: projectId ?? query.projectId },
     },
     { windowed: true },
   )
@@ -67,9 +70,9 @@ function UnitRow({ unit, withProject }: { unit: UnitSummary; withProject: boolea
   return (
     <Item
       title={withProject ? `${unit.lot} · ${unit.projectName}` : unit.lot}
-      detail={
-        unit.floor === null ? typeAndSurface(unit) : `${typeAndSurface(unit)} · ${floorLabel(unit.floor)}`
-      }
+      detail={[typeAndSurface(unit), unit.floor !== null && floorLabel(unit.floor), perM2Label(unit)]
+        .filter(Boolean)
+        .join(' · ')}
       trailing={
         <Stack style={{ alignItems: 'flex-end', paddingVertical: 8 }}>
           <Text strong>{unitPriceLabel(unit)}</Text>
@@ -94,14 +97,15 @@ function columns({
     { title: t`Type`, flex: 2, sort: 'type', cell: (unit) => unitTypeLabel(unit.type) },
     {
       title: t`Floor`,
-      flex: 2,
+      flex: 1.8,
       sort: 'floor',
       cell: ({ floor }) => (floor === null ? '' : floorNumber(floor)),
     },
     roomy && { title: t`Orientation`, flex: 3, cell: (unit) => orientationLabel(unit.orientation ?? '') },
-    { title: t`Surface`, flex: 2, sort: 'surfaceM2', right: true, cell: (unit) => area(unit.surfaceM2) },
+    { title: t`Surface`, flex: 2.2, sort: 'surfaceM2', right: true, cell: (unit) => area(unit.surfaceM2) },
     roomy && { title: t`Outdoor`, flex: 2, right: true, cell: (unit) => area(unit.outdoorM2) },
-    { title: t`Price`, flex: 3, sort: 'price', right: true, strong: true, cell: unitPriceLabel },
-    { title: t`Status`, flex: 3, right: true, cell: (unit) => <UnitStatusChip unit={unit} /> },
+    { title: t`Price`, flex: 2.8, sort: 'price', right: true, strong: true, cell: unitPriceLabel },
+    (roomy || !withProject) && { title: t`Per m²`, flex: 2.5, right: true, cell: perM2Label },
+    { title: t`Status`, flex: 3.1, right: true, cell: (unit) => <UnitStatusChip unit={unit} /> },
   ]
 }

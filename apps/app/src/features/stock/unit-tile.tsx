@@ -5,6 +5,7 @@ import { paths } from '../../data/paths'
 import { keptStyle } from '../../ui/kept-style'
 import { Text } from '../../ui/text'
 import { makeStyles, radius, useTheme } from '../../ui/theme'
+import { asCheckbox, TickMark, type TickState } from '../../ui/ticks'
 import { Touchable } from '../../ui/touchable'
 import { typeAndSurface, unitPriceLabel, unitStatusLabel, unitStatusTone } from './labels'
 import { readUnitAhead, type UnitSelection } from './unit-selection'
@@ -13,19 +14,33 @@ interface UnitTileProps extends Pick<UnitSelection, 'onSelect'> {
   unit: UnitSummary
   width: number
   selected: boolean
+  tick?: TickState
+  onToggle?: (unit: UnitSummary) => void
 }
 
 /** Memoized, as a screen has dozens and selecting one changes two. */
-export const UnitTile = memo(function UnitTile({ unit, width, selected, onSelect }: UnitTileProps) {
+export const UnitTile = memo(function UnitTile({
+  unit,
+  width,
+  selected,
+  onSelect,
+  tick,
+  onToggle,
+}: UnitTileProps) {
   const styles = useStyles()
   const tone = unitStatusTone[unit.status]
   const backgroundColor = useTheme().colors.tones[tone].tint
+  const pressing = tick
+    ? asCheckbox(tick, () => onToggle?.(unit))
+    : {
+        href: paths.unit(unit.id),
+        onPress: onSelect && (() => onSelect(unit)),
+        onPointerDown: () => readUnitAhead(unit),
+        'aria-current': selected,
+      }
   return (
     <Touchable
-      href={paths.unit(unit.id)}
-      onPress={onSelect && (() => onSelect(unit))}
-      onPointerDown={() => readUnitAhead(unit)}
-      aria-current={selected}
+      {...pressing}
       feedback="fade"
       style={[styles.tile, { width }, unit.status === 'withheld' ? styles.withheld : filled(backgroundColor)]}
     >
@@ -43,7 +58,12 @@ export const UnitTile = memo(function UnitTile({ unit, width, selected, onSelect
       <Text size="small" color={tone}>
         {unitPriceLabel(unit)}
       </Text>
-      {selected && <View style={styles.outline} />}
+      {tick && (
+        <View style={styles.tick}>
+          <TickMark tick={tick} />
+        </View>
+      )}
+      {(selected || tick === 'on') && <View style={styles.outline} />}
     </Touchable>
   )
 })
@@ -61,6 +81,7 @@ const useStyles = makeStyles(({ colors }) => ({
     alignItems: 'baseline',
     columnGap: 4,
   },
+  tick: { position: 'absolute', right: 8, bottom: 7 },
   outline: {
     position: 'absolute',
     inset: -3,

@@ -1,11 +1,15 @@
 import type { Option } from '@crm/domain/options/contract'
+import { getUnitSheet } from '@crm/domain/stock/price-contract'
 import type { Unit } from '@crm/domain/stock/unit-contract'
 import { t } from '@lingui/core/macro'
 import Pencil from 'lucide-react-native/icons/pencil'
+import Printer from 'lucide-react-native/icons/printer'
 import Trash from 'lucide-react-native/icons/trash-2'
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus'
 import { type ReactNode, useState } from 'react'
+import { useFile } from '../../data/actions'
 import { paths } from '../../data/paths'
+import { currentLanguage } from '../../platform/language'
 import { Button, type ButtonProps } from '../../ui/button'
 import { ActionMenu } from '../../ui/menu'
 import { ExtendOptionDialog } from '../options/extend-option-dialog'
@@ -21,6 +25,7 @@ import { DeleteUnitDialog } from './delete-unit-dialog'
 export function useUnitActions(unit: Unit, onDeleted: () => void) {
   const [dialog, setDialog] = useState<ReactNode>(null)
   const close = () => setDialog(null)
+  const sheet = useFile(getUnitSheet)
   const { option, actions } = unit
 
   const onOption = (action: Option['actions'][number], label: string, Dialog: typeof ReleaseOptionDialog) =>
@@ -58,7 +63,13 @@ export function useUnitActions(unit: Unit, onDeleted: () => void) {
   const handOver = onOption('handOver', t`Hand over`, HandOverDialog)
   const menu = (
     <ActionMenu
+      pending={sheet.pending}
       actions={[
+        {
+          label: t`Unit sheet (PDF)`,
+          icon: Printer,
+          onPress: () => sheet.open({ params: { id: unit.id }, query: { language: currentLanguage() } }),
+        },
         handOver && { ...handOver, writes: true, icon: UserRoundPlus },
         actions.includes('edit') && { label: t`Edit`, icon: Pencil, href: paths.editUnit(unit.id) },
         actions.includes('delete') && {

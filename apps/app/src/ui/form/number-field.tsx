@@ -1,4 +1,5 @@
 import { parseCents } from '@crm/domain/money'
+import { parseDecimal, parseFloor } from '@crm/domain/typed/numbers'
 import { t } from '@lingui/core/macro'
 import { useState } from 'react'
 import { type FieldValues, useController } from 'react-hook-form'
@@ -9,7 +10,7 @@ import { Input, type InputProps } from './input'
 const KINDS = {
   money: { read: parseCents, write: (cents: number) => currentFormats().money(cents), inputMode: 'decimal' },
   decimal: {
-    read: (typed: string) => (/^\d+([.,]\d{0,2})?$/.test(typed) ? Number(typed.replace(',', '.')) : null),
+    read: parseDecimal,
     write: (value: number) =>
       currentFormats()
         .number(value)
@@ -21,6 +22,8 @@ const KINDS = {
     write: String,
     inputMode: 'numeric',
   },
+  // The full keyboard, for `RDC` and for the minus sign that an iPhone's number pad lacks.
+  floor: { read: parseFloor, write: String, inputMode: 'text' },
 } as const
 
 interface NumberInputProps extends Omit<InputProps, 'value'> {
@@ -52,11 +55,13 @@ export function NumberInput({ kind, value, onChange, onBlur, error, ...input }: 
     money: t`Enter an amount like 245,000 or 245,000.50.`,
     decimal: t`Enter a number with two decimals at most.`,
     integer: t`Enter a whole number.`,
+    floor: t`Enter a floor like 2, R+1, RDC or -1.`,
   }[kind]
   return (
     <Input
       inputMode={inputMode}
       autoComplete="off"
+      autoCorrect={false}
       selectTextOnFocus
       {...input}
       value={typed && Object.is(typed.value, value) ? typed.text : written}

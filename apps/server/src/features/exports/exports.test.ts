@@ -103,7 +103,7 @@ test('the price list holds what is available, with each home’s annexes in its 
   await addParking({ lot: 'P1', homeId: (await addUnit(project, { lot: 'B|*2*', building: 'B' })).id })
   const [page] = await pagesOf(await staff.get(`/projects/${project.id}/price-list`))
   expect(page).toContain(
-    'Bâtiment B Lot Type Étage Surface Extérieur Exposition Prix B|*2* + P1 T3 1 63 m² 315 000 €',
+    'Bâtiment B Lot Type Étage Comprend Surface Prix TTC B|*2* T3 1 Parking P1 63 m² 315 000 €',
   )
   expect(page).not.toMatch(/A1|HIDDEN/)
 })
@@ -119,4 +119,34 @@ test('a unit’s sheet is one page with its plan, and names no buyer', async () 
   const pages = await pagesOf(await sheetWith(await pdfSaying('Living room')))
   expect(pages).toEqual([expect.stringMatching(/^Lot A1 .*€300,000.*Living room/)])
   expect(pages[0]).not.toContain('Lefèvre')
+})
+
+test('each page of a long price list has its building and its headings', async () => {
+  const { staff, addProject, addUnit } = await newSalesOffice()
+  const project = await addProject()
+  for (let lot = 1; lot <= 40; lot++) await addUnit(project, { lot: `B${lot}`, building: 'B' })
+  const pages = await pagesOf(await staff.get(`/projects/${project.id}/price-list?language=en`))
+  const headed = expect.stringContaining('Building B Lot Type Floor Surface Price B')
+  expect(pages).toEqual([headed, headed])
+  expect(pages.join(' ').match(/€300,000/g)).toHaveLength(40)
+})
+
+test.each([4, 30])('a sheet stays one page with the longest names and %i annexes', async (count) => {
+  const { staff, addProject, addUnit } = await newSalesOffice()
+  const project = await addProject({ name: 'W'.repeat(120), city: 'W'.repeat(120) })
+  const home = await addUnit(project, {
+    lot: 'W'.repeat(30),
+    building: 'W'.repeat(40),
+    orientation: 'W'.repeat(40),
+    outdoorM2: 9,
+  })
+  for (let rank = 0; rank < count; rank++)
+    await addUnit(project, {
+      lot: String(rank).padEnd(30, 'W'),
+      type: 'parking',
+      price: 1000_00,
+      homeId: home.id,
+    })
+  const pages = await pagesOf(await staff.get(`/units/${home.id}/sheet?language=en`))
+  expect(pages).toEqual([expect.stringContaining(`Total price with VAT: €${300 + count},000`)])
 })

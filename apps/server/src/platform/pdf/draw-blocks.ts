@@ -1,18 +1,18 @@
-import { type Block, type Cell, plain, type Run } from './blocks.ts'
+import { type Block, plain, type Run } from './blocks.ts'
+import { columnWidths, drawTable, tableHeight } from './draw-table.ts'
+import { BODY, INK, keepTogether, MARGIN, type Pdf, WIDTH } from './page.ts'
 
-type Pdf = PDFKit.PDFDocument
+export { INK, MARGIN, WIDTH }
 
-export const MARGIN = 62
-export const WIDTH = 595.28 - 2 * MARGIN
-export const INK = { text: '#1B2321', muted: '#5C6663', accent: '#123F3A', tint: '#E2EBE8', line: '#C9C7BE' }
-
-const BODY = 10.5
-const CELL_PADDING = { x: 8, y: 5 }
 const BOX = { gap: 14, roomToSign: 64, padding: 10 }
 const BOX_WIDTH = (WIDTH - BOX.gap) / 2
 const BOX_TEXT = { size: 9.5, width: BOX_WIDTH - 2 * BOX.padding }
 
-export function drawBlocks(pdf: Pdf, blocks: Block[]): void {
+type Table = Extract<Block, { kind: 'table' }>
+type LaidOut = Exclude<Block, Table> | (Table & { widths: number[]; heading?: Run[] })
+
+export function drawBlocks(pdf: Pdf, parsed: Block[]): void {
+  const blocks = layOut(pdf, parsed)
   for (const [index, block] of blocks.entries()) {
     if (block.kind === 'heading')
       keepTogether(pdf, 40 + heightUnderHeading(pdf, blocks.slice(index + 1, index + 3)))
@@ -21,9 +21,37 @@ export function drawBlocks(pdf: Pdf, blocks: Block[]): void {
   }
 }
 
-function draw(pdf: Pdf, block: Block): void {
+/** Tables with the same headings share their columns, so that they line up from one section to the next. */
+function layOut(pdf: Pdf, blocks: Block[]): LaidOut[] {
+  const headingsOf = ({ rows }: Table) => JSON.stringify(rows[0])
+  const alike = Map.groupBy(
+    blocks.filter((block) => block.kind === 'table'),
+    headingsOf,
+  )
+  const widths = new Map(
+    Array.from(alike, ([key, tables]) => [
+      key,
+      columnWidths(
+        pdf,
+        tables.flatMap(({ rows }) => rows),
+      ),
+    ]),
+  )
+  return blocks.map((block, index) => {
+    if (block.kind !== 'table') return block
+    const above = blocks[index - 1]
+    return {
+      ...block,
+      widths: widths.get(headingsOf(block)) ?? [],
+      heading: above?.kind === 'heading' ? above.runs : undefined,
+    }
+  })
+}
+
+function draw(pdf: Pdf, block: LaidOut): void {
   pdf.font('regular').fontSize(BODY).fillColor(INK.text)
-  if (block.kind === 'table') return drawTable(pdf, block.rows)
+  if (block.kind === 'table')
+    return drawTable(pdf, block, () => block.heading && draw(pdf, { kind: 'heading', runs: block.heading }))
   if (block.kind === 'signatures') return drawBoxes(pdf, block.boxes)
   if (block.kind === 'title') {
     pdf.font('strong').fontSize(24).fillColor(INK.accent).text(plain(block.runs))
@@ -66,26 +94,6 @@ function drawRuns(pdf: Pdf, runs: Run[], { x, y, width }: { x: number; y: number
   }
 }
 
-function drawTable(pdf: Pdf, rows: Cell[][]): void {
-  for (const [index, cells] of rows.entries()) {
-    const height = rowHeight(pdf, cells)
-    keepTogether(pdf, index === 0 ? Math.min(heightOf(pdf, { kind: 'table', rows }), 240) : height)
-    const { y } = pdf
-    const width = WIDTH / cells.length
-    if (index === 0) pdf.rect(MARGIN, y, WIDTH, height).fill(INK.tint)
-    else pdf.rect(MARGIN, y + height, WIDTH, 0.5).fill(INK.line)
-    for (const [column, { runs, right }] of cells.entries()) {
-      pdf.font(index === 0 ? 'strong' : (runs[0]?.font ?? 'regular')).fillColor(INK.text)
-      pdf.text(plain(runs), MARGIN + column * width + CELL_PADDING.x, y + CELL_PADDING.y, {
-        width: width - 2 * CELL_PADDING.x,
-        align: right ? 'right' : 'left',
-      })
-    }
-    pdf.y = y + height
-  }
-  pdf.y += 10
-}
-
 function drawBoxes(pdf: Pdf, boxes: Run[][]): void {
   const height = boxHeight(pdf, boxes)
   let top = pdf.y
@@ -111,27 +119,17 @@ function boxHeight(pdf: Pdf, boxes: Run[][]): number {
 }
 
 /** A heading stays with the start of its section, and with the table or the boxes that its first sentence brings in. */
-function heightUnderHeading(pdf: Pdf, [first, second]: Block[]): number {
+function heightUnderHeading(pdf: Pdf, [first, second]: LaidOut[]): number {
   if (!first) return 0
   const bringsIn = second?.kind === 'signatures' || second?.kind === 'table'
   const height = heightOf(pdf, first) + (bringsIn ? heightOf(pdf, second) : 0)
   return Math.min(height, first.kind === 'paragraph' && !bringsIn ? 5 * BODY : 300)
 }
 
-function heightOf(pdf: Pdf, block: Block): number {
+function heightOf(pdf: Pdf, block: LaidOut): number {
   pdf.font('regular').fontSize(BODY)
-  if (block.kind === 'table') return block.rows.reduce((total, cells) => total + rowHeight(pdf, cells), 0)
+  if (block.kind === 'table') return tableHeight(pdf, block)
   if (block.kind === 'signatures')
     return Math.ceil(block.boxes.length / 2) * (boxHeight(pdf, block.boxes) + BOX.gap)
   return pdf.heightOfString(plain(block.runs), { width: WIDTH })
-}
-
-function rowHeight(pdf: Pdf, cells: Cell[]): number {
-  const width = WIDTH / cells.length - 2 * CELL_PADDING.x
-  pdf.font('strong')
-  return Math.max(...cells.map(({ runs }) => pdf.heightOfString(plain(runs), { width }))) + 2 * CELL_PADDING.y
-}
-
-function keepTogether(pdf: Pdf, height: number): void {
-  if (pdf.y + height > pdf.page.maxY()) pdf.addPage().fillColor(INK.text)
 }

@@ -5,8 +5,34 @@ export function asPlainText(value: string): string {
     .replace(/[^\p{Letter}\d]/gu, (character) => `&#${character.codePointAt(0)};`)
 }
 
-/** A table of plain text whose last column holds amounts. */
+export interface TableColumn<Row> {
+  heading: string
+  cell: (row: Row) => string
+  right?: boolean
+  strong?: boolean
+}
+
+/** A table of plain text. */
+export function markdownColumns<Row>(columns: TableColumn<Row>[], rows: Row[]): string {
+  const line = (write: (column: TableColumn<Row>) => string) => `|${columns.map(write).join('|')}|`
+  return [
+    line(({ heading }) => asPlainText(heading)),
+    line(({ right }) => (right ? '-:' : '-')),
+    ...rows.map((row) =>
+      line(({ cell, strong }) => {
+        const text = asPlainText(cell(row))
+        return strong && text ? `**${text}**` : text
+      }),
+    ),
+  ].join('\n')
+}
+
+/** A table of rows that are already worded, whose last column holds amounts. */
 export function markdownTable(headings: string[], rows: string[][]): string {
-  const line = (cells: string[]) => `|${cells.map(asPlainText).join('|')}|`
-  return [line(headings), `${'|-'.repeat(headings.length)}:|`, ...rows.map(line)].join('\n')
+  const columns = headings.map((heading, rank) => ({
+    heading,
+    cell: (row: string[]) => row[rank] ?? '',
+    right: rank === headings.length - 1,
+  }))
+  return markdownColumns(columns, rows)
 }

@@ -3,9 +3,9 @@ import { listUnits, type Unit, type unitFields } from '@crm/domain/stock/unit-co
 import { compassPoints, homeTypes, isAnnex, unitTypes } from '@crm/domain/stock/units'
 import { t } from '@lingui/core/macro'
 import { type Control, useWatch } from 'react-hook-form'
-import { Platform } from 'react-native'
 import type { z } from 'zod'
 import { useList } from '../../../data/queries'
+import { CheckField } from '../../../ui/form/choice-field'
 import { NumberField } from '../../../ui/form/number-field'
 import { SelectField } from '../../../ui/form/select-field'
 import { TextField } from '../../../ui/form/text-field'
@@ -19,9 +19,6 @@ interface UnitFieldsProps {
   project: Project
   unit?: Unit
 }
-
-// An iPhone's number pad has no minus sign, which basements need.
-const FLOOR_KEYPAD = Platform.OS === 'android' ? 'numeric' : 'text'
 
 export function UnitFields({ control, project, unit }: UnitFieldsProps) {
   const type = useWatch({ control, name: 'type' })
@@ -54,8 +51,7 @@ export function UnitFields({ control, project, unit }: UnitFieldsProps) {
         <NumberField
           control={control}
           name="floor"
-          kind="integer"
-          inputMode={FLOOR_KEYPAD}
+          kind="floor"
           label={t`Floor`}
           placeholder={t`0 for ground`}
         />
@@ -87,6 +83,28 @@ export function UnitFields({ control, project, unit }: UnitFieldsProps) {
             { value: null, label: t`Not given` },
             ...orientations.map((value) => ({ value, label: orientationLabel(value) })),
           ]}
+        />
+      )}
+    </>
+  )
+}
+
+export function WithholdFields({ control }: Pick<UnitFieldsProps, 'control'>) {
+  const withheld = useWatch({ control, name: 'withheld' })
+  return (
+    <>
+      <CheckField
+        control={control}
+        name="withheld"
+        label={t`Withhold from sale`}
+        hint={t`Nobody can take it, and partners do not see it.`}
+      />
+      {withheld && (
+        <TextField
+          control={control}
+          name="withheldReason"
+          label={t`Reason`}
+          hint={t`Optional. Only the team sees it.`}
         />
       )}
     </>

@@ -11,10 +11,9 @@ import type { PickedFile } from '../../../platform/files'
 import { toast } from '../../../platform/toast'
 import { Button } from '../../../ui/button'
 import { Card } from '../../../ui/card'
-import { CheckField } from '../../../ui/form/choice-field'
 import { FormScreen } from '../../../ui/form/form-screen'
 import { PlanField } from './plan-field'
-import { UnitFields, type UnitValues } from './unit-fields'
+import { UnitFields, type UnitValues, WithholdFields } from './unit-fields'
 
 interface UnitFormProps {
   project: Project
@@ -102,12 +101,7 @@ export function UnitForm({ project, unit: given, onSaved }: UnitFormProps) {
             setPlanError(undefined)
           }}
         />
-        <CheckField
-          control={form.control}
-          name="withheld"
-          label={t`Withhold from sale`}
-          hint={t`Nobody can take it, and partners do not see it.`}
-        />
+        <WithholdFields control={form.control} />
       </Card>
     </FormScreen>
   )
