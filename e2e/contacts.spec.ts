@@ -1,5 +1,5 @@
 import { addContact, expect, reservation, signIn, test } from './support/fixtures.ts'
-import { button, dialog, field, fromMenu, link, shown } from './support/screen.ts'
+import { button, dialog, field, link, shown } from './support/screen.ts'
 
 test('acceptance check 12: deleting a contact who is linked to a sale is refused, with the reason', async ({
   page,
@@ -10,7 +10,10 @@ test('acceptance check 12: deleting a contact who is linked to a sale is refused
   await signIn(page, org.admin)
   await page.goto('/contacts')
   await link(page, /Hélène Lefèvre/).click()
-  await fromMenu(page, 'Delete contact')
+  // At a desk the list has a menu too, before the contact's.
+  await button(page, 'Edit contact').waitFor()
+  await button(page, 'More actions').last().click()
+  await button(page, 'Delete contact').click()
   await button(dialog(page), 'Delete').click()
   await expect(dialog(page).getByRole('alert')).toHaveText(
     'This contact is linked to a sale, so it cannot be deleted.',

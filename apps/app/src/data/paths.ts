@@ -23,6 +23,7 @@ export const paths = {
   correctSale: (unitId: string, saleId: string) => `/units/${unitId}/reserve?saleId=${saleId}`,
   contacts: '/contacts',
   importContacts: '/contacts/import',
+  duplicates: '/contacts/duplicates',
   contact: (id: string) => `/contacts/${id}`,
   sales: '/sales',
   options: '/sales?tab=options',

@@ -29,6 +29,9 @@ export async function pickFile(contentTypes: string[]): Promise<PickedFile | nul
   return (await pickFiles(contentTypes, { multiple: false }))[0] ?? null
 }
 
+/** The picker has already copied it. */
+export const copyOf = (file: PickedFile): Promise<PickedFile> => Promise.resolve(file)
+
 export async function fileOfText(name: string, text: string): Promise<PickedFile> {
   const contentType = 'text/plain'
   const file = new File(

@@ -16,6 +16,11 @@ export async function pickFile(contentTypes: string[]): Promise<PickedFile | nul
   return (await pickFiles(contentTypes, { multiple: false }))[0] ?? null
 }
 
+/** For a file that is sent twice: a browser refuses to send one that was saved again since it was picked. */
+export async function copyOf(file: PickedFile): Promise<PickedFile> {
+  return { ...file, content: new Blob([await file.content.arrayBuffer()]) }
+}
+
 export function fileOfText(name: string, text: string): Promise<PickedFile> {
   return Promise.resolve(asPicked(new File([text], name, { type: 'text/plain' })))
 }

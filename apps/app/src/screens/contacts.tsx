@@ -1,11 +1,11 @@
 import { t } from '@lingui/core/macro'
 import Plus from 'lucide-react-native/icons/plus'
-import { useState } from 'react'
-import { AddressBookButton } from '../features/contacts/address-book-button'
+import { useRef, useState } from 'react'
 import { ContactDialog } from '../features/contacts/contact-dialog'
-import { ContactList } from '../features/contacts/contact-list'
+import { type ContactFilters, ContactList } from '../features/contacts/contact-list'
 import { ContactNotices } from '../features/contacts/contact-notices'
 import { ContactPanel } from '../features/contacts/contact-panel'
+import { ContactListActions } from '../features/contacts/list-actions'
 import { Button } from '../ui/button'
 import { Screen } from '../ui/screen'
 import { useTheme } from '../ui/theme'
@@ -14,6 +14,7 @@ import type { ScreenProps } from './params'
 export default function ContactsScreen({ route, navigation }: ScreenProps<'Contacts'>) {
   const { wide } = useTheme()
   const [adding, setAdding] = useState(false)
+  const filters = useRef<ContactFilters>(null)
   const selectedId = wide ? route.params?.selected : undefined
   const select = (selected?: string) => navigation.setParams({ selected })
 
@@ -27,7 +28,7 @@ export default function ContactsScreen({ route, navigation }: ScreenProps<'Conta
     <Screen
       title={t`Contacts`}
       scroll={false}
-      actions={<AddressBookButton />}
+      actions={<ContactListActions roomy={wide && !selectedId} filters={() => filters.current ?? {}} />}
       buttons={
         <Button
           kind="primary"
@@ -41,7 +42,12 @@ export default function ContactsScreen({ route, navigation }: ScreenProps<'Conta
       aside={selectedId && <ContactPanel key={selectedId} contactId={selectedId} onClose={() => select()} />}
     >
       <ContactNotices />
-      <ContactList selectedId={selectedId} onSelect={show} onAdd={() => setAdding(true)} />
+      <ContactList
+        filtersRef={filters}
+        selectedId={selectedId}
+        onSelect={show}
+        onAdd={() => setAdding(true)}
+      />
       {adding && <ContactDialog onSaved={show} onClose={() => setAdding(false)} />}
     </Screen>
   )

@@ -1,11 +1,16 @@
 import { t } from '@lingui/core/macro'
 import { paths } from '../data/paths'
-import { Screen } from '../ui/screen'
+import { ImportFlow } from '../features/imports/import-flow'
+import { contactsImport } from '../features/imports/kinds'
+import type { ScreenProps } from './params'
 
-export default function ImportContactsScreen() {
+export default function ImportContactsScreen({ navigation }: ScreenProps<'ImportContacts'>) {
   return (
-    <Screen title={t`Import contacts`} back={{ label: t`Contacts`, href: paths.contacts }}>
-      {null}
-    </Screen>
+    <ImportFlow
+      kind={contactsImport()}
+      title={t`Import contacts`}
+      back={{ label: t`Contacts`, href: paths.contacts }}
+      onDone={() => navigation.popTo('Contacts')}
+    />
   )
 }

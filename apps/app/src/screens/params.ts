@@ -24,6 +24,7 @@ export type ScreenParams = {
   EditUnit: { unitId: string }
   Contacts: { selected?: string } | undefined
   ImportContacts: undefined
+  Duplicates: undefined
   Contact: { contactId: string }
   Sales: { tab?: DealsTab } | undefined
   Sale: { saleId: string; tab?: SaleTab }

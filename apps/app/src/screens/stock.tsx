@@ -6,6 +6,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal'
 import { useMe } from '../data/me'
 import { paths } from '../data/paths'
 import { useList } from '../data/queries'
+import { FirstRun } from '../features/onboarding/first-run'
 import { QuotaNotice } from '../features/options/quota-notice'
 import { noProjects } from '../features/stock/no-projects'
 import { ProjectCard } from '../features/stock/project-card'
@@ -39,6 +40,7 @@ export default function StockScreen() {
     <Screen title={t`Stock`} actions={projects.length > 0 && actions}>
       <QuotaNotice linked />
       {projects.length === 0 && <ListState list={list} empty={noProjects(role)} />}
+      {role === 'admin' && list.items && <FirstRun projects={list.items} />}
       <Grid gap={wide ? 16 : 12} minWidth={400}>
         {projects.map((project) => (
           <ProjectCard key={project.id} project={project} />

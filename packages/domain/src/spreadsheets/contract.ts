@@ -61,6 +61,7 @@ const importResult = z.object({
       field: z.string().nullable(),
       code: z.enum(lineErrorCodes),
       value: z.string(),
+      name: z.string().optional(),
       otherLine: z.int().optional(),
     }),
   ),

@@ -41,7 +41,10 @@ export interface LineError {
   column: string
   field: string | null
   code: LineErrorCode
+  /** The cell, when it could not be read. */
   value: string
+  /** The lot number or the contact's name, when the line was read and then refused. */
+  name?: string
   otherLine?: number
 }
 

@@ -15,6 +15,7 @@ import { api } from '../api'
 import { CONTACTS } from '../offline/snapshots'
 import { SnapshotSync } from '../offline/sync'
 import { session } from '../session'
+import { tellImportProgress } from './import-progress'
 import { refresh } from './refresh'
 
 const TICK_MS = 30_000
@@ -44,6 +45,7 @@ export class LiveUpdates {
       refresh('inbox', 'sales')
       onNotification(payload)
     })
+    own.on('progress', ({ share }: ChannelEvents['progress']) => tellImportProgress(share))
     // The channel replays nothing, so each join reads everything again.
     own.join().receive('ok', () => this.#catchUp({ atOnce: true }))
     // The client would retry a spent token for ever. This call renews it, or signs the user out.

@@ -4,7 +4,7 @@ import type { SortOrder } from '@crm/domain/route'
 import { t } from '@lingui/core/macro'
 import Users from 'lucide-react-native/icons/users'
 import { observer } from 'mobx-react-lite'
-import { useMemo } from 'react'
+import { type Ref, useImperativeHandle, useMemo } from 'react'
 import { dayOfMoment, shortDay } from '../../data/dates'
 import { useFilters } from '../../data/filters'
 import { useMe } from '../../data/me'
@@ -22,22 +22,30 @@ import { OwnerToggle } from '../accounts/owner-toggle'
 import { howToReach } from './labels'
 
 interface ContactListProps {
+  /** Lets an export read the filters, without the whole screen being drawn at each letter typed. */
+  filtersRef: Ref<ContactFilters>
   selectedId?: string
   onSelect?: (contact: ContactSummary) => void
   onAdd: () => void
 }
 
-interface Filters {
+export interface ContactFilters {
   q: string
   owner: 'mine' | 'all'
   sort: ContactSort
   order: SortOrder
 }
 
-export const ContactList = observer(function ContactList({ selectedId, onSelect, onAdd }: ContactListProps) {
+export const ContactList = observer(function ContactList({
+  filtersRef,
+  selectedId,
+  onSelect,
+  onAdd,
+}: ContactListProps) {
   const { wide } = useTheme()
   const team = useMe().role !== 'partner'
-  const [filters, change] = useFilters<Filters>({ q: '', owner: 'all', sort: 'name', order: 'asc' })
+  const [filters, change] = useFilters<ContactFilters>({ q: '', owner: 'all', sort: 'name', order: 'asc' })
+  useImperativeHandle(filtersRef, () => filters, [filters])
   const list = useList(listContacts, { query: filters }, { windowed: true })
   const roomy = selectedId === undefined
 

@@ -29,7 +29,7 @@ export class Plan {
 
   reject({ sheet, line }: Place, name: string, { field, code, otherLine }: Fault): void {
     const column = this.#table.columns.find((each) => each.field === field)?.heading ?? field
-    this.#errors.push({ sheet, line, column, field, code, value: name, otherLine })
+    this.#errors.push({ sheet, line, column, field, code, value: '', name, otherLine })
   }
 
   accept(

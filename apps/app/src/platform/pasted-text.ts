@@ -1,0 +1,2 @@
+/** A phone pastes into a field only. */
+export function usePastedText(_onPaste: (text: string) => void, _enabled: boolean): void {}
