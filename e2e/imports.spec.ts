@@ -127,7 +127,7 @@ test('an old .xls and wrong lines are explained, and the good lines can go in al
 
   await drop(page, 'grille.csv', sample('grid-with-errors.csv'))
   await expect(page.getByRole('main')).toContainText(
-    /already on line 2.*Line 3.*This value is needed.*Line 4.*Write Studio, T1 to T6.*Line 5/,
+    /already on line 2.*Line 3.*Write one amount in euros.*Line 4.*Write Studio, T1 to T6.*Line 5/,
   )
   await button(page, /^Import \d units? and leave out 3 lines$/).click()
   await expect.poll(units).toEqual(['A01'])

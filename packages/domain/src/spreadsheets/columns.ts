@@ -2,6 +2,7 @@ export const gridColumns = [
   'lot',
   'building',
   'type',
+  'nature',
   'floor',
   'surfaceM2',
   'outdoorM2',

@@ -6,6 +6,7 @@ export function gridColumnLabels(): Record<GridColumn, string> {
     lot: t`Lot`,
     building: t`Building`,
     type: t`Type`,
+    nature: t`Kind (house, parking…)`,
     floor: t`Floor`,
     surfaceM2: t`Surface`,
     outdoorM2: t`Outdoor surface`,

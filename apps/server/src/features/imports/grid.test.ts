@@ -264,3 +264,13 @@ test('the importer’s screen hears the progress, and the others’ that the sto
   )
   expect(await other.settled()).toEqual([{ event: 'changed', subject: 'stock' }])
 })
+
+test('a reservation date keeps a unit off the market, and a parking priced in thousands is refused', async () => {
+  const { load, unit, faults } = await emptyProject()
+  await load(`${HEAD};Date résa\nA1;T2;1;44;200000;04/03/2026`)
+  expect(await unit('A1')).toMatchObject({
+    status: 'withheld',
+    withheldReason: expect.stringMatching(/^R[eé]serv/),
+  })
+  expect(await faults(`${HEAD}\nP1;Parking;-1;;15\nP2;Parking;-1;;1`)).toEqual(['2 Prix price_too_low'])
+})

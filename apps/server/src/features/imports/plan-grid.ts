@@ -21,14 +21,16 @@ import { Directory, type Entry } from './directory.ts'
 import { type PlannedSale, planStanding } from './plan-standing.ts'
 import { eachInTurn, type Fault, Plan } from './plan.ts'
 import { loadStock, type StoredUnit } from './project-stock.ts'
+import { buildingIn } from './reading/find-header.ts'
 import type { GridLine } from './reading/grid-lines.ts'
 import type { Place, Table } from './reading/read-table.ts'
 
 type PlannedUnit = UnitValues & { id: string }
 type Stock = Awaited<ReturnType<typeof loadStock>>
 
-/** A home under €1,000 was surely priced in thousands. */
-const LOWEST_PRICE = 1000_00
+/** A parking is sometimes given away, or sold for a token euro. */
+const seemsInThousands = ({ type, price }: PlannedUnit) =>
+  isAnnex(type) ? price > 1_00 && price < 100_00 : price < 1000_00
 
 export async function planGrid(
   reader: Reader,
@@ -61,7 +63,7 @@ export async function planGrid(
     if (line.home && (!home || isAnnex(home.type))) return { field: 'home', code: 'home_unknown' }
     const unit = withLine(before, line, home)
     const fault =
-      faultOfValues(unit, line) ?? faultOfEdit(stock, before, unit, { home, repriceHeld, now: reader.now })
+      faultOfValues(unit, before) ?? faultOfEdit(stock, before, unit, { home, repriceHeld, now: reader.now })
     if (fault) return fault
 
     const standing = unit.homeId
@@ -128,13 +130,15 @@ function withLine(before: StoredUnit | undefined, { unit }: GridLine, home?: Pla
     before ? valuesOfUnit(before) : blank,
     unit,
     identity,
+    // `Bâtiment A` is read as `A`, which is no change.
+    before?.building && buildingIn(before.building) === unit.building && { building: before.building },
     home && { homeId: home.id },
   ) as PlannedUnit
 }
 
-function faultOfValues(unit: PlannedUnit, line: GridLine): Fault | undefined {
+function faultOfValues(unit: PlannedUnit, before?: StoredUnit): Fault | undefined {
   const [fault] = faultsOf(newUnit.safeParse(unit, parseOptions).error)
-  const tooLow = !isAnnex(unit.type) && line.unit.price !== undefined && unit.price < LOWEST_PRICE
+  const tooLow = unit.price !== before?.price && seemsInThousands(unit)
   return fault ?? (tooLow ? { field: 'price', code: 'price_too_low' } : undefined)
 }
 

@@ -25,6 +25,7 @@ interface Circumstances {
 }
 
 const HELD: UnitStatus[] = ['optioned', 'reserved', 'sold', 'delivered']
+const RESERVED = { en: 'Reserved', fr: 'Réservé' }
 const NO_BUYER = { en: 'the file names no buyer', fr: 'sans acquéreur dans le fichier' }
 
 const fault = (field: GridColumn, code: LineErrorCode) => ({ fault: { field, code } })
@@ -36,7 +37,7 @@ export function planStanding(
   around: Circumstances,
 ): Standing {
   const hasBuyer = nameKey(line.buyer) !== ''
-  const status = line.status ?? (hasBuyer ? statusByDates(line, around.today) : undefined)
+  const status = line.status ?? (hasBuyer || line.reservedOn ? statusByDates(line, around.today) : undefined)
   if (!status) return {}
   const wasSoldToThem = (live: boolean) =>
     stored?.buyers.some((buyer) => buyer.live === live && isAlike(buyer, line.buyer))
@@ -52,7 +53,9 @@ export function planStanding(
   if (status === 'withheld' || status === 'optioned' || !hasBuyer) {
     if (stored?.withheld) return {}
     const reason =
-      HELD.indexOf(status) > 0 ? `${line.statusText}, ${NO_BUYER[around.language]}` : line.statusText
+      HELD.indexOf(status) > 0
+        ? `${line.statusText ?? RESERVED[around.language]}, ${NO_BUYER[around.language]}`
+        : line.statusText
     return { withheld: true, withheldReason: line.unit.withheldReason ?? reason }
   }
   return wasSoldToThem(false) ? fault('status', 'sale_cancelled') : planSale(line, status, price, around)

@@ -5,7 +5,7 @@ import type { Cell, Sheet } from './read-sheets.ts'
 export const HEADER_WITHIN = 30
 
 const SUBHEADING = /^(ht|ttc|hab|habitable)\b/i
-const BUILDING = /^(?:b[aâ]timent|b[aâ]t|immeuble|building|block?)[\s.:]+(\S+)$/i
+const BUILDING = /^(?:b[aâ]timent|b[aâ]t|immeuble|building|block?)[\s.:]+(\S.*)$/i
 
 /** The row that names the most known columns, or failing that the first of the fullest. */
 export function headerIndex(rows: Cell[][], known: Headings<string>): number {
@@ -15,6 +15,8 @@ export function headerIndex(rows: Cell[][], known: Headings<string>): number {
   })
   return scores.indexOf(Math.max(...scores))
 }
+
+export type Part = ReturnType<typeof splitAtHeader>
 
 /** A sheet's headings, the rows beneath them, and the building that its name or its title gives. */
 export function splitAtHeader(sheet: Sheet, known: Headings<string>) {
@@ -28,6 +30,7 @@ export function splitAtHeader(sheet: Sheet, known: Headings<string>) {
   return {
     ...sheet,
     header,
+    titles,
     headings: below ? joinHeadings(header.cells, below) : header.cells.map(String),
     rows: sheet.rows.slice(index + (below ? 2 : 1)),
     building: titles.map(buildingIn).findLast(Boolean),
@@ -43,6 +46,13 @@ function joinHeadings(above: Cell[], below: Cell[]): string[] {
   )
 }
 
+/** `Bât. A`, `Bâtiment B - Les Tilleuls` or `Bâtiment Les Ormes`, but not a sentence about one. */
 export function buildingIn(title: string): string | undefined {
-  return BUILDING.exec(title)?.[1]
+  const name = BUILDING.exec(title.slice(0, 200))?.[1]
+    ?.split(/\s[-–—·]\s|[(,:]/)[0]
+    ?.trim()
+  const words = name?.split(/\s+/) ?? []
+  return name && (words.length === 1 || words.every((word) => /^\p{Uppercase}/u.test(word)))
+    ? name
+    : undefined
 }

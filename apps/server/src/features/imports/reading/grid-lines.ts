@@ -3,11 +3,13 @@ import { addVat } from '@crm/domain/money'
 import type { GridColumn } from '@crm/domain/spreadsheets/columns'
 import { gridHeadings } from '@crm/domain/spreadsheets/headings'
 import { unitFields } from '@crm/domain/stock/unit-contract'
-import { lotKey } from '@crm/domain/stock/units'
+import { isAnnex, lotKey } from '@crm/domain/stock/units'
 import { parseDecimal, parseFloor } from '@crm/domain/typed/numbers'
 import { parseFinancing } from '@crm/domain/typed/people'
 import { parseCompassPoint, parseUnitStatus, parseUnitType } from '@crm/domain/typed/stock'
 import { readPerson } from './contact-lines.ts'
+import { buildingIn } from './find-header.ts'
+import { reviewGridColumns } from './grid-columns.ts'
 import type { TableKind } from './read-table.ts'
 import type { RowReader } from './row-reader.ts'
 
@@ -16,15 +18,18 @@ const unitCells = unitFields.omit({ homeId: true, withheld: true }).partial()
 export type GridLine = ReturnType<typeof readLine>
 
 const TOTAL = /^((sous|sub|grand)[\s-]?)?(total|totaux)\b|^(moyenne|average)\b/i
+const SECTION = /\S\s+\S|^\D{3,}$|^R\+\d+$/
+const RATE_IN_HEADING = /(?:ttc|tva|vat)\W*(\d\d?(?:[.,]\d)?)\s?(?:%|$)/i
 const INCLUDED = /^(inclus|included)/i
 
 export function gridTable(): TableKind<GridColumn, GridLine> {
   const linesOfLots = new Map<string, number>()
   return {
     headings: gridHeadings,
+    review: reviewGridColumns,
     keys: ['lot'],
     isAside({ lot, type }, filled) {
-      const isRemark = filled.length === 1 && (!lot || /\S\s+\S/.test(String(lot)))
+      const isRemark = filled.length === 1 && (!lot || SECTION.test(String(lot)))
       const isBareTotal = !lot && !type && filled.every((text) => /^\d/.test(text))
       return isRemark || isBareTotal || filled.slice(0, 2).some((text) => TOTAL.test(text))
     },
@@ -41,12 +46,13 @@ export function gridTable(): TableKind<GridColumn, GridLine> {
 
 function readLine(row: RowReader<GridColumn>) {
   const lot = row.code('lot') ?? row.fail('lot', 'required') ?? ''
-  const vatRate = row.parsed('vatRate', parseVatRate)
+  const vatRate = row.parsed('vatRate', parseVatRate) ?? rateInHeading(row)
+  const building = row.text('building')
   const orientation = row.text('orientation')
   const unit = row.checked(unitCells, {
     lot,
-    building: row.text('building') ?? row.place.building,
-    type: row.parsed('type', parseUnitType),
+    building: building ? (buildingIn(building) ?? building) : row.place.building,
+    type: readType(row),
     floor: row.parsed('floor', parseFloor),
     surfaceM2: row.decimal('surfaceM2'),
     outdoorM2: row.decimal('outdoorM2'),
@@ -72,6 +78,19 @@ function readLine(row: RowReader<GridColumn>) {
     financing: row.parsed('financing', parseFinancing),
     loanAmount: row.money('loanAmount'),
   }
+}
+
+/** A `Maison` of typology `T4` is a house. */
+function readType(row: RowReader<GridColumn>) {
+  const nature = parseUnitType(row.text('nature') ?? '') ?? undefined
+  return nature && (nature === 'house' || isAnnex(nature))
+    ? nature
+    : (row.parsed('type', parseUnitType) ?? nature)
+}
+
+function rateInHeading(row: RowReader<GridColumn>): number | undefined {
+  const rate = row.text('price') && RATE_IN_HEADING.exec(row.heading('price'))?.[1]
+  return rate ? (parseDecimal(rate) ?? undefined) : undefined
 }
 
 function readPrice(row: RowReader<GridColumn>, vatRate: number | undefined): number | undefined {

@@ -1,24 +1,31 @@
 import { type ImportResult, MAX_COLUMNS } from '@crm/domain/spreadsheets/contract'
 import { type Headings, matchHeadings } from '@crm/domain/spreadsheets/headings'
 import { plainWords } from '@crm/domain/typed/words'
-import type { splitAtHeader } from './find-header.ts'
+import type { Part } from './find-header.ts'
 
-type Part = ReturnType<typeof splitAtHeader>
+export interface Matching<Column extends string> {
+  headings: Headings<Column>
+  /** Corrects what the headings alone suggest. */
+  review?: (matches: Map<Column, number[]>, part: Part) => void
+}
 
 /** The columns of all the sheets, listed once each, with what they hold: as the user says, or by their headings. */
 export function matchColumns<Column extends string>(
   parts: Part[],
-  known: Headings<Column>,
+  { headings, review }: Matching<Column>,
   chosen?: string[],
 ) {
   const columns = new Map<string, ImportResult['columns'][number]>()
   for (const part of parts) {
-    const matches = [...matchHeadings(part.headings, known)]
+    const matches = matchHeadings(part.headings, headings)
+    review?.(matches, part)
     for (const [index, key] of keysOf(part).entries()) {
       const heading = part.headings[index] ?? ''
       const sample = String(part.rows.find(({ cells }) => cells[index])?.cells[index] ?? '').slice(0, 80)
       if (columns.has(key) || heading + sample === '') continue
-      const field = chosen ? chosen[columns.size] : matches.find(([, found]) => found.includes(index))?.[0]
+      const field = chosen
+        ? chosen[columns.size]
+        : [...matches].find(([, found]) => found.includes(index))?.[0]
       columns.set(key, {
         heading: heading.slice(0, 80),
         sample,

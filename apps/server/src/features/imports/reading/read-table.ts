@@ -1,11 +1,11 @@
 import type { Day } from '@crm/domain/calendar'
 import { sum } from '@crm/domain/money'
 import { type ImportResult, MAX_ROWS } from '@crm/domain/spreadsheets/contract'
-import { type Headings, matchHeadings } from '@crm/domain/spreadsheets/headings'
+import { matchHeadings } from '@crm/domain/spreadsheets/headings'
 import type { LineError } from '@crm/domain/spreadsheets/line-errors'
 import { refuseFromThread } from '../../../platform/threads.ts'
-import { buildingIn, splitAtHeader } from './find-header.ts'
-import { matchColumns } from './match-columns.ts'
+import { buildingIn, type Part, splitAtHeader } from './find-header.ts'
+import { matchColumns, type Matching } from './match-columns.ts'
 import { type Cell, readSheets, refuseAs } from './read-sheets.ts'
 import { RowReader } from './row-reader.ts'
 
@@ -27,16 +27,13 @@ export interface Table<Values> extends Pick<ImportResult, 'columns' | 'ignored'>
   errors: LineError[]
 }
 
-export interface TableKind<Column extends string, Values> {
-  headings: Headings<Column>
+export interface TableKind<Column extends string, Values> extends Matching<Column> {
   /** A table has at least one of these columns. */
   keys: [Column, ...Column[]]
   /** A row that is no record: a subtotal, a remark. */
   isAside?: (cells: Partial<Record<Column, Cell>>, filled: string[]) => boolean
   read: (row: RowReader<Column>) => Values
 }
-
-type Part = ReturnType<typeof splitAtHeader>
 
 export async function readTable<Column extends string, Values>(
   file: ImportedFile,
@@ -53,15 +50,17 @@ export async function readTable<Column extends string, Values>(
   if (rowCount === 0) refuseAs('empty')
   if (rowCount > MAX_ROWS) refuseFromThread({ code: 'too_many_rows', maxRows: MAX_ROWS })
 
-  const unused = sheets.filter((sheet) => !parts.includes(sheet))
-  const { columns, positionsIn } = matchColumns(parts, kind.headings, file.columns)
+  const { columns, positionsIn } = matchColumns(parts, kind, file.columns)
+  const matched = parts.filter((part) => kind.keys.some((key) => positionsIn(part).has(key)))
+  const used = matched.length > 0 ? matched : parts
+  const unused = sheets.filter((sheet) => !used.includes(sheet))
   const table: Table<Values> = {
     columns,
     lines: [],
     errors: [],
     ignored: unused.map(({ name, header }) => ({ sheet: name, line: header.line, text: name })),
   }
-  for (const part of parts) {
+  for (const part of used) {
     const sheet = sheets.length > 1 ? part.name : null
     const positions = positionsIn(part)
     const faults = headerFaults(part, positions, kind.keys)

@@ -16,7 +16,8 @@ interface Setting<Column extends string> {
   looksAmerican: boolean
 }
 
-const NO_VALUE = /^([-–—/]|n\/a|néant)$/i
+// Outlook writes no birthday as 0/0/00, and Gmail one without its year as --04-12.
+const NO_VALUE = /^([-–—/]|n\/a|néant|0+\/0+\/0+|--\d\d-\d\d)$/i
 // A lot 1E02 or 1-2, or a long phone number, that Excel took for a number or a date.
 const CHANGED_BY_EXCEL =
   /^(\d([.,]\d+)?E\+\d+|\d{4}-\d\d-\d\d|\d\d\/\d\d\/\d{4}|\d\d?-(jan|f[eé][bv]|mar|a[pv]r|ma[iy]|jui?[nl]|aoû|aug|sep|oct|nov|d[eé]c)\p{Letter}?\.?)$/iu
@@ -39,8 +40,14 @@ export class RowReader<Column extends string> {
     this.#setting = setting
   }
 
+  heading(column: Column): string {
+    return this.#setting.headings[column] ?? ''
+  }
+
   text(column: Column): string | undefined {
-    const text = String(this.#cells[column] ?? '')
+    const whole = String(this.#cells[column] ?? '')
+    // Gmail puts several e-mails, phones or addresses in one cell.
+    const [text = ''] = column === 'notes' ? [whole] : whole.split(' ::: ', 1)
     return text === '' || NO_VALUE.test(text) ? undefined : text
   }
 
@@ -63,7 +70,7 @@ export class RowReader<Column extends string> {
 
   money(column: Column): number | undefined {
     const cell = this.#cells[column] ?? ''
-    const inThousands = IN_THOUSANDS.test(this.#setting.headings[column] ?? '')
+    const inThousands = IN_THOUSANDS.test(this.heading(column))
     // A formula's result has more decimals than anyone types.
     const exact =
       typeof cell === 'number'
