@@ -150,13 +150,26 @@ test('running sales come in at their steps', async ({ page, org }) => {
   ])
 })
 
-test('pasted cells take a corrected matching and an answer about their dates', async ({ page, org }) => {
+test('pasted cells take a corrected matching and an answer about their dates', async ({
+  page,
+  org,
+  wide,
+}) => {
   const { units } = await openImport(page, org)
-  await button(page, 'Paste cells').click()
   const cells =
-    'Repère;Type;Étage;Surface;Valeur;Client;E-mail;Date\nB1;T2;1;44;214 000;Anne Roux;anne@example.com;03/25/2026'
-  await field(page, 'Cells').fill(cells.replaceAll(';', '\t'))
-  await button(page, 'See the preview').click()
+    'Repère;Type;Étage;Surface;Valeur;Client;E-mail;Date\nB1;T2;1;44;214 000;Anne Roux;anne@example.com;03/25/2026'.replaceAll(
+      ';',
+      '\t',
+    )
+  if (wide) {
+    await page.context().grantPermissions(['clipboard-write'])
+    await page.evaluate((text) => navigator.clipboard.writeText(text), cells)
+    await page.keyboard.press('ControlOrMeta+V')
+  } else {
+    await button(page, 'Paste cells').click()
+    await field(page, 'Cells').fill(cells)
+    await button(page, 'See the preview').click()
+  }
   await expect(button(page, 'Match the columns first')).toBeDisabled()
   await choose(page, 'Repère', 'Lot')
   await choose(page, 'Valeur', 'Price with VAT')

@@ -16,6 +16,8 @@ import { Text } from '../../ui/text'
 import { useTheme } from '../../ui/theme'
 import { MergeDialog } from './merge-dialog'
 
+const MAY_BREAK = '\u200B'
+
 /** Two contacts side by side, to merge into the chosen one or to keep apart. */
 export function PairCard({ pair: { contacts, same } }: { pair: DuplicatePair }) {
   const [first, second] = contacts
@@ -31,18 +33,21 @@ export function PairCard({ pair: { contacts, same } }: { pair: DuplicatePair }) 
 
   return (
     <Card role="group" aria-label={first.name} title={reason} gap={12}>
+      <Columns always>
+        {contacts.map((contact) => (
+          <Facts key={contact.id} contact={contact} />
+        ))}
+      </Columns>
       <Stack role="radiogroup" aria-label={t`Contact to keep`}>
         <Columns always>
           {contacts.map((contact) => (
-            <Stack key={contact.id} gap={8} style={{ flexGrow: 1, justifyContent: 'space-between' }}>
-              <Facts contact={contact} />
-              <Tick
-                role="radio"
-                label={t`Keep this one`}
-                checked={contact === kept}
-                onChange={() => setKeptId(contact.id)}
-              />
-            </Stack>
+            <Tick
+              key={contact.id}
+              role="radio"
+              label={t`Keep this one`}
+              checked={contact === kept}
+              onChange={() => setKeptId(contact.id)}
+            />
           ))}
         </Columns>
       </Stack>
@@ -73,7 +78,7 @@ function Facts({ contact }: { contact: DuplicatePair['contacts'][number] }) {
         {isBuyer && <Chip tone="blue" label={t`Buyer`} />}
       </Row>
       <Text size={size} color={email ? 'text' : 'muted'}>
-        {email ?? t`No e-mail`}
+        {email?.replace('@', `${MAY_BREAK}@`) ?? t`No e-mail`}
       </Text>
       <Text size={size} color={phone ? 'text' : 'muted'}>
         {phone ? formatPhone(phone) : t`No phone`}

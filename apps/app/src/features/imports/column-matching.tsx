@@ -51,7 +51,7 @@ export function ColumnMatching({ kind, result, answers, onAnswer }: MatchingProp
   }
 
   return (
-    <Card gap={16}>
+    <Card gap={12} style={{ paddingTop: 8, paddingBottom: open ? 16 : 8 }}>
       <Row>
         <Stack grow>
           <Row align="baseline" wrap style={{ rowGap: 0 }}>

@@ -3,7 +3,7 @@ import type { ImportResult, PlannedLine } from '@crm/domain/spreadsheets/contrac
 import { t } from '@lingui/core/macro'
 import { ScrollView } from 'react-native'
 import { Card, Divided } from '../../ui/card'
-import { Stack } from '../../ui/layout'
+import { Row, Stack } from '../../ui/layout'
 import { type Column, TableCells, TableHead } from '../../ui/table'
 import { Text } from '../../ui/text'
 import { useTheme } from '../../ui/theme'
@@ -13,7 +13,7 @@ import { Shortened } from './shortened'
 import { Unlisted } from './unlisted'
 import { placeText, valueText } from './value-text'
 
-const IN_THE_NAME = new Set(['firstName', 'lastName'])
+const IN_THE_NAME = new Set(['firstName', 'lastName', 'companyName'])
 const UNCLEAR_ALONE = new Set([
   'outdoorM2',
   'vatRate',
@@ -91,7 +91,7 @@ function AsTable({ kind, fields, lines }: LinesProps) {
 function AsText({ kind, fields, lines }: LinesProps) {
   function phrase(line: PlannedLine, field: string) {
     const value = valueOf(line, field)
-    if (value === null) return []
+    if (value === null || field === 'price') return []
     if (field === 'floor') return floorLabel(Number(value))
     if (field === 'building') return buildingLabel(String(value))
     return UNCLEAR_ALONE.has(field)
@@ -102,7 +102,10 @@ function AsText({ kind, fields, lines }: LinesProps) {
     <Divided>
       {lines.map((line) => (
         <Stack key={placeText(line)} style={{ paddingVertical: 9 }}>
-          <Text strong>{line.name}</Text>
+          <Row spread>
+            <Text strong>{line.name}</Text>
+            {fields.includes('price') && <Text>{valueText('price', valueOf(line, 'price'))}</Text>}
+          </Row>
           <Text size="small" color="muted" numberOfLines={4}>
             {fields.flatMap((field) => phrase(line, field)).join(' · ')}
           </Text>

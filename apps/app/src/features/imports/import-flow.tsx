@@ -1,3 +1,4 @@
+import type { ImportResult } from '@crm/domain/spreadsheets/contract'
 import { t } from '@lingui/core/macro'
 import { useIsFocused, useNavigation } from '@react-navigation/native'
 import { useFileDrop } from '../../platform/file-drop'
@@ -30,15 +31,17 @@ interface ImportFlowProps {
 /** A file, its preview, and one button that imports it. */
 export function ImportFlow({ kind, onDone, ...header }: ImportFlowProps) {
   const navigation = useNavigation()
-  const flow = useImport(kind, ({ created, updated }) => {
+  const flow = useImport(kind)
+  const { draft, result, failure, importing } = flow
+
+  function imported({ created, updated }: ImportResult) {
     toast.success(
       created + updated > 0 ? kind.imported(created + updated) : t`Everything in this file is already here.`,
     )
     // Someone who moved on during a long import is left where they are.
     if (navigation.isFocused()) onDone()
     else flow.startOver()
-  })
-  const { draft, result, failure, importing } = flow
+  }
 
   function open([file, other]: PickedFile[]) {
     if (other) toast.error(t`Import one file at a time.`)
@@ -79,7 +82,7 @@ export function ImportFlow({ kind, onDone, ...header }: ImportFlowProps) {
             label={action.label}
             disabled={action.disabled || flow.reading}
             pending={importing}
-            onPress={flow.apply}
+            onPress={() => flow.apply(imported)}
           />
         )
       }

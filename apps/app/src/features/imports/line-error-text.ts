@@ -2,7 +2,7 @@ import type { LineError } from '@crm/domain/spreadsheets/line-errors'
 import { t } from '@lingui/core/macro'
 
 /** The cause and the fix. The compiler asks for a sentence when a code is added. */
-export function lineErrorText({ code, field, otherLine = 0 }: LineError): string {
+export function lineErrorText({ code, field, value, otherLine = 0 }: LineError): string {
   switch (code) {
     case 'column_missing':
       return t`No column was recognized for this. Choose it under Columns, or add it to the file.`
@@ -17,6 +17,8 @@ export function lineErrorText({ code, field, otherLine = 0 }: LineError): string
     case 'required':
       return t`This value is needed. Fill in the cell.`
     case 'invalid':
+      if (field === 'type' && value === '')
+        return t`An import cannot turn a home into a parking or a cellar. Edit the unit itself.`
       return `${t`This value is not accepted.`} ${acceptedText(field)}`
     case 'too_long':
       return t`This text is too long. Shorten it.`
@@ -64,7 +66,7 @@ export function lineErrorText({ code, field, otherLine = 0 }: LineError): string
 function acceptedText(field: string | null): string {
   switch (field ?? '') {
     case 'type':
-      return t`Write Studio, T1 to T6, House, Parking or Cellar. A home cannot become a parking or a cellar.`
+      return t`Write Studio, T1 to T6, House, Parking or Cellar.`
     case 'floor':
       return t`Write one floor, such as 0, 2, -1, RDC or R+1.`
     case 'surfaceM2':
@@ -76,7 +78,7 @@ function acceptedText(field: string | null): string {
     case 'discount':
     case 'deposit':
     case 'loanAmount':
-      return t`Write one amount in euros, such as 245000 or 245 K€.`
+      return t`Write one amount in euros, such as 245000.`
     case 'vatRate':
       return t`Write a percentage, such as 20 or 5.5.`
     case 'status':

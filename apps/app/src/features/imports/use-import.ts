@@ -28,7 +28,7 @@ interface Draft {
 type Preview = Draft & { result: ImportResult }
 
 /** Previews a file after each answer, and imports exactly what the last preview showed. */
-export function useImport({ route, params }: ImportKind, onDone: (result: ImportResult) => void) {
+export function useImport({ route, params }: ImportKind) {
   const [preview, setPreview] = useState<Preview>()
   const [failure, setFailure] = useState<string>()
   const [sent, setSent] = useState<number>()
@@ -58,7 +58,7 @@ export function useImport({ route, params }: ImportKind, onDone: (result: Import
     reading.mutate(draft, { onSuccess: setPreview, onError: fail })
   }
 
-  function apply() {
+  function apply(onDone: (result: ImportResult) => void) {
     if (!preview) return
     setFailure(undefined)
     setWritten(undefined)

@@ -44,13 +44,15 @@ function readCsv(text: string): Sheet {
   return { name: '', rows, separated: true }
 }
 
-/** Titles above the table have no separator, or a comma of their own. */
+const SEPARATOR = /[;,\t|]/
+
+/** Titles, above the table or within it, have no separator, or a comma of their own. */
 function withoutTitles(text: string): string {
-  const lines = text.split('\n', HEADER_WITHIN + 10)
+  const lines = text.split('\n', HEADER_WITHIN + 10).filter((line) => SEPARATOR.test(line))
   return lines
     .slice(
       headerIndex(
-        lines.map((line) => line.split(/[;,\t|]/)),
+        lines.map((line) => line.split(SEPARATOR)),
         { ...gridHeadings, ...contactHeadings },
       ),
     )
