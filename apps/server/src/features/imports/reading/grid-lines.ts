@@ -31,7 +31,8 @@ export function gridTable(): TableKind<GridColumn, GridLine> {
     isAside({ lot, type }, filled) {
       const isRemark = filled.length === 1 && (!lot || SECTION.test(String(lot)))
       const isBareTotal = !lot && !type && filled.every((text) => /^\d/.test(text))
-      return isRemark || isBareTotal || filled.slice(0, 2).some((text) => TOTAL.test(text))
+      const labels = [String(lot ?? ''), ...filled.slice(0, 2)]
+      return isRemark || isBareTotal || labels.some((text) => TOTAL.test(text))
     },
     read(row) {
       const line = readLine(row)

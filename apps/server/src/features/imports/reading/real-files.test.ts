@@ -55,6 +55,7 @@ test.each([
     { unit: { price: 240_000_00 } },
   ],
   ['a house with a number of rooms', 'Lot;Nature;Typologie\nM1;Maison;T4', { unit: { type: 'house' } }],
+  ['a total named after its figures', 'Surface;Prix;Lot\n44;200000;A1\n44;200000;TOTAL', { lot: 'A1' }],
   ['a flat with one', 'Lot;Nature;Typologie\nA1;Appartement;T4', { unit: { type: 'T4' } }],
 ])('a grid is read with %s', async (_, content, expected) => {
   expect(await valuesOf(content)).toMatchObject([expected])
