@@ -68,7 +68,6 @@ test('a new organization gets from the set-up link to its first option in at mos
   await button(page, 'Confirm option').click()
   await expect(link(page, /Option for Hélène Wójcik/)).toBeVisible()
   expect(await taps()).toBeLessThanOrEqual(20)
-  console.log('TAPS', await taps())
 
   await page.goto('/stock')
   await expect(shown(page, '2 of 3 done')).toBeVisible()
