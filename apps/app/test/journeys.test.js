@@ -116,3 +116,23 @@ test('a buyer answers a request with a photo, and writes to the team', async () 
     expect((await admin.get(`/sales/${id}/messages`)).items).toMatchObject([{ text: 'Here it is' }]),
   )
 })
+
+test('a sale’s To do records the deposit, and a deed asks about what is still outstanding', async () => {
+  const { admin, addProject, addUnit } = await newOrganization()
+  const terms = reservation(await addUnit(await addProject()), await addContact(admin), { deposit: 5000_00 })
+  const path = `/sales/${(await admin.post('/sales', terms)).id}`
+  for (const to of ['approved', 'signed']) await admin.post(`${path}/steps`, { to })
+  await signIn(admin)
+  await tap('Sales')
+  await tap(/Hélène Lefèvre/)
+  await tap('Record, Deposit not received')
+  await tap('Save')
+  await see('Draft deed to notify')
+  await tap('Record deed')
+  await tap('Record deed')
+  await see(/withdrawal period has not ended/)
+  await tap('Record it all the same')
+  await tap('Record deed')
+  await control('Record handover')
+  expect((await admin.get(`${path}/follow-up`)).depositReceivedOn).not.toBeNull()
+})

@@ -44,6 +44,6 @@ export const paths = {
 
 export type ProjectTab = 'units' | 'sales' | 'details'
 
-export const saleTabs = ['documents', 'discussion', 'history'] as const
+export const saleTabs = ['documents', 'follow-up', 'discussion', 'history'] as const
 export type SaleTab = (typeof saleTabs)[number]
 export type DealsTab = 'sales' | 'options' | 'registrations'

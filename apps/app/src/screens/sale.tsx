@@ -1,7 +1,7 @@
 import { getSale, type Sale } from '@crm/domain/sales/contract'
 import { t } from '@lingui/core/macro'
 import type { ReactNode } from 'react'
-import { paths, saleTabs } from '../data/paths'
+import { paths } from '../data/paths'
 import { useRead } from '../data/queries'
 import { buyersLabel, lotsLabel } from '../features/sales/labels'
 import { useSaleActions } from '../features/sales/sale-actions'
@@ -11,14 +11,17 @@ import { LoadedScreen, Screen } from '../ui/screen'
 import type { ScreenProps } from './params'
 
 export default function SaleScreen({ route, navigation }: ScreenProps<'Sale'>) {
-  const tab = saleTabs.find((known) => known === route.params.tab) ?? 'documents'
   const read = useRead(getSale, { params: { id: route.params.saleId } })
   const back = { label: t`Sales`, href: paths.sales }
   return (
     <LoadedScreen read={read} back={back}>
       {(sale) => (
         <LoadedSale sale={sale} back={back}>
-          <SaleDetail sale={sale} tab={tab} onTab={(next) => navigation.setParams({ tab: next })} />
+          <SaleDetail
+            sale={sale}
+            tab={route.params.tab}
+            onTab={(next) => navigation.setParams({ tab: next })}
+          />
         </LoadedSale>
       )}
     </LoadedScreen>

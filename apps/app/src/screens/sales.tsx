@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro'
 import { useMe } from '../data/me'
 import type { DealsTab } from '../data/paths'
+import { ToDo } from '../features/deadlines/to-do'
 import { DiscountRequests } from '../features/discounts/discount-requests'
 import { OptionList } from '../features/options/option-list'
 import { RegisterClientButton } from '../features/registrations/register-client-button'
@@ -22,7 +23,16 @@ export default function SalesScreen({ route, navigation }: ScreenProps<'Sales'>)
   return (
     <Screen title={t`Sales`} scroll={false} buttons={registers && <RegisterClientButton />}>
       <Tabs tabs={tabs} value={tab} onChange={(next) => navigation.setParams({ tab: next })} />
-      {tab === 'sales' && <SalesList header={<DiscountRequests />} />}
+      {tab === 'sales' && (
+        <SalesList
+          header={(scope) => (
+            <>
+              <DiscountRequests />
+              <ToDo {...scope} />
+            </>
+          )}
+        />
+      )}
       {tab === 'options' && <OptionList />}
       {tab === 'registrations' && <RegistrationList />}
     </Screen>

@@ -10,12 +10,16 @@ interface ItemProps {
   leading?: ReactNode
   /** A chip, an amount or buttons. It is outside what `href` and `onPress` make tappable. */
   trailing?: ReactNode
+  /** A chip under the text, where the line has no room for it. */
+  beneath?: ReactNode
+  /** An icon that ends the tappable part. */
+  mark?: ReactNode
   href?: string
   onPress?: () => void
 }
 
 /** A two-line row, for a `List` on phones or a `Divided` card. */
-export function Item({ title, detail, leading, trailing, href, onPress }: ItemProps) {
+export function Item({ title, detail, leading, trailing, beneath, mark, href, onPress }: ItemProps) {
   const main = {
     flex: 1,
     minWidth: 0,
@@ -37,7 +41,9 @@ export function Item({ title, detail, leading, trailing, href, onPress }: ItemPr
             {detail}
           </Text>
         ) : null}
+        {beneath && <Row style={{ paddingTop: 4 }}>{beneath}</Row>}
       </Stack>
+      {mark}
     </>
   )
   return (

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react'
+import { ScrollView } from 'react-native'
 import { Row } from './layout'
 import type { Choice } from './menu'
 import { Text } from './text'
-import { makeStyles } from './theme'
+import { makeStyles, useTheme } from './theme'
 import { Touchable } from './touchable'
 
 export function Tabs<Value extends string>(props: {
@@ -12,28 +13,31 @@ export function Tabs<Value extends string>(props: {
   /** Icon buttons at the end of the line. */
   trailing?: ReactNode
 }) {
+  const { wide } = useTheme()
   const styles = useStyles()
   return (
     <Row spread style={styles.tabs}>
-      <Row role="tablist" gap={22}>
-        {props.tabs.map(({ value, label }) => {
-          const selected = value === props.value
-          return (
-            <Touchable
-              key={value}
-              role="tab"
-              aria-selected={selected}
-              feedback="fade"
-              onPress={() => props.onChange(value)}
-              style={[styles.tab, selected && styles.selected]}
-            >
-              <Text strong={selected} color={selected ? 'accent' : 'muted'}>
-                {label}
-              </Text>
-            </Touchable>
-          )
-        })}
-      </Row>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.slide}>
+        <Row role="tablist" gap={wide ? 22 : 16}>
+          {props.tabs.map(({ value, label }) => {
+            const selected = value === props.value
+            return (
+              <Touchable
+                key={value}
+                role="tab"
+                aria-selected={selected}
+                feedback="fade"
+                onPress={() => props.onChange(value)}
+                style={[styles.tab, selected && styles.selected]}
+              >
+                <Text strong={selected} color={selected ? 'accent' : 'muted'}>
+                  {label}
+                </Text>
+              </Touchable>
+            )
+          })}
+        </Row>
+      </ScrollView>
       {props.trailing}
     </Row>
   )
@@ -41,10 +45,10 @@ export function Tabs<Value extends string>(props: {
 
 const useStyles = makeStyles(({ colors, target }) => ({
   tabs: { borderBottomWidth: 1, borderColor: colors.border },
+  slide: { marginBottom: -1 },
   tab: {
     minHeight: target,
     justifyContent: 'center',
-    marginBottom: -1,
     borderBottomWidth: 2,
     borderColor: 'transparent',
   },

@@ -2,7 +2,15 @@ import type { Subject } from '@crm/domain/live/channel'
 import type { Query } from '@tanstack/react-query'
 import { cache } from '../cache'
 
-const DEALS = ['/sales', '/options', '/registrations', '/discount-requests', '/units/', '/search']
+const DEALS = [
+  '/sales',
+  '/deadlines',
+  '/options',
+  '/registrations',
+  '/discount-requests',
+  '/units/',
+  '/search',
+]
 
 /** The routes that show each subject, by the start of their path. */
 const ROUTES: Record<Subject, string[]> = {

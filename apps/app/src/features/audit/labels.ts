@@ -4,7 +4,9 @@ import { plural, t } from '@lingui/core/macro'
 import { mergeFieldLabel } from '../../data/merge-field-text'
 import { currentFormats } from '../../platform/language'
 import { languageChoices, roleLabel } from '../accounts/labels'
-import { legalRulesChoices } from '../organization/labels'
+import { recordedDayLabels } from '../follow-up/labels'
+import { delayLabels, legalRulesChoices } from '../organization/labels'
+import { financingChoices } from '../sales/labels'
 import { projectStatusChoices } from '../stock/forms/project-choices'
 
 export function auditSubjectLabel(subject: AuditSubject): string {
@@ -64,6 +66,10 @@ export function auditFieldLabel(field: string): string {
     updated: t`Lines updated`,
     file: t`File`,
     rows: t`Rows`,
+    papers: t`Documents asked of buyers`,
+    deedAppointmentTime: t`Time`,
+    ...recordedDayLabels(),
+    ...Object.fromEntries(Object.entries(delayLabels()).map(([name, label]) => [`${name}Days`, label])),
   }
   return labels[field] ?? mergeFieldLabel(field)
 }
@@ -75,30 +81,35 @@ export function auditValueText(field: string, value: AuditValue): string {
   if (typeof value === 'boolean') return value ? t`Yes` : t`No`
   if (typeof value === 'number') return numberText(field, value)
   if (field === 'deliveryQuarter') return format.quarter(value)
-  if (field === 'plannedDeedOn') return format.longDay(value)
+  if (/(On|Until)$/.test(field)) return format.longDay(value)
   const choices: Record<string, { value: string; label: string }[] | undefined> = {
     role: roles.map((role) => ({ value: role, label: roleLabel(role) })),
     projects: [{ value: 'all', label: t`All projects` }],
     status: projectStatusChoices(),
     language: languageChoices,
+    financing: financingChoices(),
     legalRules: legalRulesChoices(),
   }
   return choices[field]?.find((choice) => choice.value === value)?.label ?? value
 }
 
 function numberText(field: string, count: number): string {
-  if (field === 'price') return currentFormats().money(count)
+  if (['price', 'discount', 'deposit', 'loanAmount'].includes(field)) return currentFormats().money(count)
   if (field === 'vatRate') return currentFormats().percent(count)
-  return field.endsWith('Days') ? plural(count, { one: '# day', other: '# days' }) : String(count)
+  return field.endsWith('Days')
+    ? plural(count, { one: '# day', other: '# days' })
+    : currentFormats().number(count)
 }
 
 export function changesText({ action, changes }: AuditEntry): string {
   // What was added has no before, and what was deleted no after.
-  const hasOneSide = /(Created|Invited|Deleted|HandedOver)$/.test(action)
+  const hasOneSide = /(Created|Invited|Deleted|HandedOver|Imported|Exported)$/.test(action)
   return changes
     .map(({ field, from, to }) => {
       const label = auditFieldLabel(field)
-      const values = (hasOneSide ? [to ?? from] : [from, to])
+      const values = (
+        hasOneSide || (action === 'followUpRecorded' && from === null) ? [to ?? from] : [from, to]
+      )
         .map((value) => auditValueText(field, value))
         .join(' → ')
       return field === 'body' ? label : t`${label}: ${values}`

@@ -26,7 +26,15 @@ export function DiscountRequests({ unitId }: { unitId?: string }) {
     .map((request) => <RequestNotice key={request.id} request={request} named={unitId === undefined} />)
 }
 
-function RequestNotice({ request, named }: { request: DiscountRequest; named: boolean }) {
+export function RequestNotice({
+  request,
+  named,
+  onDecided,
+}: {
+  request: DiscountRequest
+  named: boolean
+  onDecided?: () => void
+}) {
   const { id, lot, projectName, userName, contactName, comment, status } = request
   const decide = useWrite(decideDiscount)
   const amount = `${currentFormats().money(request.amount)} (${discountShare(request.amount, request.price)})`
@@ -36,9 +44,10 @@ function RequestNotice({ request, named }: { request: DiscountRequest; named: bo
     return <Notice tone="grey" text={t`The discount of ${amount} for ${contactName} was refused.`} />
 
   const answer = (approved: boolean) =>
-    decide.run({ params: { id }, body: { approved } }, () =>
-      toast.success(approved ? t`Discount approved` : t`Discount refused`),
-    )
+    decide.run({ params: { id }, body: { approved } }, () => {
+      toast.success(approved ? t`Discount approved` : t`Discount refused`)
+      onDecided?.()
+    })
   return (
     <Notice
       tone="amber"

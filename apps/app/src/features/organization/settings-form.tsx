@@ -13,6 +13,7 @@ import { NumberField } from '../../ui/form/number-field'
 import { TextField } from '../../ui/form/text-field'
 import { Columns } from '../../ui/layout'
 import { languageChoices } from '../accounts/labels'
+import { DelayFields } from './delay-fields'
 import { legalRulesChoices } from './labels'
 
 export function SettingsForm({
@@ -77,6 +78,7 @@ export function SettingsForm({
           choices={legalRulesChoices()}
         />
       </Card>
+      <DelayFields control={control} />
     </FormScreen>
   )
 }

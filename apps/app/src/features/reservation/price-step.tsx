@@ -1,15 +1,12 @@
 import { requestDiscount } from '@crm/domain/sales/discount-contract'
 import { t } from '@lingui/core/macro'
-import Plus from 'lucide-react-native/icons/plus'
 import { useWrite } from '../../data/actions'
 import { currentFormats } from '../../platform/language'
 import { Button } from '../../ui/button'
 import { NumberField } from '../../ui/form/number-field'
-import { MenuItem } from '../../ui/menu'
 import { Notice } from '../../ui/notice'
-import { Popover } from '../../ui/popover'
 import { discountShare } from '../discounts/labels'
-import { unitTypeLabel } from '../stock/labels'
+import { AnnexPicker } from './annex-picker'
 import type { Wizard } from './use-wizard'
 import { keepDealOfRequest } from './values'
 
@@ -33,7 +30,13 @@ export function PriceStep({ wizard }: { wizard: Wizard }) {
           <Button label={t`Go on without it`} onPress={() => form.setValue('annexUnitIds', annexUnitIds)} />
         </Notice>
       )}
-      {quote.freeAnnexes.length > 0 && <AnnexPicker wizard={wizard} />}
+      {quote.freeAnnexes.length > 0 && (
+        <AnnexPicker
+          annexes={quote.freeAnnexes}
+          chosen={wizard.values.annexUnitIds}
+          onChange={(ids) => form.setValue('annexUnitIds', ids, { shouldTouch: true })}
+        />
+      )}
     </>
   )
 }
@@ -81,45 +84,5 @@ function Approval({ wizard: { deal, unitId, sale, entered } }: { wizard: Wizard 
         }
       />
     </>
-  )
-}
-
-function AnnexPicker({ wizard: { form, values, quote } }: { wizard: Wizard }) {
-  const chosen = values.annexUnitIds
-  const title = t`Add a parking or cellar`
-  function toggle(id: string) {
-    form.setValue(
-      'annexUnitIds',
-      chosen.includes(id) ? chosen.filter((other) => other !== id) : [...chosen, id],
-      { shouldTouch: true },
-    )
-  }
-  return (
-    <Popover
-      title={title}
-      trigger={(open, isOpen) => (
-        <Button
-          icon={Plus}
-          label={chosen.length > 0 ? t`Change the parkings and cellars` : title}
-          aria-expanded={isOpen}
-          onPress={open}
-        />
-      )}
-    >
-      {(close) =>
-        quote.freeAnnexes.map(({ unitId, type, lot, price }) => (
-          <MenuItem
-            key={unitId}
-            role="checkbox"
-            label={`${unitTypeLabel(type)} ${lot} · ${currentFormats().money(price)}`}
-            checked={chosen.includes(unitId)}
-            onPress={() => {
-              toggle(unitId)
-              close()
-            }}
-          />
-        ))
-      }
-    </Popover>
   )
 }

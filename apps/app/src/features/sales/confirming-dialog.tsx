@@ -1,3 +1,4 @@
+import type { Sale } from '@crm/domain/sales/contract'
 import type { Outstanding } from '@crm/domain/sales/steps'
 import { t } from '@lingui/core/macro'
 import { type ComponentProps, useState } from 'react'
@@ -8,16 +9,18 @@ import { FormDialog, type FormState } from '../../ui/form/form'
 import { Row, Stack } from '../../ui/layout'
 import { Notice } from '../../ui/notice'
 import { Text } from '../../ui/text'
+import { buyersLabel, lotsLabel } from './labels'
 
 type Confirmable = { confirm?: boolean }
 
 interface ConfirmingDialogProps<Values extends Confirmable> extends ComponentProps<typeof FormDialog> {
+  sale: Sale
   form: FormState & { error: unknown; control: Control<Values> }
 }
 
-/** A `FormDialog` for what the server records only once the user has seen what is outstanding. */
+/** Records something on the sale that it names. If the server finds things outstanding, it asks for a tick. */
 export function ConfirmingDialog<Values extends Confirmable>(props: ConfirmingDialogProps<Values>) {
-  const { form, submit, children } = props
+  const { sale, form, submit, children } = props
   const tick = { control: form.control, name: 'confirm' as Path<Values> }
   const confirmed = useWatch(tick) === true
   const asked = isRefusal(form.error, 'step_needs_confirmation') ? form.error.problem.outstanding : null
@@ -31,6 +34,7 @@ export function ConfirmingDialog<Values extends Confirmable>(props: ConfirmingDi
       form={asked ? { ...form, failure: null } : form}
       submit={{ disabled: outstanding !== null && !confirmed, ...submit }}
     >
+      <Text color="muted">{`${buyersLabel(sale)} · ${lotsLabel(sale)}`}</Text>
       {children}
       {outstanding && (
         <Stack role="alert" gap={8}>

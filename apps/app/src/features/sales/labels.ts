@@ -1,6 +1,12 @@
 import { buyerNames } from '@crm/domain/contacts/names'
 import type { Sale, SaleEvent, SaleSummary } from '@crm/domain/sales/contract'
-import type { CancelReason, Milestone, SaleStep } from '@crm/domain/sales/steps'
+import {
+  type CancelReason,
+  type Financing,
+  financings,
+  type Milestone,
+  type SaleStep,
+} from '@crm/domain/sales/steps'
 import { t } from '@lingui/core/macro'
 import { currentFormats } from '../../platform/language'
 import type { Tone } from '../../ui/theme'
@@ -63,4 +69,12 @@ export function buyersLabel({ buyers }: Pick<SaleSummary, 'buyers'>): string {
 export function lotsLabel({ lot, lines }: Sale): string {
   const annexes = lines.slice(1).map((line) => `${unitTypeLabel(line.type).toLowerCase()} ${line.lot}`)
   return currentFormats().list([t`Lot ${lot}`, ...annexes])
+}
+
+export function financingLabel(financing: Financing): string {
+  return { cash: t`Cash`, loan: t`With a loan` }[financing]
+}
+
+export function financingChoices() {
+  return financings.map((value) => ({ value, label: financingLabel(value) }))
 }

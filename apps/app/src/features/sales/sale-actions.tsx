@@ -8,13 +8,14 @@ import { FormDialog } from '../../ui/form/form'
 import { TextField } from '../../ui/form/text-field'
 import { ActionMenu } from '../../ui/menu'
 import { useTheme } from '../../ui/theme'
+import { ChangeSaleDialog } from '../sale-changes/change-sale-dialog'
 import { advanceTo, cancellation, stepBackTo } from './step-changes'
 import { type StepChange, StepDialog } from './step-dialog'
 
 /** The one main button, the ⋯ menu and whichever dialog they opened, for the screen to place. */
 export function useSaleActions(sale: Sale) {
   const { wide } = useTheme()
-  const [open, setOpen] = useState<StepChange | 'sendBack' | null>(null)
+  const [open, setOpen] = useState<StepChange | 'sendBack' | 'change' | null>(null)
   const can = (action: SaleAction) => sale.actions.includes(action)
   const opening = (change: StepChange) => ({ label: change.title, onPress: () => setOpen(change) })
   const close = () => setOpen(null)
@@ -34,6 +35,7 @@ export function useSaleActions(sale: Sale) {
     correct !== main && correct,
     advance !== main && advance,
     can('sendBack') && { label: t`Send back for correction`, onPress: () => setOpen('sendBack') },
+    can('change') && { label: t`Change the sale`, onPress: () => setOpen('change') },
     can('advance') &&
       nextStep === 'loanOffer' && {
         ...opening(advanceTo('notaryDeed')),
@@ -49,6 +51,8 @@ export function useSaleActions(sale: Sale) {
     dialog:
       open === 'sendBack' ? (
         <SendBackDialog sale={sale} onClose={close} />
+      ) : open === 'change' ? (
+        <ChangeSaleDialog sale={sale} onClose={close} />
       ) : (
         open && <StepDialog sale={sale} change={open} onClose={close} />
       ),

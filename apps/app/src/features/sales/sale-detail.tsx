@@ -1,15 +1,21 @@
+import { isTeam } from '@crm/domain/accounts/roles'
 import type { Sale } from '@crm/domain/sales/contract'
 import { t } from '@lingui/core/macro'
+import { useState } from 'react'
 import { View } from 'react-native'
-import { paths, type SaleTab } from '../../data/paths'
+import { useMe } from '../../data/me'
+import { paths, type SaleTab, saleTabs } from '../../data/paths'
 import { Button } from '../../ui/button'
 import { Card } from '../../ui/card'
 import { Stack } from '../../ui/layout'
 import { ProgressTrack } from '../../ui/progress-track'
 import { Tabs } from '../../ui/tabs'
 import { makeStyles, useTheme } from '../../ui/theme'
+import { SaleToDo } from '../deadlines/to-do'
 import { SaleDocuments } from '../documents/sale-documents'
+import { FollowUpTab } from '../follow-up/follow-up-tab'
 import { Discussion } from '../messages/discussion'
+import { SigningNotice } from '../signing/signing-notice'
 import { comingStepLabel, stepLabel } from './labels'
 import { PriceSummary } from './price-summary'
 import { SaleHistory } from './sale-history'
@@ -19,19 +25,32 @@ import { stopsOf } from './timeline'
 
 export function SaleDetail({
   sale,
-  tab,
+  tab: asked,
   onTab,
 }: {
   sale: Sale
-  tab: SaleTab
+  tab?: SaleTab
   onTab: (tab: SaleTab) => void
 }) {
   const { wide } = useTheme()
   const styles = useStyles()
+  const team = isTeam(useMe())
+  const labels = {
+    documents: t`Documents`,
+    'follow-up': t`Follow-up`,
+    discussion: t`Discussion`,
+    history: t`History`,
+  }
+  const tabs = saleTabs.filter((each) => team || each !== 'follow-up')
+  const tab = tabs.find((each) => each === asked) ?? 'documents'
+  // On a phone, the tab that a notification leads to must be in view.
+  const [tabsFirst] = useState(!wide && asked !== undefined)
+  const toDo = <SaleToDo key={sale.id} saleId={sale.id} />
 
   return (
     <>
       <SaleNotices sale={sale} />
+      <SigningNotice sale={sale} />
       <Card>
         <ProgressTrack
           across={wide}
@@ -39,20 +58,21 @@ export function SaleDetail({
         />
       </Card>
       <View style={styles.columns}>
-        <Card gap={4} style={styles.main}>
-          <Tabs
-            tabs={[
-              { value: 'documents', label: t`Documents` },
-              { value: 'discussion', label: t`Discussion` },
-              { value: 'history', label: t`History` },
-            ]}
-            value={tab}
-            onChange={onTab}
-          />
-          {tab === 'documents' && <SaleDocuments sale={sale} />}
-          {tab === 'discussion' && <Discussion sale={sale} />}
-          {tab === 'history' && <SaleHistory sale={sale} />}
-        </Card>
+        <Stack style={styles.main}>
+          {!tabsFirst && toDo}
+          <Card gap={4} style={styles.tabbed}>
+            <Tabs
+              tabs={tabs.map((value) => ({ value, label: labels[value] }))}
+              value={tab}
+              onChange={onTab}
+            />
+            {tab === 'documents' && <SaleDocuments sale={sale} />}
+            {tab === 'follow-up' && <FollowUpTab sale={sale} />}
+            {tab === 'discussion' && <Discussion sale={sale} />}
+            {tab === 'history' && <SaleHistory sale={sale} />}
+          </Card>
+          {tabsFirst && toDo}
+        </Stack>
         <Stack style={styles.side}>
           <Card
             title={t`Price`}
@@ -71,7 +91,8 @@ export function SaleDetail({
 
 const useStyles = makeStyles(({ wide }) => ({
   columns: wide ? { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: 16 } : { gap: 12 },
-  main: wide ? { flex: 1, minWidth: 380, paddingTop: 8 } : { paddingTop: 4 },
+  main: wide ? { flex: 1, minWidth: 380, gap: 16 } : { gap: 12 },
+  tabbed: { paddingTop: wide ? 8 : 4 },
   side: wide ? { width: 340, gap: 16 } : { gap: 12 },
   price: { paddingVertical: 8 },
 }))

@@ -42,15 +42,16 @@ export const SalesList = observer(function SalesList({
   header,
 }: {
   projectId?: string
-  header?: ReactNode
+  /** It follows the owner and the project, and makes way for a search. */
+  header?: (scope: Pick<Filters, 'owner' | 'projectId'>) => ReactNode
 }) {
   const { wide } = useTheme()
   const [filters, change] = useFilters<Filters>({ ...NO_FILTERS, sort: 'createdAt', order: 'desc' })
   const query = { ...filters, projectId: projectId ?? filters.projectId }
   const list = useList(listSales, { query })
   const projects = useList(listProjects, {}, { whole: true, enabled: !projectId }).items ?? []
-  const filtered =
-    filters.q !== '' || filters.step.length > 0 || filters.projectId !== undefined || filters.owner === 'mine'
+  const searching = filters.q !== '' || filters.step.length > 0
+  const filtered = searching || filters.projectId !== undefined || filters.owner === 'mine'
   const search = (
     <SearchBox label={t`Buyer or lot`} width={220} value={filters.q} onChange={(q) => change({ q })} />
   )
@@ -85,7 +86,7 @@ export const SalesList = observer(function SalesList({
       {!wide && filterBar}
       <List<SaleSummary, SaleSort>
         list={list}
-        header={header}
+        header={!searching && header?.({ owner: query.owner, projectId: query.projectId })}
         empty={{
           icon: FilePen,
           title: t`No sales yet`,

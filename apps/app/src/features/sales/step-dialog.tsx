@@ -1,8 +1,8 @@
 import { day } from '@crm/domain/fields'
 import { changeStep, type Sale } from '@crm/domain/sales/contract'
-import { cancelReasons, type SaleStep } from '@crm/domain/sales/steps'
+import { type CancelReason, cancelReasons, type SaleStep } from '@crm/domain/sales/steps'
 import { t } from '@lingui/core/macro'
-import { useState } from 'react'
+import { type ReactNode, useState } from 'react'
 import { today } from '../../data/dates'
 import { useRouteForm } from '../../data/forms'
 import { toast } from '../../platform/toast'
@@ -11,6 +11,7 @@ import { SelectField } from '../../ui/form/select-field'
 import { TextField } from '../../ui/form/text-field'
 import { Notice } from '../../ui/notice'
 import { Text } from '../../ui/text'
+import { RefundNotice } from '../follow-up/refund-notice'
 import { ConfirmingDialog } from './confirming-dialog'
 import { cancelReasonLabel, stepLabel } from './labels'
 
@@ -24,16 +25,19 @@ export interface StepChange {
   dated?: boolean
   /** Who will read the reason and the comment of a cancellation. */
   readers?: string
+  reason?: CancelReason
 }
 
 export function StepDialog({
   sale,
   change,
   onClose,
+  children,
 }: {
   sale: Sale
   change: StepChange
   onClose: () => void
+  children?: ReactNode
 }) {
   const { to, title, effect, done, dated, readers } = change
   const cancels = to === 'cancelled'
@@ -43,11 +47,11 @@ export function StepDialog({
       to,
       version: sale.version,
       on: dated ? today() : null,
-      reason: undefined,
+      reason: change.reason,
       note: '',
       confirm: false,
     },
-    // The route takes no date for today, and a half-typed one reads as none.
+    // The route takes no date for today, which an emptied field must not mean.
     schema: dated ? changeStep.body.extend({ on: day }) : undefined,
     fieldOf: { step_date_out_of_range: 'on' },
     onDone() {
@@ -63,6 +67,7 @@ export function StepDialog({
 
   return (
     <ConfirmingDialog
+      sale={sale}
       title={title}
       form={overtaken ? { ...form, submit: onClose, failure: null } : form}
       submit={
@@ -73,6 +78,7 @@ export function StepDialog({
       onClose={onClose}
     >
       {overtaken && <Notice tone="amber" text={t`This sale has just moved to “${step}”.`} />}
+      {children}
       {effect !== undefined && <Text>{effect}</Text>}
       {cancels && (
         <SelectField
@@ -85,6 +91,9 @@ export function StepDialog({
         />
       )}
       {dated && <DayField control={control} name="on" label={t`Date`} min={sale.stepOn} max={today()} />}
+      {cancels && (
+        <RefundNotice sale={sale} reason={form.watch('reason')} on={dated ? form.watch('on') : today()} />
+      )}
       {cancels && (
         <TextField
           control={control}

@@ -1,3 +1,4 @@
+import type { Day } from '@crm/domain/calendar'
 import type { Sale } from '@crm/domain/sales/contract'
 import type { Milestone } from '@crm/domain/sales/steps'
 import { t } from '@lingui/core/macro'
@@ -31,6 +32,10 @@ export function stopsOf(
 
 function plannedFor(sale: Sale, step: Milestone): string | undefined {
   if (step === 'delivered') return currentFormats().quarter(sale.deliveryQuarter)
-  const day = shortDay(sale.plannedDeedOn)
+  const day = shortDay((sale.nextStep === step && sale.stepDueOn) || sale.plannedDeedOn)
   return step === 'notaryDeed' ? t`Planned ${day}` : undefined
+}
+
+export function reachedOn({ timeline }: Sale, step: Milestone): Day | null {
+  return timeline.find((stop) => stop.step === step)?.on ?? null
 }

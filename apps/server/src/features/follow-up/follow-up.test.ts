@@ -54,6 +54,8 @@ test('each buyer has their own notice, proof and last day, and one withdrawal en
   expect([first.endsOn, second.endsOn]).toEqual(['2028-12-26', '2028-12-27'])
   const { proofId } = await staff.post(`/withdrawal-notices/${first.id}/proof`, file('ar.png', png()))
   expect(await staff.get(`/documents/${proofId}/file`)).toEqual(Buffer.from(png()))
+  const corrected = await staff.post(`${path}/withdrawal-notices`, noticeTo(contact, '2028-12-14'))
+  expect(corrected.proofId).toBe(proofId)
 
   await record({ depositReceivedOn: '2028-12-15' })
   clock.advance({ days: 15 })

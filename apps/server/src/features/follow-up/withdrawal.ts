@@ -35,14 +35,17 @@ export async function recordNotice(
     [project, ...buyers].map(({ postcode }) => postcode),
   )
   const id = newId()
-  await db
+  const replaced = await db
     .updateTable('withdrawalNotices')
     .set({ superseded: true })
-    .where(({ and }) => and({ saleId, contactId }))
-    .execute()
+    .where(({ and }) => and({ saleId, contactId, superseded: false }))
+    .returning(['method', 'proofId'])
+    .executeTakeFirst()
+  // A corrected day keeps its proof.
+  const proofId = replaced?.method === notice.method ? replaced.proofId : null
   await db
     .insertInto('withdrawalNotices')
-    .values({ ...notice, id, orgId: actor.orgId, saleId, endsOn, byUserId: actor.id, at: now })
+    .values({ ...notice, id, orgId: actor.orgId, saleId, endsOn, proofId, byUserId: actor.id, at: now })
     .execute()
   await tellReaders(tx, { saleId, audience: 'all' })
   return id
