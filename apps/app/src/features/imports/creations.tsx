@@ -3,13 +3,13 @@ import type { ImportResult, PlannedLine } from '@crm/domain/spreadsheets/contrac
 import { t } from '@lingui/core/macro'
 import { ScrollView } from 'react-native'
 import { Card, Divided } from '../../ui/card'
+import { FirstFew } from '../../ui/first-few'
 import { Row, Stack } from '../../ui/layout'
 import { type Column, TableCells, TableHead } from '../../ui/table'
 import { Text } from '../../ui/text'
 import { useTheme } from '../../ui/theme'
 import { buildingLabel, floorLabel } from '../stock/labels'
 import type { ImportKind } from './kinds'
-import { Shortened } from './shortened'
 import { Unlisted } from './unlisted'
 import { placeText, valueText } from './value-text'
 
@@ -44,9 +44,9 @@ export function Creations({
   const Lines = wide ? AsTable : AsText
   return (
     <Card title={t`To create`} gap={0}>
-      <Shortened items={creations} count={8}>
+      <FirstFew items={creations} count={8}>
         {(lines) => <Lines kind={kind} fields={fields} lines={lines} />}
-      </Shortened>
+      </FirstFew>
       <Unlisted lines={created - creations.length} />
     </Card>
   )

@@ -2,12 +2,12 @@ import type { ImportResult } from '@crm/domain/spreadsheets/contract'
 import type { LineError } from '@crm/domain/spreadsheets/line-errors'
 import { t } from '@lingui/core/macro'
 import { Card, Divided } from '../../ui/card'
+import { FirstFew } from '../../ui/first-few'
 import { Stack } from '../../ui/layout'
 import { Text } from '../../ui/text'
 import type { ImportKind } from './kinds'
 import { lineErrorText } from './line-error-text'
 import { lacksColumn } from './outcome'
-import { Shortened } from './shortened'
 import { Unlisted } from './unlisted'
 import { placeText } from './value-text'
 
@@ -16,7 +16,7 @@ export function LineErrors({ kind, result }: { kind: ImportKind; result: ImportR
   if (result.errors.length === 0) return null
   return (
     <Card title={t`To fix`} gap={0}>
-      <Shortened items={byCause(kind, result)} count={5}>
+      <FirstFew items={byCause(kind, result)} count={5}>
         {(causes) => (
           <Divided>
             {causes.map(({ column, text, errors }) => (
@@ -25,7 +25,7 @@ export function LineErrors({ kind, result }: { kind: ImportKind; result: ImportR
                   {column !== '' && <Text strong>{`${column} · `}</Text>}
                   {text}
                 </Text>
-                <Shortened items={errors.map(whereText)} count={3}>
+                <FirstFew items={errors.map(whereText)} count={3}>
                   {(places) =>
                     places.map((place) => (
                       <Text key={place} color="red" selectable>
@@ -33,12 +33,12 @@ export function LineErrors({ kind, result }: { kind: ImportKind; result: ImportR
                       </Text>
                     ))
                   }
-                </Shortened>
+                </FirstFew>
               </Stack>
             ))}
           </Divided>
         )}
-      </Shortened>
+      </FirstFew>
       <Unlisted lines={result.invalid - new Set(result.errors.map(placeText)).size} />
     </Card>
   )

@@ -2,11 +2,11 @@ import type { ImportResult } from '@crm/domain/spreadsheets/contract'
 import { t } from '@lingui/core/macro'
 import { View } from 'react-native'
 import { Card, Divided } from '../../ui/card'
+import { FirstFew } from '../../ui/first-few'
 import { Row, Stack } from '../../ui/layout'
 import { Text } from '../../ui/text'
 import { makeStyles, useTheme } from '../../ui/theme'
 import type { ImportKind } from './kinds'
-import { Shortened } from './shortened'
 import { Unlisted } from './unlisted'
 import { placeText, valueText } from './value-text'
 
@@ -17,7 +17,7 @@ export function Updates({ kind, result: { updates, updated } }: { kind: ImportKi
   if (updated === 0) return null
   return (
     <Card title={t`To update`} gap={0}>
-      <Shortened items={updates} count={8}>
+      <FirstFew items={updates} count={8}>
         {(lines) => (
           <Divided>
             {lines.map((line) => (
@@ -42,7 +42,7 @@ export function Updates({ kind, result: { updates, updated } }: { kind: ImportKi
             ))}
           </Divided>
         )}
-      </Shortened>
+      </FirstFew>
       <Unlisted lines={updated - updates.length} />
     </Card>
   )

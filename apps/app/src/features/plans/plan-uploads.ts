@@ -1,5 +1,4 @@
-import { Refusal } from '@crm/domain/errors'
-import { MAX_UPLOAD_BYTES, PDF_OR_PICTURE } from '@crm/domain/fields'
+import { PDF_OR_PICTURE } from '@crm/domain/fields'
 import { matchPlans, type PlanMatch } from '@crm/domain/stock/match-plans'
 import { setPlan, type UnitSummary } from '@crm/domain/stock/unit-contract'
 import { makeAutoObservable, observableRef } from 'mobx'
@@ -7,6 +6,7 @@ import { api } from '../../data/api'
 import { cache } from '../../data/cache'
 import { errorText } from '../../data/error-text'
 import { snapshotsFollowOwnWrite } from '../../data/offline/own-writes'
+import { refusalOfFile } from '../../data/pick-file'
 import { isRefusal, Unreachable } from '../../data/transport'
 import type { PickedFile } from '../../platform/files'
 
@@ -27,7 +27,9 @@ export class PlanUploads {
 
   constructor(files: PickedFile[], units: UnitSummary[]) {
     const sorted = [...files].sort((a, b) => a.name.localeCompare(b.name, undefined, { numeric: true }))
-    const faults = sorted.map(faultOf)
+    const faults = sorted
+      .map((file) => refusalOfFile(file, PDF_OR_PICTURE))
+      .map((refusal) => refusal && errorText(refusal))
     // A drawing's source beside its PDF must not put the PDF's lot in doubt.
     const matches = matchPlans(
       sorted.map(({ name }, index) => (faults[index] ? '' : name)),
@@ -108,11 +110,4 @@ function needsALook({ unit, state }: PlanFile): number {
   if (state === 'unfit') return 1
   if (!unit) return 3
   return unit.planUrl ? 2 : 0
-}
-
-function faultOf({ bytes, contentType }: PickedFile): string | undefined {
-  if (bytes > MAX_UPLOAD_BYTES)
-    return errorText(new Refusal({ code: 'too_large', maxBytes: MAX_UPLOAD_BYTES }))
-  if (!contentType || [...PDF_OR_PICTURE, 'application/octet-stream'].includes(contentType)) return undefined
-  return errorText(new Refusal({ code: 'file_type_not_accepted', accepted: PDF_OR_PICTURE }))
 }

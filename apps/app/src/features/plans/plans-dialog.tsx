@@ -5,6 +5,7 @@ import { observer } from 'mobx-react-lite'
 import { useEffect, useState } from 'react'
 import { showFailure } from '../../data/actions'
 import type { PickedFile } from '../../platform/files'
+import { Divided } from '../../ui/card'
 import { Chip } from '../../ui/chip'
 import { Dialog } from '../../ui/dialog'
 import { DropTarget } from '../../ui/drop-target'
@@ -73,8 +74,12 @@ const Review = observer(function Review({
     >
       <Tally plans={plans} />
       <FirstFew items={plans} count={50}>
-        {(plan) => (
-          <PlanRow key={plan.id} plan={plan} units={units} locked={sending} onAssign={uploads.assign} />
+        {(shown) => (
+          <Divided>
+            {shown.map((plan) => (
+              <PlanRow key={plan.id} plan={plan} units={units} locked={sending} onAssign={uploads.assign} />
+            ))}
+          </Divided>
         )}
       </FirstFew>
     </FormDialog>

@@ -2,6 +2,7 @@ import type { UnitEvent } from '@crm/domain/stock/unit-contract'
 import { t } from '@lingui/core/macro'
 import { dayAndTime } from '../../data/dates'
 import { currentFormats } from '../../platform/language'
+import { Divided } from '../../ui/card'
 import { FirstFew } from '../../ui/first-few'
 import { Row, Stack } from '../../ui/layout'
 import { Text } from '../../ui/text'
@@ -16,19 +17,23 @@ export function PriceHistory({ events }: { events: UnitEvent[] }) {
     <Stack gap={4}>
       <Text heading={3}>{t`Price history`}</Text>
       <FirstFew items={changes} count={5}>
-        {({ id, at, byName, fromPrice = 0, toPrice = 0 }) => (
-          <Stack key={id} style={{ paddingVertical: 7 }}>
-            <Row wrap spread align="baseline" style={{ rowGap: 0 }}>
-              <Text color="muted">
-                {`${money(fromPrice)} → `}
-                <Text strong>{money(toPrice)}</Text>
-              </Text>
-              <Text size="small">{differenceLabel(fromPrice, toPrice)}</Text>
-            </Row>
-            <Text size="small" color="muted">
-              {[dayAndTime(at), byName].filter(Boolean).join(' · ')}
-            </Text>
-          </Stack>
+        {(shown) => (
+          <Divided>
+            {shown.map(({ id, at, byName, fromPrice = 0, toPrice = 0 }) => (
+              <Stack key={id} style={{ paddingVertical: 7 }}>
+                <Row wrap spread align="baseline" style={{ rowGap: 0 }}>
+                  <Text color="muted">
+                    {`${money(fromPrice)} → `}
+                    <Text strong>{money(toPrice)}</Text>
+                  </Text>
+                  <Text size="small">{differenceLabel(fromPrice, toPrice)}</Text>
+                </Row>
+                <Text size="small" color="muted">
+                  {[dayAndTime(at), byName].filter(Boolean).join(' · ')}
+                </Text>
+              </Stack>
+            ))}
+          </Divided>
         )}
       </FirstFew>
     </Stack>

@@ -3,6 +3,7 @@ import type { UnitSummary } from '@crm/domain/stock/unit-contract'
 import { isAnnex } from '@crm/domain/stock/units'
 import { plural, t } from '@lingui/core/macro'
 import { currentFormats } from '../../platform/language'
+import { Divided } from '../../ui/card'
 import { FirstFew } from '../../ui/first-few'
 import { Row, Stack } from '../../ui/layout'
 import { Text } from '../../ui/text'
@@ -55,14 +56,18 @@ export function PricePreview({ lines }: { lines: Line[] }) {
           </Stack>
         )}
         <FirstFew items={[...lines.filter(isWrong), ...lines.filter((line) => !isWrong(line))]} count={20}>
-          {({ unit, price }) => (
-            <Comparison
-              key={unit.id}
-              title={unit.lot}
-              detail={typeAndSurface(unit)}
-              before={figuresOf({ unit, price: unit.price })}
-              after={figuresOf({ unit, price })}
-            />
+          {(shown) => (
+            <Divided>
+              {shown.map(({ unit, price }) => (
+                <Comparison
+                  key={unit.id}
+                  title={unit.lot}
+                  detail={typeAndSurface(unit)}
+                  before={figuresOf({ unit, price: unit.price })}
+                  after={figuresOf({ unit, price })}
+                />
+              ))}
+            </Divided>
           )}
         </FirstFew>
       </Stack>
