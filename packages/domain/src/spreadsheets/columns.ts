@@ -30,6 +30,9 @@ export const gridColumns = [
 ] as const
 export type GridColumn = (typeof gridColumns)[number]
 
+/** Several columns may hold it, such as a balcony and a garden, and they are added up. */
+export const SUMMED_COLUMN = 'outdoorM2' satisfies GridColumn
+
 export const contactColumns = [
   'lastName',
   'firstName',
@@ -50,5 +53,6 @@ export const contactColumns = [
   'maritalStatus',
   'siren',
   'signatory',
+  'owner',
 ] as const
 export type ContactColumn = (typeof contactColumns)[number]

@@ -15,6 +15,7 @@ const [EMAIL, PHONE] = [
   '(n |numero )?(tel|telephone|phone)( number)?',
 ]
 const MOBILE = '((tel|telephone) )?(portable|mobile|gsm|cell)( phone)?'
+const OUTDOOR = '(balcon|terrasse|jardin|loggia|balcony|terrace|garden)s?'
 const PRICE =
   '(prix|price|tarif|pv)( vente| catalogue| public| total| lot| logement)?|(list|sale|selling) price'
 
@@ -39,7 +40,9 @@ export const gridHeadings: Headings<GridColumn> = {
   ],
   outdoorM2: [
     '((surface|surf) )?(exterieure?s?|ext)|outdoor( area| surface|m2)?',
-    '(surface )?(balcon|terrasse|jardin|loggia|balcony|terrace|garden)( (terrasse|jardin|loggia))*',
+    // Beside `Surface balcon`, a bare `Balcon` counts them.
+    `(surface|surf) ${OUTDOOR}( ${OUTDOOR})*`,
+    `${OUTDOOR}( ${OUTDOOR})*`,
   ],
   orientation: ['orientation|exposition|expo|facing|aspect|exposure'],
   price: [
@@ -53,7 +56,7 @@ export const gridHeadings: Headings<GridColumn> = {
   project: ['programme|project|residence|operation'],
   status: ['statut|etat|status|disponibilite|dispo|availability|(statut|etat) commercial'],
   withheldReason: ['motif( retrait)?|(withheld )?reason'],
-  name: [`${BUYER}( name)?`],
+  name: [`((nom (et )?prenom|prenom (et )?nom) )?${BUYER}( name| 1)?|vendu a|sold to`],
   lastName: [ofBuyer(LAST_NAME), LAST_NAME],
   firstName: [ofBuyer(FIRST_NAME), FIRST_NAME],
   email: [ofBuyer(EMAIL), EMAIL],
@@ -94,6 +97,7 @@ export const contactHeadings: Headings<ContactColumn> = {
   maritalStatus: ['situation (familiale|matrimoniale|famille)|marital ?status'],
   siren: ['(n )?siren'],
   signatory: ['signataire|signatory'],
+  owner: ['suivi par|owner'],
 }
 
 const FILLERS = /\b(de|du|des|d|l|la|en|of|in|s|k|keur|eur|euros?)\b(?! hab)/g

@@ -25,10 +25,12 @@ export const lineErrorCodes = [
   'other_project',
   'home_unknown',
   'unit_has_history',
+  'seems_taken',
   'unit_held',
   'held_unit_repriced',
   'sale_cancelled',
   'buyer_email_changed',
+  'contact_of_partner',
 ] as const
 export type LineErrorCode = (typeof lineErrorCodes)[number]
 

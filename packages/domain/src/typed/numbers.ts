@@ -5,10 +5,13 @@ import { fold } from '../search-text.ts'
 /** `62.350` is sixty-two to some and sixty-two thousand to others. */
 export const TWO_READINGS = /^[1-9]\d{0,2}[.,]\d{3}(?![\d.,])/
 
+/** `44 12` or `44 m² 50`: digits that are apart, and not as thousands are. */
+const TWO_NUMBERS = /\d\s+(?!\d{3}(?!\d))\d|[.,]\d+\s+\d|\d *\n\s*\d|(m²|m2|%)\s*\d/i
+
 /** A surface or a rate, to two decimals: `24,50 m²`, `1,200.5`, `5,5 %`. */
 export function parseDecimal(typed: string): number | null {
   const bare = typed.replace(/\s|m²|m2|sqm|%/gi, '')
-  if (TWO_READINGS.test(bare) || !/^[\d.,'’]+$/.test(bare)) return null
+  if (TWO_NUMBERS.test(typed) || TWO_READINGS.test(bare) || !/^[\d.,'’]+$/.test(bare)) return null
   // A spreadsheet's formula leaves many decimals.
   const hundredths = /^\d+[.,]\d+$/.test(bare)
     ? Math.round(Number(`${bare.replace(',', '.')}e2`))
@@ -29,6 +32,8 @@ const ORDINALS = [
 
 /** `RDC`, `R+1`, `1er`, `3ème étage`, `-1`, `sous-sol`. */
 export function parseFloor(typed: string): number | null {
+  // A duplex on `1+2` is not on the twelfth floor.
+  if (/\d[\s+]+\d/.test(typed)) return null
   const signed = fold(typed).replace(/[.,]0+$|etage|niveau|floor|level|[\s+]|\.(?!\d)/g, '')
   const below = /^[rn]?[-−–]\d/.test(signed)
   const text = signed.replace(/(?<!\d)[-−–]/g, '')

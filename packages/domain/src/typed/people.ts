@@ -8,14 +8,21 @@ const COMPANY = /^(SCI|SARL|SASU?|EURL|SNC|SCCV) | (SCI|SARL|SASU?|Ltd)$/
 const TITLES = /^((M|MM|Mr|Mrs|Ms|Mme|Mlle|Monsieur|Madame)\.? +((et|and|&) +)?)+/i
 const inCapitals = (word: string) => word.length > 1 && word === word.toUpperCase()
 
-/** A whole name from one cell. Words in capitals are the last name, and otherwise all but the first word. */
-export function splitName(typed: string): Partial<ContactName> {
+/**
+ * A whole name from one cell. The last name is what precedes a comma, or else the words in capitals,
+ * or else all but one word.
+ */
+export function splitName(typed: string, { lastNameFirst = false } = {}): Partial<ContactName> {
   if (COMPANY.test(typed)) return { companyName: typed }
-  const words = typed.replace(TITLES, '').split(/\s+/)
+  const name = typed.replace(TITLES, '')
+  const [, lastName, firstName] = /^([^,]+), *([^,]+)$/.exec(name) ?? []
+  if (lastName) return { firstName, lastName: lastName.trim() }
+  const words = name.split(/\s+/)
   const others = words.filter((word) => !inCapitals(word))
   if (words.length === 1 || others.length === 0) return { lastName: words.join(' ') }
   if (others.length < words.length)
     return { firstName: others.join(' '), lastName: words.filter(inCapitals).join(' ') }
+  if (lastNameFirst) return { firstName: words.at(-1), lastName: words.slice(0, -1).join(' ') }
   return { firstName: words[0], lastName: words.slice(1).join(' ') }
 }
 

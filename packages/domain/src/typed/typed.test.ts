@@ -105,6 +105,17 @@ test('what has two readings, or none, is not read', () => {
   expectAll(day, ['31/02/2026', '03/25/2026', 'T4 2026', '2026'], null)
 })
 
+test('two numbers in one cell are never read as one', async () => {
+  await fc.assert(
+    fc.property(fc.nat(99), fc.nat(99), (a, b) => {
+      expectAll(parseFloor, [`${a}+${b}`, `${a} + ${b}`, `R+${a}+${b}`, `${a} ${b}`, `${a}\n${b}`], null)
+      expectAll(parseDecimal, [`${a} ${b}`, `${a}m²${b}`, `${a},5 ${b}`, `${a}\n${b + 100}`], null)
+    }),
+    SEEDED,
+  )
+  expectAll(parseDecimal, ['1 200,5 m²', '1\u202F200.5 m2'], 1200.5)
+})
+
 test('words are read in both languages', () => {
   expectAll(parseFloor, ['RDC', 'R.d.C.', 'Rez-de-chaussée', 'Ground floor', '0'], 0)
   expectAll(parseCompassPoint, ['SO', 'S-W', 'Sud Ouest', 'southwest'], 'south-west')

@@ -55,5 +55,6 @@ export function contactColumnLabels(): Record<ContactColumn, string> {
     maritalStatus: t`Marital status`,
     siren: t`SIREN`,
     signatory: t`Signatory`,
+    owner: t`Partner who already has them`,
   }
 }

@@ -1,3 +1,4 @@
+import { SUMMED_COLUMN } from '@crm/domain/spreadsheets/columns'
 import type { ImportResult } from '@crm/domain/spreadsheets/contract'
 import { t } from '@lingui/core/macro'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
@@ -45,7 +46,7 @@ export function ColumnMatching({ kind, result, answers, onAnswer }: MatchingProp
     setOpened(true)
     onAnswer({
       columns: columns.map(({ number, match }) =>
-        number === chosen ? field : match === field ? '-' : match,
+        number === chosen ? field : match === field && field !== SUMMED_COLUMN ? '-' : match,
       ),
     })
   }

@@ -52,6 +52,10 @@ export function lineErrorText({ code, field, value, otherLine = 0 }: LineError):
       return t`No home has this lot number, in the file or in the project. Correct it, or empty the cell.`
     case 'unit_has_history':
       return t`This unit has had an option or a sale, so its type is fixed. Put its type back.`
+    case 'seems_taken':
+      return t`The file suggests that this unit is taken, yet it would go on sale. Give it, or its home, a status.`
+    case 'contact_of_partner':
+      return t`This is a partner’s contact, and the file changes it. Edit the contact itself.`
     case 'unit_held':
       return t`An option or a sale holds this unit, and the file says otherwise. Correct the line, or update the deal in Sales.`
     case 'held_unit_repriced':

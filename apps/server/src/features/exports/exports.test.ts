@@ -60,6 +60,25 @@ test.each(FORMS)('exported stock and contacts import back unchanged (%s)', async
   expect(await admin.post('/contacts/import', list)).toMatchObject({ created: 0, updated: 0, unchanged: 6 })
 })
 
+test('the team’s export imports back without copying or changing a partner’s contacts', async () => {
+  const { staff, addPartner } = await newSalesOffice()
+  const partner = await addPartner()
+  await addContact(partner, { city: 'Brest' })
+  const { total } = await staff.get('/contacts')
+  const list = (await staff.get('/contacts/export?format=csv&language=fr')).toString()
+  const load = (content) => staff.post('/contacts/import?skipInvalid=true', file('list', content))
+  expect(await load(list)).toMatchObject({ created: 0, updated: 0, unchanged: total })
+  expect(await load(list.replace('Brest', 'Vannes'))).toMatchObject({
+    created: 0,
+    updated: 0,
+    errors: [{ column: 'Ville', code: 'contact_of_partner' }],
+  })
+  // To another partner the name of an owner tells nothing.
+  expect(await (await addPartner()).post('/contacts/import', file('list', list))).toMatchObject({
+    created: total,
+  })
+})
+
 test('a workbook holds real numbers and dates, follows the filters, and is logged', async () => {
   const { admin, staff, submit } = await newSalesOffice()
   await moveSale(admin, await submit({ discount: 1000_50 }), 'approved')

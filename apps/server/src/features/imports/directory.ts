@@ -22,13 +22,19 @@ export interface Entry {
   stored?: Row<'contacts'> & { isBuyer: boolean; notes: string[] }
 }
 
+interface Options {
+  lock: boolean
+  /** For the team, that partner's contacts in place of its own. */
+  partnerId?: string
+}
+
 /** The people that a file names: those whom the importer's side already has, then those that the file adds. */
 export class Directory {
   readonly #byKey = new Map<string, Set<Entry>>()
 
-  static async of(reader: Reader, people: Someone[], { lock }: { lock: boolean }): Promise<Directory> {
+  static async of(reader: Reader, people: Someone[], options: Options): Promise<Directory> {
     const directory = new Directory()
-    await eachInTurn(await storedContacts(reader, people, lock), (stored) =>
+    await eachInTurn(await storedContacts(reader, people, options), (stored) =>
       directory.index({ stored, values: { ...valuesOfContact(stored), id: stored.id } }),
     )
     return directory
@@ -61,7 +67,7 @@ export class Directory {
   }
 }
 
-function storedContacts(reader: Reader, people: Someone[], lock: boolean) {
+function storedContacts(reader: Reader, people: Someone[], { lock, partnerId }: Options) {
   const names = people
     .filter(({ email, phone }) => !email && !phone)
     .flatMap(({ firstName = '', lastName = '', companyName = null }) => [
@@ -80,7 +86,9 @@ function storedContacts(reader: Reader, people: Someone[], lock: boolean) {
     .selectAll()
     .select([isBuyer.as('isBuyer'), sql<string[]>`to_json(array${notes})`.as('notes')])
     .where(({ or }) => or([known('email'), known('phone'), isAnyOf('sortName', names)]))
-    .$if(isTeam(reader.actor), (found) => found.where(partnerOfContact, 'is', null))
+    .$if(isTeam(reader.actor), (found) =>
+      found.where(partnerOfContact, partnerId ? '=' : 'is', partnerId ?? null),
+    )
     .orderBy('id')
     .$if(lock, (found) => found.forNoKeyUpdate())
     .execute()

@@ -274,3 +274,24 @@ test('a reservation date keeps a unit off the market, and a parking priced in th
   })
   expect(await faults(`${HEAD}\nP1;Parking;-1;;15\nP2;Parking;-1;;1`)).toEqual(['2 Prix price_too_low'])
 })
+
+test.each([
+  ['Vendu', 'x', 'non'],
+  ['Disponible', 'non', 'oui'],
+  ['Réservé par', 'Cabinet Blanc', '-'],
+  ['Date de vente', '04/03/2026', ''],
+  ['Date acte', '04/03/2026', '04/03/2099'],
+  ['Observations', 'Vendu à M. Roux', 'Vendu avec sa cuisine'],
+])('a unit that “%s” shows to be taken does not go on sale', async (heading, taken, free) => {
+  const { faults } = await emptyProject()
+  const grid = `${HEAD};${heading}\nA1;T2;1;44;214000;${taken}\nA2;T2;1;44;214000;${free}`
+  expect(await faults(grid)).toEqual(['2 status seems_taken'])
+})
+
+test('units under a title that says sold need a status, unless they are already off the market', async () => {
+  const { faults, load, project, addUnit } = await emptyProject()
+  const grid = `${HEAD}\nLOTS VENDUS\nA1;T3;1;63;300000\nDisponibles\nA2;T3;1;63;300000`
+  expect(await faults(grid)).toEqual(['3 status seems_taken'])
+  await addUnit(project, { lot: 'A1', withheld: true })
+  expect(await load(grid)).toMatchObject({ created: 1, unchanged: 1 })
+})

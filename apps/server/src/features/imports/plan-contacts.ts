@@ -10,6 +10,7 @@ import {
   valuesOfContact,
 } from '../contacts/save-contacts.ts'
 import { Directory, type Entry } from './directory.ts'
+import { findPartnerContacts } from './partner-contacts.ts'
 import { eachInTurn, type Fault, Plan } from './plan.ts'
 import type { ContactLine } from './reading/contact-lines.ts'
 import type { Place, Table } from './reading/read-table.ts'
@@ -23,14 +24,22 @@ interface Mention {
 
 export async function planContacts(reader: Reader, table: Table<ContactLine>, { lock }: { lock: boolean }) {
   const plan = new Plan(table)
-  const directory = await Directory.of(
-    reader,
-    table.lines.map(({ values }) => values),
-    { lock },
-  )
+  const lines = table.lines.map(({ values }) => values)
+  const directory = await Directory.of(reader, lines, { lock })
+  const ofPartners = await findPartnerContacts(reader, lines)
   const mentions = new Map<Entry, Mention>()
 
-  await eachInTurn(table.lines, ({ values: { notes, ...person }, ...place }) => {
+  await eachInTurn(table.lines, ({ values, ...place }) => {
+    const { notes, owner: _, ...person } = values
+    const theirs = ofPartners.get(values)
+    if (theirs) {
+      const newNote = notes && !theirs.stored?.notes.includes(notes) ? 'notes' : undefined
+      const [field = newNote] = Object.keys(changesOf(theirs.values, person))
+      const name = contactName(theirs.values)
+      return field
+        ? plan.reject(place, name, { field, code: 'contact_of_partner' })
+        : plan.accept(place, name, theirs.values, {})
+    }
     const entry = directory.find(person) ?? directory.add(person)
     const mention = mentions.get(entry) ?? { place, given: {}, notes: new Set() }
     const fault = faultOf(entry, mention, person)

@@ -38,7 +38,11 @@ export function planStanding(
 ): Standing {
   const hasBuyer = nameKey(line.buyer) !== ''
   const status = line.status ?? (hasBuyer || line.reservedOn ? statusByDates(line, around.today) : undefined)
-  if (!status) return {}
+  if (!status) {
+    const onSale = !stored || stored.status === 'available'
+    const deeded = statusByDates(line, around.today) !== 'reserved'
+    return onSale && (line.seemsTaken || deeded) ? fault('status', 'seems_taken') : {}
+  }
   const wasSoldToThem = (live: boolean) =>
     stored?.buyers.some((buyer) => buyer.live === live && isAlike(buyer, line.buyer))
 

@@ -2,13 +2,14 @@ import { contactFields, newContact } from '@crm/domain/contacts/contract'
 import type { ContactColumn } from '@crm/domain/spreadsheets/columns'
 import { contactHeadings } from '@crm/domain/spreadsheets/headings'
 import { parseLanguage, parseMaritalStatus, splitName } from '@crm/domain/typed/people'
-import type { z } from 'zod'
+import { z } from 'zod'
 import type { TableKind } from './read-table.ts'
 import type { RowReader } from './row-reader.ts'
 
-const line = contactFields.extend({ notes: newContact.shape.notes })
+const line = contactFields.extend({ notes: newContact.shape.notes, owner: z.string().optional() })
 export type ContactLine = z.output<typeof line>
 
+const LAST_NAME_FIRST = /^nom\b.{1,5}pr[eé]nom/i
 const FRENCH_PHONE = /^\+(33|262|59[046])/
 
 export const contactTable: TableKind<ContactColumn, ContactLine> = {
@@ -36,6 +37,7 @@ export const contactTable: TableKind<ContactColumn, ContactLine> = {
       language: row.parsed('language', parseLanguage),
       source: row.text('source'),
       notes: row.text('notes'),
+      owner: row.text('owner'),
     })
     if (row.errors.length > 0) return contact
     if (!named && !contact.companyName) row.fail('lastName', 'required')
@@ -48,10 +50,12 @@ export const contactTable: TableKind<ContactColumn, ContactLine> = {
 }
 
 export function readPerson(
-  row: Pick<RowReader<'name' | 'firstName' | 'lastName' | 'email' | 'phone'>, 'text' | 'code'>,
+  row: Pick<RowReader<'name' | 'firstName' | 'lastName' | 'email' | 'phone'>, 'text' | 'code' | 'heading'>,
 ) {
   const [firstName, lastName, name] = [row.text('firstName'), row.text('lastName'), row.text('name')]
-  const whole = splitName(name ?? lastName ?? '')
+  const whole = splitName(name ?? lastName ?? '', {
+    lastNameFirst: LAST_NAME_FIRST.test(row.heading('name')),
+  })
   const names =
     firstName || !(name || whole.companyName)
       ? { firstName, lastName: lastName ?? (name && whole.lastName) }

@@ -18,8 +18,34 @@ export function headerIndex(rows: Cell[][], known: Headings<string>): number {
 
 export type Part = ReturnType<typeof splitAtHeader>
 
+/** A sheet's tables: a further header with other columns, or the same in another order, starts a new one. */
+export function tablesOf(sheet: Sheet, known: Headings<string>): Part[] {
+  const { header, rows } = splitAtHeader(sheet, known)
+  const starts = [0]
+  let current = header.cells
+  for (const [index, { cells }] of sheet.rows.entries().drop(sheet.rows.length - rows.length)) {
+    const filled = cells.filter((cell) => cell !== '')
+    const isHeader =
+      filled.filter((cell) => current.includes(cell)).length > filled.length / 2 &&
+      !repeats(cells, current) &&
+      matchHeadings(cells.map(String), known).size > 1
+    if (!isHeader) continue
+    current = cells
+    let start = index
+    while (index - start < 3 && sheet.rows[start - 1]?.cells.filter(Boolean).length === 1) start--
+    starts.push(start)
+  }
+  return starts.map((start, index) =>
+    splitAtHeader({ ...sheet, rows: sheet.rows.slice(start, starts[index + 1]) }, known),
+  )
+}
+
+export function repeats(cells: Cell[], header: Cell[]): boolean {
+  return cells.length > 0 && cells.every((cell, index) => cell === (header[index] ?? ''))
+}
+
 /** A sheet's headings, the rows beneath them, and the building that its name or its title gives. */
-export function splitAtHeader(sheet: Sheet, known: Headings<string>) {
+function splitAtHeader(sheet: Sheet, known: Headings<string>) {
   const index = headerIndex(
     sheet.rows.map(({ cells }) => cells),
     known,

@@ -1,6 +1,6 @@
 import { contactFields } from '@crm/domain/contacts/contract'
 import { addVat } from '@crm/domain/money'
-import type { GridColumn } from '@crm/domain/spreadsheets/columns'
+import { type GridColumn, SUMMED_COLUMN } from '@crm/domain/spreadsheets/columns'
 import { gridHeadings } from '@crm/domain/spreadsheets/headings'
 import { unitFields } from '@crm/domain/stock/unit-contract'
 import { isAnnex, lotKey } from '@crm/domain/stock/units'
@@ -12,6 +12,7 @@ import { buildingIn } from './find-header.ts'
 import { reviewGridColumns } from './grid-columns.ts'
 import type { TableKind } from './read-table.ts'
 import type { RowReader } from './row-reader.ts'
+import { seemsTaken } from './seems-taken.ts'
 
 const unitCells = unitFields.omit({ homeId: true, withheld: true }).partial()
 
@@ -28,6 +29,17 @@ export function gridTable(): TableKind<GridColumn, GridLine> {
     headings: gridHeadings,
     review: reviewGridColumns,
     keys: ['lot'],
+    // One price across a home and its parking is not the price of each.
+    unshared: [
+      'lot',
+      'surfaceM2',
+      'outdoorM2',
+      'price',
+      'priceBeforeVat',
+      'discount',
+      'deposit',
+      'loanAmount',
+    ],
     isAside({ lot, type }, filled) {
       const isRemark = filled.length === 1 && (!lot || SECTION.test(String(lot)))
       const isBareTotal = !lot && !type && filled.every((text) => /^\d/.test(text))
@@ -56,7 +68,7 @@ function readLine(row: RowReader<GridColumn>) {
     type: readType(row),
     floor: row.parsed('floor', parseFloor),
     surfaceM2: row.decimal('surfaceM2'),
-    outdoorM2: row.decimal('outdoorM2'),
+    outdoorM2: row.total(SUMMED_COLUMN),
     orientation: orientation && (parseCompassPoint(orientation) ?? orientation),
     price: readPrice(row, vatRate),
     vatRate,
@@ -69,6 +81,7 @@ function readLine(row: RowReader<GridColumn>) {
     project: row.text('project'),
     status: row.parsed('status', parseUnitStatus),
     statusText: row.text('status'),
+    seemsTaken: seemsTaken(row),
     buyer: row.checked(contactFields, readPerson(row)),
     statusOn: row.day('statusOn'),
     reservedOn: row.day('reservedOn'),

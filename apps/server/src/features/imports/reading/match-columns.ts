@@ -22,10 +22,12 @@ export function matchColumns<Column extends string>(
     for (const [index, key] of keysOf(part).entries()) {
       const heading = part.headings[index] ?? ''
       const sample = String(part.rows.find(({ cells }) => cells[index])?.cells[index] ?? '').slice(0, 80)
-      if (columns.has(key) || heading + sample === '') continue
       const field = chosen
         ? chosen[columns.size]
         : [...matches].find(([, found]) => found.includes(index))?.[0]
+      // A column that is known by its cells may be blank on the first sheets.
+      const isSettled = columns.has(key) && (chosen || !field || columns.get(key)?.sample)
+      if (isSettled || heading + sample === '') continue
       columns.set(key, {
         heading: heading.slice(0, 80),
         sample,

@@ -1,6 +1,6 @@
 import type { Day } from '@crm/domain/calendar'
 import { parseOptions } from '@crm/domain/fields'
-import { parseCents } from '@crm/domain/money'
+import { parseCents, sum } from '@crm/domain/money'
 import { faultsOf, type LineError, type LineErrorCode } from '@crm/domain/spreadsheets/line-errors'
 import { parseDay } from '@crm/domain/typed/days'
 import { parseDecimal, TWO_READINGS } from '@crm/domain/typed/numbers'
@@ -16,6 +16,16 @@ interface Setting<Column extends string> {
   looksAmerican: boolean
 }
 
+/** What a file says of a row, besides the cells of its fields. */
+export interface Surroundings extends Place {
+  building?: string
+  /** The sheet's name, and the last title above the row. */
+  titles: string[]
+  unread: { heading: string; cell: Cell }[]
+  /** The cells of the summed field's further columns. */
+  addends: { heading: string; cell: Cell }[]
+}
+
 // Outlook writes no birthday as 0/0/00, and Gmail one without its year as --04-12.
 const NO_VALUE = /^([-–—/]|n\/a|néant|0+\/0+\/0+|--\d\d-\d\d)$/i
 // A lot 1E02 or 1-2, or a long phone number, that Excel took for a number or a date.
@@ -26,15 +36,11 @@ const IN_THOUSANDS = /\bk\s?(€|eur)/i
 /** Reads one row's cells, and collects what is wrong with them. A blank gives undefined. */
 export class RowReader<Column extends string> {
   readonly errors: LineError[] = []
-  readonly place: Place & { building?: string }
+  readonly place: Surroundings
   readonly #cells: Partial<Record<Column, Cell>>
   readonly #setting: Setting<Column>
 
-  constructor(
-    cells: Partial<Record<Column, Cell>>,
-    place: Place & { building?: string },
-    setting: Setting<Column>,
-  ) {
+  constructor(cells: Partial<Record<Column, Cell>>, place: Surroundings, setting: Setting<Column>) {
     this.#cells = cells
     this.place = place
     this.#setting = setting
@@ -66,6 +72,22 @@ export class RowReader<Column extends string> {
     const cell = this.#cells[column] ?? ''
     if (typeof cell === 'number') return this.parsed(column, () => parseDecimal(cell.toFixed(6)))
     return TWO_READINGS.test(cell) ? this.fail(column, 'number_ambiguous') : this.parsed(column, parseDecimal)
+  }
+
+  /** The sum of a field's columns. An error names the column that it is in. */
+  total(column: Column): number | undefined {
+    const further = this.place.addends.map(({ heading, cell }) => {
+      const headings = { ...this.#setting.headings, [column]: heading }
+      const other = new RowReader({ ...this.#cells, [column]: cell }, this.place, {
+        ...this.#setting,
+        headings,
+      })
+      const value = other.decimal(column)
+      this.errors.push(...other.errors)
+      return value
+    })
+    const given = [this.decimal(column), ...further].filter((value) => value !== undefined)
+    return given.length > 0 ? Number(sum(given).toFixed(2)) : undefined
   }
 
   money(column: Column): number | undefined {
