@@ -295,3 +295,23 @@ test('units under a title that says sold need a status, unless they are already 
   await addUnit(project, { lot: 'A1', withheld: true })
   expect(await load(grid)).toMatchObject({ created: 1, unchanged: 1 })
 })
+
+test('a sold parking is attached to a sold home, but not to one that is for sale', async () => {
+  const { faults } = await emptyProject()
+  const lines = [
+    `${HEAD};Statut;Rattaché à;Acquéreur;Mail;Date`,
+    'A1;T2;1;44;214000;Libre',
+    'P1;Parking;-1;;15000;Vendu;A1',
+    'A2;T2;1;44;214000;Vendu;;Anne Roux;anne@example.com;04/03/2026',
+    'P2;Parking;-1;;15000;Vendu;A2',
+  ]
+  expect(await faults(lines.join('\n'))).toEqual(['3 Statut seems_taken'])
+})
+
+test('a price a thousand times too low or too high is refused', async () => {
+  const { faults } = await emptyProject()
+  expect(await faults(`${HEAD}\nA1;T5;1;144;1 214`)).toEqual(['2 Prix price_too_low'])
+  expect(await faults(`${HEAD} K€\nA1;T5;1;144;1 214\nA2;T2;1;44;214 000`)).toEqual([
+    '3 Prix K€ out_of_range',
+  ])
+})

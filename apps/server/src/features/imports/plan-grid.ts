@@ -18,7 +18,7 @@ import {
   valuesOfUnit,
 } from '../stock/save-units.ts'
 import { Directory, type Entry } from './directory.ts'
-import { type PlannedSale, planStanding } from './plan-standing.ts'
+import { annexStanding, type PlannedSale, planStanding } from './plan-standing.ts'
 import { eachInTurn, type Fault, Plan } from './plan.ts'
 import { loadStock, type StoredUnit } from './project-stock.ts'
 import { buildingIn } from './reading/find-header.ts'
@@ -30,7 +30,7 @@ type Stock = Awaited<ReturnType<typeof loadStock>>
 
 /** A parking is sometimes given away, or sold for a token euro. */
 const seemsInThousands = ({ type, price }: PlannedUnit) =>
-  isAnnex(type) ? price > 1_00 && price < 100_00 : price < 1000_00
+  isAnnex(type) ? price > 1_00 && price < 100_00 : price < 10_000_00
 
 export async function planGrid(
   reader: Reader,
@@ -55,6 +55,12 @@ export async function planGrid(
   const edits: UnitEdit[] = []
   const sales: (PlannedSale & { home: PlannedUnit; buyer: Entry })[] = []
 
+  const sold = new Set<PlannedUnit>()
+  function isTaken(home: PlannedUnit): boolean {
+    const stored = stock.units.get(lotKey(home.lot))
+    return home.withheld || sold.has(home) || (stored !== undefined && isHeld(stored, reader.now))
+  }
+
   function planLine(place: Place, line: GridLine): Fault | undefined {
     if (ofSeveralProjects && plainWords(line.project ?? '') !== plainWords(stock.project.name))
       return { field: 'project', code: 'other_project' }
@@ -67,7 +73,7 @@ export async function planGrid(
     if (fault) return fault
 
     const standing = unit.homeId
-      ? { withheld: home?.withheld }
+      ? annexStanding(line, before, home && { withheld: home.withheld, taken: isTaken(home) })
       : planStanding(line, unit.price, before, around)
     if ('fault' in standing) return standing.fault
     const { sale, withheld = unit.withheld, withheldReason = unit.withheldReason } = standing
@@ -81,6 +87,7 @@ export async function planGrid(
     if (before) edits.push({ before, after })
     else added.push(after)
     if (sale && buyer) sales.push({ ...sale, home: after, buyer })
+    if (sale) sold.add(after)
     plan.accept(place, after.lot, before, {
       ...valuesOfUnit(after),
       lot: undefined,

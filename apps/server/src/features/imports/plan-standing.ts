@@ -65,6 +65,17 @@ export function planStanding(
   return wasSoldToThem(false) ? fault('status', 'sale_cancelled') : planSale(line, status, price, around)
 }
 
+/** An annex follows its home, so one that is sold cannot be attached to a home that is for sale. */
+export function annexStanding(
+  { status }: GridLine,
+  stored: StoredUnit | undefined,
+  home?: { withheld: boolean; taken: boolean },
+): Standing {
+  return home && !home.taken && !stored?.homeId && status && status !== 'available'
+    ? fault('status', 'seems_taken')
+    : { withheld: home?.withheld }
+}
+
 function statusByDates({ deedOn, deliveredOn }: GridLine, today: Day): UnitStatus {
   if (deliveredOn && deliveredOn <= today) return 'delivered'
   return deedOn && deedOn <= today ? 'sold' : 'reserved'

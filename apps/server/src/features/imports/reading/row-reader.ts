@@ -32,6 +32,7 @@ const NO_VALUE = /^([-–—/]|n\/a|néant|0+\/0+\/0+|--\d\d-\d\d)$/i
 const CHANGED_BY_EXCEL =
   /^(\d([.,]\d+)?E\+\d+|\d{4}-\d\d-\d\d|\d\d\/\d\d\/\d{4}|\d\d?-(jan|f[eé][bv]|mar|a[pv]r|ma[iy]|jui?[nl]|aoû|aug|sep|oct|nov|d[eé]c)\p{Letter}?\.?)$/iu
 const IN_THOUSANDS = /\bk\s?(€|eur)/i
+const WRITTEN_IN_FULL = /^\d{5}/
 
 /** Reads one row's cells, and collects what is wrong with them. A blank gives undefined. */
 export class RowReader<Column extends string> {
@@ -93,6 +94,8 @@ export class RowReader<Column extends string> {
   money(column: Column): number | undefined {
     const cell = this.#cells[column] ?? ''
     const inThousands = IN_THOUSANDS.test(this.heading(column))
+    if (inThousands && WRITTEN_IN_FULL.test(String(cell).replace(/\s/g, '')))
+      return this.fail(column, 'out_of_range')
     // A formula's result has more decimals than anyone types.
     const exact =
       typeof cell === 'number'
