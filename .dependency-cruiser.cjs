@@ -34,7 +34,8 @@ module.exports = {
     ]),
     ...layered(`${SERVER}/features`, [
       ['imports', 'exports', 'deadlines'],
-      ['signatures'],
+      ['handover'],
+      ['signatures', 'payments', 'news'],
       ['follow-up'],
       ['sales'],
       ['options'],
@@ -55,7 +56,7 @@ module.exports = {
     forbid(
       'domain-is-not-pure',
       '^packages/',
-      'node_modules/(?!zod|date-easter|temporal-polyfill|libphonenumber-js)',
+      'node_modules/(?!zod|ibantools|date-easter|temporal-polyfill|libphonenumber-js)',
     ),
     forbid('server-imports-the-app', '^apps/server/', '^apps/app/'),
     forbid('app-imports-the-server', '^apps/app/', '^apps/server/'),

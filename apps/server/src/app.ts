@@ -5,18 +5,23 @@ import { auditEndpoints } from './features/audit/routes.ts'
 import { contactEndpoints } from './features/contacts/routes.ts'
 import { remindersJob } from './features/deadlines/remind.ts'
 import { deadlinesEndpoint } from './features/deadlines/routes.ts'
+import { attachmentEndpoints } from './features/documents/attachments.ts'
 import { documentEndpoints } from './features/documents/routes.ts'
 import { templateEndpoints } from './features/documents/template-routes.ts'
 import { exportEndpoints } from './features/exports/routes.ts'
 import { followUpEndpoints } from './features/follow-up/routes.ts'
+import { handoverEndpoints } from './features/handover/routes.ts'
 import { importEndpoints } from './features/imports/routes.ts'
 import { pushJob, pushReceiptsJob } from './features/inbox/push.ts'
 import { inboxEndpoints } from './features/inbox/routes.ts'
 import { mailJob } from './features/mail/deliver-mail.ts'
 import { mailEndpoints } from './features/mail/routes.ts'
 import { messageEndpoints } from './features/messages/routes.ts'
+import { newsEndpoints } from './features/news/posts.ts'
 import { optionEndJob } from './features/options/expire-options.ts'
 import { optionEndpoints } from './features/options/routes.ts'
+import { callLettersJob } from './features/payments/call-letters.ts'
+import { paymentEndpoints } from './features/payments/routes.ts'
 import { registrationEndpoints } from './features/registrations/routes.ts'
 import { saleEndpoints } from './features/sales/routes.ts'
 import { signatureEndpoints } from './features/signatures/routes.ts'
@@ -29,6 +34,8 @@ import type { Job } from './platform/jobs.ts'
 import type { Mailer } from './platform/mailer.ts'
 import { type Clock, openRuntime } from './platform/runtime.ts'
 import type { Settings } from './platform/settings.ts'
+import { changeStepEndpoint } from './workflows/change-step.ts'
+import { editProjectEndpoint } from './workflows/edit-project.ts'
 import { expiryJob } from './workflows/expiry.ts'
 import { generationEndpoints } from './workflows/generate-document.ts'
 import { mergeEndpoints } from './workflows/merge-contacts.ts'
@@ -51,6 +58,12 @@ export const endpoints: Endpoint[] = [
   ...followUpEndpoints,
   ...signatureEndpoints,
   deadlinesEndpoint,
+  changeStepEndpoint,
+  editProjectEndpoint,
+  ...attachmentEndpoints,
+  ...paymentEndpoints,
+  ...newsEndpoints,
+  ...handoverEndpoints,
   ...documentEndpoints,
   ...templateEndpoints,
   ...messageEndpoints,
@@ -64,7 +77,7 @@ export const endpoints: Endpoint[] = [
   searchEndpoint,
 ]
 
-const jobs: Job[] = [expiryJob, optionEndJob, remindersJob, mailJob, pushJob, pushReceiptsJob]
+const jobs: Job[] = [expiryJob, optionEndJob, remindersJob, callLettersJob, mailJob, pushJob, pushReceiptsJob]
 
 const WEB_ROOT = fileURLToPath(new URL('../../app/dist', import.meta.url))
 

@@ -54,6 +54,7 @@ function verbs(call) {
   return {
     get: (path, headers?) => call('GET', path, undefined, headers),
     post: (path, body?, headers?) => call('POST', path, body, headers),
+    put: (path, body) => call('PUT', path, body),
     patch: (path, body) => call('PATCH', path, body),
     delete: (path) => call('DELETE', path),
   }

@@ -32,6 +32,9 @@ const RULES = {
     select id from sales where not exists (select from sale_buyers where sale_id = sales.id)
       or price is distinct from (select sum(price) from sale_lines where sale_id = sales.id)
       or (not imported and 1 <> (select count(*) from documents where sale_id = sales.id and kind = 'contract' and not superseded))`,
+  'a sale is called only from its deed on, and never past its price': `
+    select id from sales where (select sum(amount) from fund_calls where sale_id = sales.id and not voided)
+      > case when step in ('notaryDeed', 'delivered') then price - discount else 0 end`,
   'an option is whole: its line, its history and its notification': `
     select id from options where not exists (select from option_lines where option_id = options.id)
       or not exists (select from unit_events where option_id = options.id)

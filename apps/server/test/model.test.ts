@@ -6,6 +6,7 @@ import { brokenInvariants } from './invariants.ts'
 import { ownServer } from './own-server.ts'
 import { addContact, reservation } from './records.ts'
 import { clock } from './server.ts'
+import { STAGES } from './site.ts'
 
 const { server, newOrganization } = ownServer(async () => ({}))
 
@@ -73,6 +74,10 @@ const operations = {
     const { id } = pick(items)
     await admin.try.post(`/sales/${id}/steps`, { to: 'approved' })
     return admin.try.post(`/sales/${id}/changes`, { unitId: pick(units).id })
+  },
+  async reachStage({ admin, project }, _, pick) {
+    const { stages } = await admin.put(`/projects/${project.id}/payment-schedule`, { stages: STAGES })
+    return admin.try.post(`/stages/${pick(stages).id}/reach`, { on: '2027-01-06' })
   },
   cancel: ({ admin, sales }, _, pick) =>
     admin.try.post(`/sales/${pick(sales.slice(-8)).id}/steps`, {

@@ -33,6 +33,9 @@ export const errorStatus = {
   template_is_default: 409,
   request_changed: 409,
   signing_closed: 409,
+  later_stage_called: 409,
+  payment_already_reversed: 409,
+  slot_taken: 409,
   unit_has_history: 409,
   unit_held: 409,
   units_held: 409,
@@ -70,6 +73,11 @@ export const errorStatus = {
   sale_not_approved: 422,
   sale_cancelled: 422,
   sale_not_signed: 422,
+  sale_not_deeded: 422,
+  schedule_invalid: 422,
+  fund_call_over_legal_cap: 422,
+  interest_over_legal_cap: 422,
+  payment_over_balance: 422,
   contract_is_draft: 422,
   contract_out_of_date: 422,
   buyer_lacks_email: 422,
@@ -109,6 +117,10 @@ interface ErrorDetails {
   step_date_out_of_range: { earliest: string; latest: string }
   step_needs_confirmation: { outstanding: Outstanding[] }
   loan_condition_too_short: { earliest: string; article: string | null }
+  schedule_invalid: { stage: string; reason: 'notRising' | 'milestoneOrder' | 'incomplete' }
+  fund_call_over_legal_cap: { stage: string; maxPercent: number; article: string }
+  interest_over_legal_cap: { maxPercent: number; article: string }
+  payment_over_balance: { max: number }
   merge_fields_missing: { fields: string[] }
   template_invalid: { reason: 'syntax' | 'unknownFields' | 'tooHeavy'; fields: string[]; line: number | null }
   text_not_printable: { characters: string[] }

@@ -13,6 +13,7 @@ const fieldErrorCodes = [
   'phone_invalid',
   'email_or_phone_required',
   'siren_invalid',
+  'iban_invalid',
   'time_zone_invalid',
   'date_in_past',
   'date_in_future',

@@ -29,3 +29,9 @@ export function isTimeZone(name: string): boolean {
     return false
   }
 }
+
+export function momentAt(day: Day, time: string, timeZone: string): Date {
+  return new Date(
+    Temporal.PlainDate.from(day).toZonedDateTime({ timeZone, plainTime: time }).epochMilliseconds,
+  )
+}

@@ -1,6 +1,7 @@
 import { type Delays, USUAL_DELAYS } from '@crm/domain/deadlines/delays'
 import { refuse } from '@crm/domain/errors'
 import { sql } from 'kysely'
+import type { Db } from '../platform/database/database.ts'
 import type { Work } from '../platform/work.ts'
 import type { Actor } from './actor.ts'
 
@@ -32,4 +33,36 @@ export async function loadActors(
 export async function loadActor(work: Pick<Work, 'db' | 'now'>, sessionId: string): Promise<Actor> {
   const [actor] = await loadActors(work, [sessionId])
   return actor ?? refuse({ code: 'signed_out' })
+}
+
+export function rulesOfOrganization(db: Db, orgId: string): Promise<Actor['org']> {
+  return db
+    .selectFrom('organizations')
+    .select([
+      'name',
+      'timeZone',
+      'language',
+      'legalRules',
+      'optionDays',
+      'registrationDays',
+      delaysOfOrganization.as('delays'),
+    ])
+    .where('id', '=', orgId)
+    .executeTakeFirstOrThrow()
+}
+
+/** For a job that finishes what a user began. It sees the whole organization, whatever has become of that user. */
+export async function actingFor(db: Db, orgId: string, userId: string): Promise<Actor> {
+  const user = await db
+    .selectFrom('users')
+    .select(['id', 'orgId', 'name', 'email', 'language', 'pushEnabled'])
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow()
+  return {
+    ...user,
+    role: 'admin',
+    projectIds: null,
+    sessionId: '',
+    org: await rulesOfOrganization(db, orgId),
+  }
 }

@@ -7,19 +7,19 @@ import { isAnyOf } from '../platform/database/sql.ts'
 import type { Actor, Reader } from './actor.ts'
 import { unitStatus } from './statuses.ts'
 
-type Condition = Expression<SqlBool>
+export type Condition = Expression<SqlBool>
 
-const ALL = sql<SqlBool>`true`
-const NONE = sql<SqlBool>`false`
+export const ALL = sql<SqlBool>`true`
+export const NONE = sql<SqlBool>`false`
 
-const both = (first: Condition, second: Condition) => sql<SqlBool>`(${first} and ${second})`
+export const both = (first: Condition, second: Condition) => sql<SqlBool>`(${first} and ${second})`
 const isActor = (actor: Actor, column: string) => sql<SqlBool>`${sql.ref(column)} = ${actor.id}`
 
-function inProjects(actor: Actor, column: string): Condition {
+export function inProjects(actor: Actor, column: string): Condition {
   return actor.projectIds === null ? ALL : isAnyOf(column, actor.projectIds)
 }
 
-function scope(actor: Actor, table: string, byRole: Record<Role, Condition>): Condition {
+export function scope(actor: Actor, table: string, byRole: Record<Role, Condition>): Condition {
   return both(sql<SqlBool>`${sql.ref(`${table}.orgId`)} = ${actor.orgId}`, byRole[actor.role])
 }
 
@@ -151,15 +151,6 @@ export function visibleDeadlines({ db, actor }: Reader) {
     .selectFrom('deadlines')
     .where(deals(actor, 'deadlines', 'partnerId', both(bought, shownTo('buyer'))))
     .where(actor.role === 'partner' ? shownTo('partner') : ALL)
-}
-
-/** For the tables of what passes between the team and a sale's buyers, which no partner sees. */
-export function ofBuyersSale(reader: Reader, table: 'withdrawalNotices' | 'signings' | 'signers'): Condition {
-  const sale = visibleSales(reader)
-    .select('sales.id')
-    .where(sql<SqlBool>`sales.id = ${sql.ref(`${table}.saleId`)}`)
-  const visible = sql<SqlBool>`exists ${sale}`
-  return scope(reader.actor, table, { admin: ALL, staff: visible, partner: NONE, client: visible })
 }
 
 export function visibleAuditEntries({ db, actor }: Reader) {

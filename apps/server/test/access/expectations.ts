@@ -18,6 +18,7 @@ import {
   SELLERS,
   TEAM_OF_PROJECT,
 } from './statuses.ts'
+import { worksRows } from './works-rows.ts'
 
 const newUser = (fields = {}) => ({ name: 'New', email: uniqueEmail(), role: 'staff', ...fields })
 const invitation = async ({ users }) => (await users.admin.post('/users', newUser())).invitationCode
@@ -328,4 +329,5 @@ export const expectations = [
   ['POST /notifications/read', done(EVERYONE)],
   ...spreadsheetRows,
   ...followUpRows,
+  ...worksRows,
 ]

@@ -4,10 +4,8 @@ import { file } from '../client.ts'
 import { moveSale } from '../sales-office.ts'
 import { png } from '../samples.ts'
 import { clock, testServer } from '../server.ts'
-import { created, done, EVERYONE, OWN_ADMIN, TEAM_OF_PROJECT } from './statuses.ts'
+import { BUYER, created, done, EVERYONE, OWN_ADMIN, TEAM_AND_BUYER, TEAM_OF_PROJECT } from './statuses.ts'
 
-export const TEAM_AND_BUYER = '200 200 404 403 403 200 404 404 401 401'
-export const BUYER = '403 403 403 403 403 200 404 403 401 401'
 const ofSale = ({ sale }) => ({ of: sale })
 const approved = async ({ users, newSale }) => moveSale(users.admin, await newSale(), 'approved')
 const notice = ({ contact }) => ({

@@ -10,6 +10,7 @@ export const auditSubjects = [
   'settings',
   'templates',
   'buyers',
+  'payments',
   'data',
 ] as const
 export type AuditSubject = (typeof auditSubjects)[number]
@@ -34,6 +35,10 @@ export const subjectOfAction = {
   buyerEmailChanged: 'buyers',
   followUpRecorded: 'buyers',
   saleChanged: 'buyers',
+  scheduleSet: 'payments',
+  stageReached: 'payments',
+  stageWithdrawn: 'payments',
+  bankAccountSet: 'payments',
   contactsMerged: 'data',
   dataImported: 'data',
   dataExported: 'data',

@@ -16,6 +16,8 @@ export const delays = z.object({
   loanOffer: days,
   /** From a cancellation, where no law says. */
   refund: days,
+  /** From the report of the oldest open one. */
+  snags: days,
   remindBefore: days,
   remindAfter: days,
 })
@@ -30,6 +32,7 @@ export const USUAL_DELAYS: Delays = {
   loanApplication: 15,
   loanOffer: 60,
   refund: 30,
+  snags: 30,
   remindBefore: 2,
   remindAfter: 2,
 }

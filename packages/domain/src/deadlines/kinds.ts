@@ -25,7 +25,11 @@ export const audienceOfDeadline = {
   /** Planned, with no appointment yet. */
   deed: 'partner',
   deedAppointment: 'all',
+  fundCall: 'buyer',
+  /** Planned, with no appointment yet. */
   delivery: 'team',
+  handoverAppointment: 'buyer',
+  snags: 'team',
   refund: 'team',
 } as const satisfies Record<string, Audience>
 

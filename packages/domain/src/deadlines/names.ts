@@ -28,5 +28,8 @@ export const deadlineNames: Record<DeadlineKind, Record<Language, string>> = {
   deed: { en: 'Planned deed', fr: 'Acte prévu' },
   deedAppointment: { en: 'Appointment at the notary’s', fr: 'Rendez-vous chez le notaire' },
   delivery: { en: 'Handover', fr: 'Livraison' },
+  fundCall: { en: 'Payment of the fund call', fr: 'Règlement de l’appel de fonds' },
+  handoverAppointment: { en: 'Handover appointment', fr: 'Rendez-vous de livraison' },
+  snags: { en: 'Snags to fix', fr: 'Réserves à lever' },
   refund: { en: 'Deposit to refund', fr: 'Dépôt de garantie à restituer' },
 }

@@ -26,6 +26,6 @@ export function remindsBuyers(kind: DeadlineKind, phase: ReminderPhase): boolean
   return (
     kindsShownTo('buyer').includes(kind) &&
     kind !== 'withdrawalEnd' &&
-    (kind !== 'deedAppointment' || phase === 'before')
+    (!kind.endsWith('Appointment') || phase === 'before')
   )
 }

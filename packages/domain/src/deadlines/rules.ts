@@ -33,6 +33,8 @@ export interface Rules {
 export interface SaleToFollow extends SaleSchedule, SaleRecords {
   deposit: number
   sentBack: boolean
+  unpaidCalls: { id: string; dueOn: Day; due: number }[]
+  oldestSnagOn: Day | null
   cancelReason: CancelReason | null
   /** The day on which its latest amendment was signed. */
   amendedOn: Day | null
@@ -63,7 +65,7 @@ export function deadlinesOf(deal: Deal, rules: Rules): Due[] {
       ? [refund]
       : isBeforeDeed(sale.step)
         ? [step, papers, signing, withdrawal, money, notary]
-        : [step, papers]
+        : [step, papers, works]
   return parts
     .flatMap((part) => part(sale, rules))
     .filter((found) => typeof found === 'object' && found !== null)
@@ -81,7 +83,7 @@ function step(sale: SaleToFollow, { delays }: Rules): Found[] {
     signed: sale.signing ? signingKind(sale.signing) : 'contract',
     loanOffer: sale.loanRefusedOn ? 'loanRefusal' : 'loanOffer',
     notaryDeed: sale.deedAppointmentOn ? 'deedAppointment' : 'deed',
-    delivered: 'delivery',
+    delivered: sale.handoverOn ? 'handoverAppointment' : 'delivery',
   }
   return [{ kind: kinds[next], dueOn }]
 }
@@ -146,6 +148,16 @@ function notary(sale: SaleToFollow, { legalRules }: Rules): Found[] {
   const owed =
     legalRules === 'france' && sale.signedOn && !sale.draftDeedNotifiedOn && !sale.draftDeedWaivedOn
   return [owed && { kind: 'draftDeed', dueOn: draftDeedDueOn(deedDay(sale)) }]
+}
+
+function works({ unpaidCalls, oldestSnagOn }: SaleToFollow, { delays }: Rules): Found[] {
+  const calls = unpaidCalls.map(({ id, dueOn, due }): Due => ({
+    kind: 'fundCall',
+    dueOn,
+    subjectId: id,
+    amount: due,
+  }))
+  return [...calls, oldestSnagOn && { kind: 'snags', dueOn: after(oldestSnagOn, delays.snags) }]
 }
 
 function refund(sale: SaleToFollow, { legalRules, delays }: Rules): Found[] {

@@ -20,7 +20,15 @@ export const documentActions = ['provide', 'review', 'remind', 'withdraw'] as co
 export type DocumentAction = (typeof documentActions)[number]
 
 /** What the product made or keeps a document for, beyond its kind. */
-const documentPurposes = ['amendment', 'withdrawalNotice', 'noticeProof', 'cashWaiver'] as const
+const documentPurposes = [
+  'amendment',
+  'withdrawalNotice',
+  'noticeProof',
+  'cashWaiver',
+  'fundCall',
+  'certificate',
+  'handoverReport',
+] as const
 export type DocumentPurpose = (typeof documentPurposes)[number]
 
 export const saleDocument = z.object({

@@ -6,7 +6,7 @@ import { saleSteps } from '../sales/step-names.ts'
 export const notificationTypes = ['option', 'sale', 'step', 'message', 'registration'] as const
 export type NotificationType = (typeof notificationTypes)[number]
 
-export const targetTypes = ['unit', 'sale', 'contact'] as const
+export const targetTypes = ['unit', 'sale', 'contact', 'project'] as const
 export type TargetType = (typeof targetTypes)[number]
 
 /** What can be notified, with the type that it is filed under and the record that it opens. */
@@ -29,6 +29,18 @@ export const eventKinds = {
   buyerSigned: { type: 'sale', targetType: 'sale' },
   signingDeclined: { type: 'sale', targetType: 'sale' },
   buyerFileCompleted: { type: 'sale', targetType: 'sale' },
+  fundsCalled: { type: 'sale', targetType: 'sale' },
+  fundCallVoided: { type: 'sale', targetType: 'sale' },
+  paymentRecorded: { type: 'sale', targetType: 'sale' },
+  bankAccountChanged: { type: 'sale', targetType: 'sale' },
+  newsPosted: { type: 'sale', targetType: 'sale' },
+  deliveryMoved: { type: 'sale', targetType: 'sale' },
+  slotsOffered: { type: 'sale', targetType: 'sale' },
+  handoverBooked: { type: 'sale', targetType: 'sale' },
+  snagReported: { type: 'sale', targetType: 'sale' },
+  snagFixed: { type: 'sale', targetType: 'sale' },
+  snagAccepted: { type: 'sale', targetType: 'sale' },
+  bankAccountSet: { type: 'sale', targetType: 'project' },
   saleReminder: { type: 'step', targetType: 'sale' },
   unitReminder: { type: 'option', targetType: 'unit' },
   documentAdded: { type: 'sale', targetType: 'sale' },

@@ -15,6 +15,14 @@ export type MailKind =
   | 'signingCode'
   | 'buyerReminder'
   | 'morningList'
+  | 'fundCall'
+  | 'fundCallVoided'
+  | 'bankAccountChanged'
+  | 'bankAccountSet'
+  | 'news'
+  | 'deliveryMoved'
+  | 'slotsOffered'
+  | 'handoverBooked'
 
 /** `kept` is a mail that was written while the server had no SMTP. */
 const mailStatuses = ['queued', 'sent', 'failed', 'kept'] as const

@@ -44,3 +44,7 @@ export function checkSaleIsUnderWay({ approvedOn, step }: Pick<SaleStanding, 'ap
   if (approvedOn === null) refuse({ code: 'sale_not_approved' })
   if (step === 'cancelled') refuse({ code: 'sale_cancelled' })
 }
+
+export function checkSaleIsDeeded({ step }: Pick<SaleStanding, 'step'>): void {
+  if (step !== 'notaryDeed' && step !== 'delivered') refuse({ code: 'sale_not_deeded' })
+}

@@ -51,6 +51,7 @@ export interface SaleSchedule {
   plannedDeedOn: Day
   deedAppointmentOn: Day | null
   loanConditionUntil: Day | null
+  handoverOn: Day | null
   deliveryQuarter: string
 }
 
@@ -63,7 +64,7 @@ export function stepDueOn(sale: SaleSchedule, delays: Delays): Day | null {
   const next = nextStep(sale)
   if (next === null || next === 'submitted') return null
   if (next === 'notaryDeed') return deedDay(sale)
-  if (next === 'delivered') return lastDayOfQuarter(sale.deliveryQuarter)
+  if (next === 'delivered') return sale.handoverOn ?? lastDayOfQuarter(sale.deliveryQuarter)
   if (next === 'loanOffer' && sale.loanConditionUntil) return sale.loanConditionUntil
   const days = { approved: delays.approval, signed: delays.signature, loanOffer: delays.loanOffer }[next]
   return addToDay(sale.stepOn, { days })

@@ -1,17 +1,9 @@
-import { z } from 'zod'
 import { SELLERS } from '../accounts/roles.ts'
 import { listContacts } from '../contacts/contract.ts'
-import { language } from '../fields.ts'
 import { defineRoute } from '../route.ts'
 import { listSales } from '../sales/contract.ts'
 import { listUnits } from '../stock/unit-contract.ts'
-
-const exportQuery = z.object({
-  format: z.enum(['xlsx', 'csv']).default('xlsx'),
-  /** Of the headings, and of a CSV's separator, numbers and dates. By default the user's. */
-  language: language.optional(),
-})
-export type ExportQuery = z.output<typeof exportQuery>
+import { exportQuery } from './export-query.ts'
 
 const PAGING = { limit: true, cursor: true } as const
 const exporting = { method: 'GET', access: SELLERS, output: 'file', errors: ['too_many_rows'] } as const

@@ -28,6 +28,8 @@ export const projectFields = z.object({
   mediator: optional(text(400)),
   plannedDeedOn: optional(day),
   papers: papers.optional(),
+  /** The developer's acceptance of the works, from which the warranties run. */
+  worksAcceptedOn: optional(day),
 })
 
 /** Homes only: parkings and cellars are left out, and delivered counts under sold. */
@@ -69,6 +71,7 @@ export const project = projectSummary.extend({
   plannedDeedOn: day.nullable(),
   annexes: z.array(annex),
   papers,
+  worksAcceptedOn: day.nullable(),
   /** While anything is listed here, the project's contracts are marked as drafts. */
   missingLegalDetails: z.array(z.enum(legalDetails)),
   /** The floors and buildings that its units are on, for filters and forms. */
@@ -111,7 +114,11 @@ export const editProject = defineRoute({
   path: '/projects/:id',
   summary: 'Edit a project',
   access: ADMINS,
-  body: projectFields.partial().extend({ version }),
+  body: projectFields.partial().extend({
+    version,
+    /** Required to move the delivery of a project that has buyers, who are told it. */
+    deliveryReason: optional(text(2000)),
+  }),
   output: project,
   errors: ['stale_version'],
 })

@@ -8,7 +8,7 @@ import { sendMail } from '../mail/send-mail.ts'
 import type { MailFacts } from '../mail/wording.ts'
 import { hasAccount, openInvitationOf } from './invitations.ts'
 
-type PurchaseMail = { [Kind in MailKind]: MailFacts[Kind] extends Purchase ? Kind : never }[MailKind]
+export type PurchaseMail = { [Kind in MailKind]: MailFacts[Kind] extends Purchase ? Kind : never }[MailKind]
 
 /**
  * Writes to each address of a sale's buyers once. One with no account yet gets their invitation as the link.
@@ -16,7 +16,12 @@ type PurchaseMail = { [Kind in MailKind]: MailFacts[Kind] extends Purchase ? Kin
  */
 export async function mailBuyers<Kind extends PurchaseMail>(
   tx: OrgTx,
-  { saleId, documentId, replyTo }: { saleId: string; documentId?: string; replyTo?: string },
+  {
+    saleId,
+    documentId,
+    fileId,
+    replyTo,
+  }: { saleId: string; documentId?: string; fileId?: string; replyTo?: string },
   kind: Kind,
   more: Omit<MailFacts[Kind], keyof Purchase>,
 ): Promise<void> {
@@ -46,6 +51,6 @@ export async function mailBuyers<Kind extends PurchaseMail>(
       ? links.purchase(saleId)
       : links.invitationTo(saleId, (await openInvitationOf(tx, buyer.id)).code)
     const facts = { ...more, org: org.name, lot: buyer.lot, project: buyer.project } as MailFacts[Kind]
-    await sendMail(tx, to, { kind, facts, path, replyTo: replyTo ?? buyer.ownerEmail ?? undefined })
+    await sendMail(tx, to, { kind, facts, path, fileId, replyTo: replyTo ?? buyer.ownerEmail ?? undefined })
   }
 }

@@ -25,15 +25,18 @@ export async function voidResetCodes({ db }: WorkTx, userId: string): Promise<vo
 
 /** Gives the hash of the new password, once the current one is proved. */
 export async function preparePasswordChange(
-  { db, actor }: Context,
+  context: Context,
   body: Body<typeof routes.changePassword>,
 ): Promise<string> {
+  await checkOwnPassword(context, body.currentPassword)
+  return hashPassword(body.password)
+}
+
+export async function checkOwnPassword({ db, actor }: Context, password: string): Promise<void> {
   const { passwordHash } = await db
     .selectFrom('users')
     .select('passwordHash')
     .where('id', '=', actor.id)
     .executeTakeFirstOrThrow()
-  if (!passwordHash || !(await passwordFits(passwordHash, body.currentPassword)))
-    refuse({ code: 'password_wrong' })
-  return hashPassword(body.password)
+  if (!passwordHash || !(await passwordFits(passwordHash, password))) refuse({ code: 'password_wrong' })
 }

@@ -13,7 +13,7 @@ export function describeDeadlines(deadlines: SelectQueryBuilder<Tables, 'deadlin
       sql<string>`coalesce(sale_id, unit_id)`.as('targetId'),
       sql<
         string | null
-      >`coalesce(${nameOf('deadlines.subjectId')}, (select name from documents where id = subject_id))`.as(
+      >`coalesce(${nameOf('deadlines.subjectId')}, (select name from documents where id = subject_id), (select stage_name from fund_calls where id = subject_id))`.as(
         'subject',
       ),
       sql<string>`(select lot from units where id = unit_id)`.as('lot'),

@@ -1,9 +1,12 @@
+import type { Day } from '@crm/domain/calendar'
 import type { Deal, Rules, SaleToFollow } from '@crm/domain/deadlines/rules'
+import { statementOf } from '@crm/domain/payments/statement'
 import { sql } from 'kysely'
 import { signingStatus } from '../../access/statuses.ts'
 import type { Db } from '../../platform/database/database.ts'
 import { dayIn, isAnyOf } from '../../platform/database/sql.ts'
 import type { Row } from '../../platform/database/tables.ts'
+import { accountOfSale, type SaleAccount } from '../payments/accounts.ts'
 import { standingOfBuyers } from '../sales/sale-record.ts'
 
 type Place = Pick<
@@ -39,7 +42,7 @@ export async function loadDeals(
     })),
     ...sales.map((sale) => ({
       place: placeOf({ ...sale, contactId: sale.buyers[0]?.id ?? null }, sale.id),
-      deal: { sale },
+      deal: { sale: { ...sale, unpaidCalls: unpaidCalls(sale.account) } },
     })),
   ]
 }
@@ -50,6 +53,13 @@ function placeOf(
 ): Place {
   const { id: dealId, unitId, projectId, contactId, userId, partnerId } = deal
   return { dealId, saleId, unitId, projectId, contactId, userId, partnerId }
+}
+
+function unpaidCalls(account: SaleAccount) {
+  // What is due does not depend on the day.
+  return statementOf(account, '1970-01-01').calls.flatMap(({ id, dueOn, due }) =>
+    dueOn && due > 0 ? { id, dueOn, due } : [],
+  )
 }
 
 function salesToFollow(db: Db, timeZone: string) {
@@ -72,4 +82,10 @@ function salesToFollow(db: Db, timeZone: string) {
     .selectAll('sales')
     .select(['deliveryQuarter', sql<boolean>`correction_note is not null`.as('sentBack')])
     .select([standingOfBuyers.as('buyers'), papers.as('papers'), signing.as('signing')])
+    .select([
+      accountOfSale.as('account'),
+      sql<Day | null>`(select min(reported_on) from snags where sale_id = sales.id and snags.status = 'open')`.as(
+        'oldestSnagOn',
+      ),
+    ])
 }

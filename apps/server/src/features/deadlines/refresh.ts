@@ -1,8 +1,7 @@
 import { deadlinesOf } from '@crm/domain/deadlines/rules'
 import { v5 as idFrom } from 'uuid'
-import type { Actor, OrgTx } from '../../access/actor.ts'
-import { delaysOfOrganization } from '../../access/load-actors.ts'
-import type { Db } from '../../platform/database/database.ts'
+import type { OrgTx } from '../../access/actor.ts'
+import { rulesOfOrganization } from '../../access/load-actors.ts'
 import { insertMany, slicesOf } from '../../platform/database/many-rows.ts'
 import { isAnyOf, takeTurn } from '../../platform/database/sql.ts'
 import { transact, type Work } from '../../platform/work.ts'
@@ -51,20 +50,4 @@ export async function refreshDeadlines(work: Work & Pick<OrgTx, 'actor'>): Promi
       await insertMany(db, 'deadlines', rows)
     }
   })
-}
-
-export function rulesOfOrganization(db: Db, orgId: string): Promise<Actor['org']> {
-  return db
-    .selectFrom('organizations')
-    .select([
-      'name',
-      'timeZone',
-      'language',
-      'legalRules',
-      'optionDays',
-      'registrationDays',
-      delaysOfOrganization.as('delays'),
-    ])
-    .where('id', '=', orgId)
-    .executeTakeFirstOrThrow()
 }

@@ -5,6 +5,7 @@ import { ADMINS_DEADLINES, reminderPhase, remindsBuyers } from '@crm/domain/dead
 import { links } from '@crm/domain/links'
 import { sql, type SqlBool } from 'kysely'
 import type { OrgTx } from '../../access/actor.ts'
+import { rulesOfOrganization } from '../../access/load-actors.ts'
 import { clientsOfSale } from '../../access/sale-people.ts'
 import { insertMany } from '../../platform/database/many-rows.ts'
 import { isAnyOf } from '../../platform/database/sql.ts'
@@ -15,7 +16,7 @@ import { notify } from '../inbox/notify.ts'
 import { toUser } from '../mail/recipients.ts'
 import { sendMail } from '../mail/send-mail.ts'
 import { describeDeadlines } from './describe.ts'
-import { refreshDeadlines, rulesOfOrganization } from './refresh.ts'
+import { refreshDeadlines } from './refresh.ts'
 
 const MORNING = '07:00'
 /** The morning mail and the list have the rest. */

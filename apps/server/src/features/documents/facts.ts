@@ -1,5 +1,6 @@
 import type { Day } from '@crm/domain/calendar'
 import type { mergeFields } from '@crm/domain/documents/merge-fields'
+import type { Language } from '@crm/domain/fields'
 import type { Actor } from '../../access/actor.ts'
 import type { Row } from '../../platform/database/tables.ts'
 
@@ -27,4 +28,8 @@ export interface PrintedFacts extends Omit<SaleFacts, 'project' | 'annexes' | 'b
   project: Pick<Row<'projects'>, (typeof mergeFields.project)[number]>
   annexes: { name: string }[]
   buyers: Pick<Row<'contacts'>, Exclude<(typeof mergeFields.buyer)[number], 'name'>>[]
+}
+
+export function languageOfBuyers({ buyers, org }: Pick<SaleFacts, 'buyers' | 'org'>): Language {
+  return buyers[0]?.language ?? org.language
 }

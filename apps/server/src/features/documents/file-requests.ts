@@ -11,9 +11,8 @@ import { newId } from '../../platform/database/sql.ts'
 import type { Row, Tables } from '../../platform/database/tables.ts'
 import type { StoredFile } from '../../platform/files.ts'
 import { tellReaders } from '../inbox/notify-readers.ts'
-import { addDocument } from './add-document.ts'
+import { addDocument, recordFileOfSale } from './add-document.ts'
 import { mailRequest } from './mail-request.ts'
-import { recordFileOfSale } from './upload-document.ts'
 
 export async function requestFile(
   tx: Tx,

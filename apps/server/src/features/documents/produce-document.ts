@@ -7,6 +7,7 @@ import type { Row } from '../../platform/database/tables.ts'
 import type { FileKey } from '../../platform/file-store.ts'
 import { recordFile, storeFile } from '../../platform/files.ts'
 import { renderPdf } from '../../platform/pdf/render-pdf.ts'
+import type { PdfRequest } from '../../platform/pdf/typeset.ts'
 import { addDocument } from './add-document.ts'
 import type { SaleFacts } from './facts.ts'
 import { fillTemplate } from './fill-template.ts'
@@ -24,6 +25,7 @@ export interface Source extends Pick<Row<'templates'>, 'name' | 'kind' | 'langua
   letter?: object
   /** PDFs to append. A contract has its project's annexes. */
   enclosures?: FileKey[]
+  signature?: PdfRequest['signature']
 }
 
 /** Renders a document, by default the contract, and stores nothing. */
@@ -42,6 +44,7 @@ export async function renderDocument(context: Context, facts: SaleFacts, given?:
     title: `${source.name} · ${lot}`,
     author: facts.org.name,
     footer: `${source.name} · ${facts.project.name} · ${lot}`,
+    signature: source.signature,
     warning: draft ? words[language].draft : undefined,
     annexes: await Promise.all(enclosures.map((file) => context.files.read(file))),
   })

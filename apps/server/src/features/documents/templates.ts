@@ -5,7 +5,7 @@ import { type InferResult, sql } from 'kysely'
 import type { Reader } from '../../access/actor.ts'
 import { visibleTemplates } from '../../access/scopes.ts'
 import { paginate } from '../../platform/database/paginate.ts'
-import type { SaleFacts } from './facts.ts'
+import { languageOfBuyers, type SaleFacts } from './facts.ts'
 
 export function findTemplates(reader: Reader, query: Query<typeof routes.listTemplates>) {
   const found = query.projectId ? usableOn(reader, query.projectId) : templates(reader)
@@ -24,7 +24,7 @@ export async function templateFor(reader: Reader, { project, buyers, org }: Sale
     .selectFrom('templates')
     .selectAll()
     .where(({ and }) =>
-      and({ orgId: project.orgId, isDefault: true, language: buyers[0]?.language ?? org.language }),
+      and({ orgId: project.orgId, isDefault: true, language: languageOfBuyers({ buyers, org }) }),
     )
     .where((template) => template('projectId', '=', project.id).or('projectId', 'is', null))
     .orderBy('projectId', (order) => order.nullsLast())

@@ -1,7 +1,7 @@
 import { refuse } from '@crm/domain/errors'
 import type { Language } from '@crm/domain/fields'
 import { MAX_ROWS } from '@crm/domain/spreadsheets/contract'
-import type { ExportQuery } from '@crm/domain/spreadsheets/export-contract'
+import type { ExportQuery } from '@crm/domain/spreadsheets/export-query'
 import { type SelectQueryBuilder, sql } from 'kysely'
 import { type Context, languageOf, today } from '../../access/actor.ts'
 import type { Download } from '../../platform/files.ts'
@@ -30,13 +30,21 @@ const inWorker = inThreads<typeof worker>({
 /** Writes what a scoped query finds as a spreadsheet, and logs who took it. */
 export async function exportRows<DB, Table extends keyof DB, Item>(
   context: Context,
-  { format, language = languageOf(context) }: ExportQuery,
-  { name, columns }: Export<NoInfer<Item>>,
+  options: ExportQuery,
+  sheet: Export<NoInfer<Item>>,
   query: SelectQueryBuilder<DB, Table, Item>,
 ): Promise<Download> {
   const beyondLimit = await query.clearSelect().clearOrderBy().offset(sql.lit(MAX_ROWS)).limit(1).execute()
   if (beyondLimit.length > 0) refuse({ code: 'too_many_rows', maxRows: MAX_ROWS })
-  const items = (await query.execute()) as Item[]
+  return exportItems(context, options, sheet, (await query.execute()) as Item[])
+}
+
+export async function exportItems<Item>(
+  context: Context,
+  { format, language = languageOf(context) }: ExportQuery,
+  { name, columns }: Export<Item>,
+  items: Item[],
+): Promise<Download> {
   const content = await inWorker(format, {
     name: name[language],
     language,

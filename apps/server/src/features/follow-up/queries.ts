@@ -4,7 +4,8 @@ import type { FollowUp, WithdrawalNotice } from '@crm/domain/follow-up/contract'
 import { buyersWhoMayWithdraw, recordedDays } from '@crm/domain/follow-up/records'
 import { sql } from 'kysely'
 import type { Reader } from '../../access/actor.ts'
-import { ofBuyersSale, visibleSales } from '../../access/scopes.ts'
+import { ofBuyersSale } from '../../access/buyer-scopes.ts'
+import { visibleSales } from '../../access/scopes.ts'
 
 const NOTICE = ['id', 'contactId', 'method', 'presentedOn', 'endsOn', 'proofId'] as const
 

@@ -5,6 +5,7 @@ import { buyersWhoMayWithdraw } from '@crm/domain/follow-up/records'
 import { withdrawalEndsOn } from '@crm/domain/french-law/periods'
 import type { Body } from '@crm/domain/route'
 import { checkSaleIsUnderWay } from '@crm/domain/sales/policy'
+import { isBeforeDeed } from '@crm/domain/sales/steps'
 import { type Reader, today, type Tx } from '../../access/actor.ts'
 import { newId } from '../../platform/database/sql.ts'
 import { recordFile, type StoredFile } from '../../platform/files.ts'
@@ -14,7 +15,7 @@ import { tellReaders } from '../inbox/notify-readers.ts'
 import { changeStep } from '../sales/change-step.ts'
 import { factsOfSale } from '../sales/facts.ts'
 import { lockSale } from '../sales/lock-sale.ts'
-import { markAmended, markWithdrawn } from '../sales/record-follow-up.ts'
+import { markWithdrawn, noteOnSale } from '../sales/record-follow-up.ts'
 import type { SaleRecord } from '../sales/sale-record.ts'
 import { visibleNotices } from './queries.ts'
 
@@ -77,6 +78,7 @@ export async function recordWithdrawal(
 ) {
   const { sale } = await lockSale(tx, saleId)
   const { withdrawalEndsOn: endsOn } = buyerWhoMayWithdraw(tx, sale, contactId)
+  if (!isBeforeDeed(sale.step)) refuse({ code: 'step_not_allowed' })
   if (sentOn > today(tx)) refuseField('sentOn', 'date_in_future')
   if (endsOn && sentOn > endsOn && !confirm)
     refuse({ code: 'step_needs_confirmation', outstanding: ['withdrawalPeriodOver'] })
@@ -96,7 +98,7 @@ export async function reopenWithdrawal(tx: Tx, saleId: string, amendedOn: Day): 
     .set({ superseded: true })
     .where(({ and }) => and({ saleId, superseded: false }))
     .execute()
-  await markAmended(tx, saleId, amendedOn)
+  await noteOnSale(tx, saleId, { amendedOn })
 }
 
 export function buyerWhoMayWithdraw({ actor }: Reader, sale: SaleRecord, contactId?: string) {

@@ -10,6 +10,7 @@ import type { Context, Reader, Tx } from '../../access/actor.ts'
 import { isAnyOf } from '../../platform/database/sql.ts'
 import type { Row } from '../../platform/database/tables.ts'
 import { addressedTo, currentPrints, keyChanges, lastSigned } from '../documents/drift.ts'
+import { languageOfBuyers } from '../documents/facts.ts'
 import {
   type ProducedDocument,
   produceDocument,
@@ -51,7 +52,7 @@ async function planLetter(reader: Reader, sale: SaleRecord, { purpose, contactId
   const addressee =
     purpose === 'withdrawalNotice' ? buyerWhoMayWithdraw(reader, sale, contactId).id : undefined
   const facts = addressedTo(await factsOfSale(reader, sale), addressee)
-  const language = facts.buyers[0]?.language ?? facts.org.language
+  const language = languageOfBuyers(facts)
   const prints = await currentPrints(reader, sale.id)
   const signedOn = formats[language].longDay(sale.signedOn ?? facts.today)
   const source: Source = {

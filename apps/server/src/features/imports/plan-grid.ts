@@ -7,6 +7,7 @@ import { plainWords } from '@crm/domain/typed/words'
 import { type Reader, today, type Tx } from '../../access/actor.ts'
 import { newId } from '../../platform/database/sql.ts'
 import { addContacts } from '../contacts/save-contacts.ts'
+import { callSales } from '../payments/call-sales.ts'
 import { type PastSale, recordPastSales } from '../sales/record-past-sales.ts'
 import { isHeld } from '../stock/holder.ts'
 import {
@@ -123,6 +124,7 @@ export async function planGrid(
     })),
     (writing, slice) => recordPastSales(writing, projectId, slice),
   )
+  if (sales.length > 0) plan.steps.push((writing) => callSales(writing, projectId))
   return plan
 }
 

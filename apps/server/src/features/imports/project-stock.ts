@@ -5,6 +5,7 @@ import type { Reader, Tx } from '../../access/actor.ts'
 import { visibleProjects, visibleUnits } from '../../access/scopes.ts'
 import { unitStatus } from '../../access/statuses.ts'
 import { lockUnits } from '../options/lock-units.ts'
+import { lockPayments } from '../payments/accounts.ts'
 import { hasHistory } from '../stock/unit-queries.ts'
 
 export type StoredUnit = Awaited<ReturnType<typeof unitsOf>>[number]
@@ -14,6 +15,7 @@ export async function loadStock(reader: Reader, projectId: string, lock?: Tx) {
   const found = visibleProjects(reader).select(['id', 'name', 'plannedDeedOn']).where('id', '=', projectId)
   const project = (await found.executeTakeFirst()) ?? notFound()
   if (lock) {
+    await lockPayments(lock, projectId)
     const units = await visibleUnits(lock).select('id').where('projectId', '=', projectId).execute()
     await lockUnits(
       lock,

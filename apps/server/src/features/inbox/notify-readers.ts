@@ -16,12 +16,7 @@ export async function tellReaders(
   event?: NotificationEvent,
 ): Promise<void> {
   const { actor } = tx
-  const { lot, userId, partnerId, clientIds, projectId } = await tx.db
-    .selectFrom('sales')
-    .innerJoin('units', 'units.id', 'sales.unitId')
-    .select(['sales.projectId', 'userId', 'partnerId', 'lot', clientsOfSale.as('clientIds')])
-    .where('sales.id', '=', saleId)
-    .executeTakeFirstOrThrow()
+  const { lot, userId, partnerId, clientIds, projectId } = await peopleOfSale(tx, saleId)
   const userIds = [
     ...(userId === partnerId ? [] : [userId]),
     ...(partnerId && reaches(audience, 'partner') ? [partnerId] : []),
@@ -38,4 +33,24 @@ export async function tellReaders(
     byUserId: actor.id,
   }
   await notify(tx, notice, { userIds, team: event === 'messagePosted' || !isTeam(actor), except: actor.id })
+}
+
+/** Notifies a sale's buyers alone, for what reaches hundreds of sales at once. */
+export async function tellBuyers(tx: Tx, saleId: string, event: NotificationEvent): Promise<void> {
+  const { lot, clientIds: userIds, projectId } = await peopleOfSale(tx, saleId)
+  announceChange(tx, 'sales', { roles: 'team', projectId, userIds })
+  await notify(
+    tx,
+    { orgId: tx.actor.orgId, projectId, event, targetId: saleId, params: { lot }, byUserId: tx.actor.id },
+    { userIds },
+  )
+}
+
+function peopleOfSale({ db }: Tx, saleId: string) {
+  return db
+    .selectFrom('sales')
+    .innerJoin('units', 'units.id', 'sales.unitId')
+    .select(['sales.projectId', 'userId', 'partnerId', 'lot', clientsOfSale.as('clientIds')])
+    .where('sales.id', '=', saleId)
+    .executeTakeFirstOrThrow()
 }

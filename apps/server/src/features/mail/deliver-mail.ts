@@ -35,14 +35,20 @@ export function signalOutbox(tx: WorkTx, orgId: string): void {
 
 /** Gives why it failed, or null. */
 async function attempt(
-  { mailer, address }: Work,
+  { db, files, mailer, address }: Work,
   mail: Row<'outbox'> & { orgName: string },
 ): Promise<string | null> {
   if (!mailer) return 'SMTP_URL is no longer set'
-  return mailer.send(letterOf(mail, mail.orgName, address)).then(
-    () => null,
-    (error: unknown) => (error instanceof Error ? error.message : String(error)).slice(0, 300),
-  )
+  try {
+    const file =
+      mail.fileId &&
+      (await db.selectFrom('files').selectAll().where('id', '=', mail.fileId).executeTakeFirst())
+    const attachments = file ? [{ filename: file.name, content: await files.read(file) }] : []
+    await mailer.send({ ...letterOf(mail, mail.orgName, address), attachments })
+    return null
+  } catch (error) {
+    return (error instanceof Error ? error.message : String(error)).slice(0, 300)
+  }
 }
 
 async function keepUnsent(tx: WorkTx, { id, orgId }: Row<'outbox'>): Promise<void> {

@@ -22,7 +22,7 @@ const LAYOUT = html.parse(`<!doctype html>
 export function letterOf(mail: Row<'outbox'>, orgName: string, address: string): Letter {
   const { subject, body, language, replyTo, secret } = mail
   const link = mail.path && address + mail.path
-  const button = buttons[language][mail.kind]
+  const button = buttons[language][mail.kind] ?? buttons[language].other
   return {
     senderName: orgName,
     to: mail.recipient,

@@ -20,6 +20,7 @@ export interface Content<Kind extends MailKind> {
   path?: string
   /** A code for the recipient alone, which the outbox never shows. */
   secret?: string
+  fileId?: string
   replyTo?: string
 }
 
@@ -27,7 +28,7 @@ export interface Content<Kind extends MailKind> {
 export async function sendMail<Kind extends MailKind>(
   tx: WorkTx,
   to: Recipient,
-  { kind, facts, path, secret, replyTo }: Content<Kind>,
+  { kind, facts, path, secret, fileId, replyTo }: Content<Kind>,
 ): Promise<void> {
   const { orgId, language } = to
   const [subject, ...paragraphs] = mails[language][kind](facts)
@@ -46,6 +47,7 @@ export async function sendMail<Kind extends MailKind>(
       body: [greeting[language](to.name), ...paragraphs].join('\n\n'),
       path: tx.mailer || !holdsSecret(kind) ? path : null,
       secret,
+      fileId,
       status: tx.mailer ? 'queued' : 'kept',
       createdAt: tx.now,
     })

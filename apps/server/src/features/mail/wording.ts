@@ -3,6 +3,7 @@ import type { Language } from '@crm/domain/fields'
 import { formats } from '@crm/domain/format'
 import type { MailKind } from '@crm/domain/mail/contract'
 import { type SaleMailFacts, saleMails } from './sale-wording.ts'
+import { type WorksMailFacts, worksMails } from './works-wording.ts'
 
 interface FileFacts {
   org: string
@@ -13,7 +14,10 @@ interface FileFacts {
 }
 
 export interface MailFacts
-  extends SaleMailFacts, Record<'buyerInvitation' | 'passwordReset' | 'emailChanged', { org: string }> {
+  extends
+    SaleMailFacts,
+    WorksMailFacts,
+    Record<'buyerInvitation' | 'passwordReset' | 'emailChanged', { org: string }> {
   userInvitation: { org: string; by: string }
   fileRequested: FileFacts
   fileRefused: FileFacts & { reason: string }
@@ -25,6 +29,7 @@ export type Mails<Facts> = { [Kind in keyof Facts]: (facts: Facts[Kind]) => [str
 export const mails: Record<Language, Mails<MailFacts>> = {
   en: {
     ...saleMails.en,
+    ...worksMails.en,
     userInvitation: ({ org, by }) => [
       `Join ${org}’s sales workspace`,
       `${by} invites you to ${org}’s sales workspace, where you will find the stock, your contacts and your sales.`,
@@ -58,6 +63,7 @@ export const mails: Record<Language, Mails<MailFacts>> = {
   },
   fr: {
     ...saleMails.fr,
+    ...worksMails.fr,
     userInvitation: ({ org, by }) => [
       `${org} vous invite dans son espace de vente`,
       `${by} vous invite dans l’espace de vente ${org}. Vous y trouverez le stock, vos contacts et vos ventes.`,
@@ -97,7 +103,7 @@ export const greeting: Record<Language, (name: string) => string> = {
 }
 
 /** What the link's button says. */
-export const buttons: Record<Language, Partial<Record<MailKind, string>>> = {
+export const buttons: Record<Language, Partial<Record<MailKind | 'other', string>>> = {
   en: {
     userInvitation: 'Create my account',
     buyerInvitation: 'Open my portal',
@@ -106,16 +112,19 @@ export const buttons: Record<Language, Partial<Record<MailKind, string>>> = {
     fileRefused: 'Send it again',
     papersRequested: 'Complete my file',
     signingRequested: 'Read and sign',
-    buyerReminder: 'Open my space',
+    fundCall: 'See how to pay',
+    slotsOffered: 'Choose a time',
+    other: 'Open my space',
     morningList: 'Open the list',
   },
   fr: {
     userInvitation: 'Créer mon compte',
-    buyerInvitation: 'Ouvrir mon espace',
     passwordReset: 'Choisir un mot de passe',
     papersRequested: 'Compléter mon dossier',
     signingRequested: 'Lire et signer',
-    buyerReminder: 'Ouvrir mon espace',
+    fundCall: 'Voir comment payer',
+    slotsOffered: 'Choisir un créneau',
+    other: 'Ouvrir mon espace',
     morningList: 'Ouvrir la liste',
     fileRequested: 'Envoyer le document',
     fileRefused: 'Renvoyer le document',

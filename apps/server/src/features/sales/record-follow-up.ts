@@ -4,6 +4,7 @@ import type * as routes from '@crm/domain/follow-up/contract'
 import type { Body } from '@crm/domain/route'
 import { today, type Tx } from '../../access/actor.ts'
 import { checkVersion, nextVersion } from '../../platform/database/sql.ts'
+import type { Row } from '../../platform/database/tables.ts'
 import { auditEdit, changesOf } from '../audit/record.ts'
 import { tellReaders } from '../inbox/notify-readers.ts'
 import { lockSale } from './lock-sale.ts'
@@ -26,8 +27,17 @@ export async function recordFollowUp(
   return id
 }
 
-export async function markAmended(tx: Tx, id: string, amendedOn: Day): Promise<void> {
-  await tx.db.updateTable('sales').set({ amendedOn, version: nextVersion }).where('id', '=', id).execute()
+/** What the features above keep on a locked sale's row. */
+export async function noteOnSale(
+  tx: Tx,
+  id: string,
+  facts: Partial<Pick<Row<'sales'>, 'amendedOn' | 'handoverOn' | 'escrowed'>>,
+): Promise<void> {
+  await tx.db
+    .updateTable('sales')
+    .set({ ...facts, version: nextVersion })
+    .where('id', '=', id)
+    .execute()
 }
 
 export async function markWithdrawn(

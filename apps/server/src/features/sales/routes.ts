@@ -5,7 +5,6 @@ import * as discountRoutes from '@crm/domain/sales/discount-contract'
 import { read, write } from '../../http/endpoint.ts'
 import { changesOfDocuments } from '../documents/drift.ts'
 import { changeSale, previewSaleChange } from './change-sale.ts'
-import { changeStep } from './change-step.ts'
 import { correctSale, prepareCorrection } from './correct-sale.ts'
 import { decideDiscount } from './decide-discount.ts'
 import { findDiscountRequests, getDiscountRequest } from './discount-queries.ts'
@@ -40,10 +39,6 @@ export const saleEndpoints = [
   }),
   write(routes.sendBackSale, {
     change: (tx, { params, body }) => sendBackSale(tx, params.id, body.note),
-    present: getSale,
-  }),
-  write(routes.changeStep, {
-    change: (tx, { params, body }) => changeStep(tx, params.id, body),
     present: getSale,
   }),
   write(routes.inviteBuyer, {

@@ -14,7 +14,7 @@ export function saleSummaries(reader: Reader, sales = visibleSales(reader)) {
     .innerJoin('users as owner', 'owner.id', 'sales.userId')
     .selectAll('sales')
     .select(['units.lot', 'projects.name as projectName', 'projects.deliveryQuarter'])
-    .select(['owner.name as userName', buyers.as('buyers')])
+    .select(['owner.name as userName', namesOfBuyers.as('buyers')])
 }
 
 export function presentSummary(
@@ -47,7 +47,8 @@ export function presentSummary(
   }
 }
 
-const buyers = sql<(ContactName & { id: string })[]>`(
+/** To select beside `sales`. */
+export const namesOfBuyers = sql<(ContactName & { id: string })[]>`(
   select json_agg(json_build_object(
     'id', contacts.id, 'firstName', first_name, 'lastName', last_name, 'companyName', company_name
   ) order by position)

@@ -43,6 +43,7 @@ export async function getProject(reader: Reader, id: string): Promise<Project> {
     plannedDeedOn: row.plannedDeedOn,
     annexes,
     papers: row.papers,
+    worksAcceptedOn: row.worksAcceptedOn,
     missingLegalDetails: missingLegalDetails(reader.actor.org.legalRules, row, annexes.length),
     floors: [...new Set(places.flatMap(({ floor }) => floor ?? []))],
     buildings: [...new Set(places.flatMap(({ building }) => building ?? []))].sort(),

@@ -9,7 +9,7 @@ import { deleteUnit } from './delete-unit.ts'
 import { findUnits } from './find-units.ts'
 import { downloadPlan } from './plans.ts'
 import { findProjects, getProject } from './project-queries.ts'
-import { createProject, editProject } from './save-project.ts'
+import { createProject } from './save-project.ts'
 import { projectSnapshot } from './snapshot.ts'
 import { withholdUnits } from './withhold-units.ts'
 
@@ -19,10 +19,6 @@ export const stockEndpoints = [
   read(getProjectSnapshot, (context, { params }) => projectSnapshot(context, params.id)),
   write(projectRoutes.createProject, {
     change: (tx, { body }) => createProject(tx, body),
-    present: getProject,
-  }),
-  write(projectRoutes.editProject, {
-    change: (tx, { params, body }) => editProject(tx, params.id, body),
     present: getProject,
   }),
   write(projectRoutes.addAnnex, {

@@ -5,6 +5,7 @@ import type * as routes from '@crm/domain/stock/project-contract'
 import type { Tx } from '../../access/actor.ts'
 import { visibleProjects } from '../../access/scopes.ts'
 import { checkVersion, newId, nextVersion } from '../../platform/database/sql.ts'
+import type { Row } from '../../platform/database/tables.ts'
 import { auditEdit, changesOf } from '../audit/record.ts'
 import { announceProject } from './announce-units.ts'
 
@@ -25,6 +26,7 @@ export async function createProject(tx: Tx, fields: Body<typeof routes.createPro
   return id
 }
 
+/** Gives the project as it was before. */
 export async function editProject(tx: Tx, id: string, { version, ...edit }: Body<typeof routes.editProject>) {
   const project =
     (await visibleProjects(tx).selectAll().where('id', '=', id).forNoKeyUpdate().executeTakeFirst()) ??
@@ -44,9 +46,19 @@ export async function editProject(tx: Tx, id: string, { version, ...edit }: Body
   // Partners see a project only while it is no draft.
   if (edit.status && edit.status !== project.status) tx.signal({ kind: 'access', orgId: project.orgId })
   announceProject(tx, id)
-  return id
+  return project
 }
 
 function withPaperNames(project: { papers?: routes.Papers }) {
   return { ...project, papers: project.papers?.map(({ name }) => name) }
+}
+
+export async function setPaymentTerms(
+  tx: Tx,
+  id: string,
+  terms: Partial<Pick<Row<'projects'>, 'callDueDays' | 'lateInterestPercent'>>,
+) {
+  if (Object.keys(terms).length > 0)
+    await tx.db.updateTable('projects').set(terms).where('id', '=', id).execute()
+  announceProject(tx, id)
 }

@@ -4,9 +4,10 @@ import { StartupError } from '../startup-error.ts'
 import type { Db } from './database.ts'
 import { model } from './migrations/0001-model.ts'
 import { followUp } from './migrations/0002-follow-up.ts'
+import { works } from './migrations/0003-works.ts'
 
 /** Applied in order, and never edited once released. */
-const scripts = { '0001-model': model, '0002-follow-up': followUp }
+const scripts = { '0001-model': model, '0002-follow-up': followUp, '0003-works': works }
 
 export function isKnownVersion(version: string): boolean {
   return Object.hasOwn(scripts, version)

@@ -24,6 +24,7 @@ import type { UnitEventDetails, UnitEventKind } from '@crm/domain/stock/unit-con
 import type { Hold, UnitType } from '@crm/domain/stock/units'
 import type { ColumnType, Generated, Selectable } from 'kysely'
 import type { FollowUpTables } from './follow-up-tables.ts'
+import type { WorksTables } from './works-tables.ts'
 
 export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>
 
@@ -55,7 +56,7 @@ interface SaleTerms {
 }
 
 /** The schema as the migrations leave it, in camel case. */
-export interface Tables extends FollowUpTables {
+export interface Tables extends FollowUpTables, WorksTables {
   secrets: { name: string; value: string }
   attempts: { keyHash: string; count: number; expiresAt: Date }
   setupCodes: { codeHash: string; expiresAt: Date }
@@ -153,6 +154,9 @@ export interface Tables extends FollowUpTables {
       completionGuarantor: string | null
       mediator: string | null
       plannedDeedOn: Day | null
+      callDueDays: Generated<number>
+      lateInterestPercent: number | null
+      worksAcceptedOn: Day | null
       papers: ColumnType<Papers, string | undefined, string>
       searchText: string
       createdAt: Date
@@ -231,6 +235,8 @@ export interface Tables extends FollowUpTables {
     Versioned &
     SaleTerms &
     Record<RecordedDay | 'signedOn' | 'loanOfferOn' | 'deedOn' | 'amendedOn', Day | null> & {
+      handoverOn: Day | null
+      escrowed: Generated<number>
       deedAppointmentTime: string | null
       cancelReason: CancelReason | null
       projectId: string
@@ -322,6 +328,8 @@ export interface Tables extends FollowUpTables {
     path: string | null
     /** A code that the mail ends with, erased in the same way. */
     secret: string | null
+    /** Its attachment. */
+    fileId: string | null
     status: MailStatus
     attempts: Generated<number>
     failure: string | null

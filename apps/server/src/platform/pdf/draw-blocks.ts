@@ -2,8 +2,6 @@ import { type Block, plain, type Run } from './blocks.ts'
 import { columnWidths, drawTable, tableHeight } from './draw-table.ts'
 import { BODY, INK, keepTogether, MARGIN, type Pdf, WIDTH } from './page.ts'
 
-export { INK, MARGIN, WIDTH }
-
 const BOX = { gap: 14, roomToSign: 64, padding: 10 }
 const BOX_WIDTH = (WIDTH - BOX.gap) / 2
 const BOX_TEXT = { size: 9.5, width: BOX_WIDTH - 2 * BOX.padding }

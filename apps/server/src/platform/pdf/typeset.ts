@@ -1,8 +1,10 @@
 import { buffer } from 'node:stream/consumers'
 import PDFDocument from 'pdfkit'
 import type { Block } from './blocks.ts'
-import { drawBlocks, INK, MARGIN, WIDTH } from './draw-blocks.ts'
+import { drawBlocks } from './draw-blocks.ts'
+import { drawSignature } from './draw-signature.ts'
 import { fontFiles } from './fonts.ts'
+import { INK, MARGIN, WIDTH } from './page.ts'
 
 export interface PdfRequest {
   markdown: string
@@ -14,6 +16,8 @@ export interface PdfRequest {
   warning?: string
   /** A PNG, a JPEG or a PDF's first page, which fills what the text leaves of its last page. */
   picture?: { contentType: string; content: Uint8Array }
+  /** Strokes to draw beneath the text, in a `SIGNATURE_BOX`, with their caption. */
+  signature?: { caption: string; strokes: [number, number][][] }
   /** PDFs to append as they are. */
   annexes: Uint8Array[]
 }
@@ -29,6 +33,7 @@ export async function typeset(blocks: Block[], request: PdfRequest) {
   })
   for (const [name, file] of Object.entries(fontFiles)) pdf.registerFont(name, file)
   drawBlocks(pdf, blocks)
+  if (request.signature) drawSignature(pdf, request.signature)
   const blank = { x: MARGIN, y: pdf.page.margins.bottom, width: WIDTH, height: pdf.page.maxY() - pdf.y }
 
   const { count } = pdf.bufferedPageRange()

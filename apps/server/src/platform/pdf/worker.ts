@@ -8,7 +8,9 @@ import { type PdfRequest, typeset } from './typeset.ts'
 
 export async function render(request: PdfRequest): Promise<Uint8Array> {
   const blocks = parseBlocks(request.markdown)
-  const unprintable = unprintableIn(request.footer + blocks.map(textOf).join(''))
+  const unprintable = unprintableIn(
+    request.footer + (request.signature?.caption ?? '') + blocks.map(textOf).join(''),
+  )
   if (unprintable.length > 0) refuseFromThread({ code: 'text_not_printable', characters: unprintable })
 
   const { pdf, blank } = await typeset(blocks, request)

@@ -1,0 +1,68 @@
+import { refuse } from '@crm/domain/errors'
+import type * as routes from '@crm/domain/handover/contract'
+import { calledAt } from '@crm/domain/payments/schedule'
+import type { Body } from '@crm/domain/route'
+import type { Context, Reader, Tx } from '../../access/actor.ts'
+import { addRecord } from '../documents/add-document.ts'
+import { languageOfBuyers } from '../documents/facts.ts'
+import { type ProducedDocument, produceDocument } from '../documents/produce-document.ts'
+import { lockPayments } from '../payments/accounts.ts'
+import { callSales } from '../payments/call-sales.ts'
+import { balanceOf, recordPayment } from '../payments/payments.ts'
+import { changeStep } from '../sales/change-step.ts'
+import { factsOfSale } from '../sales/facts.ts'
+import { noteOnSale } from '../sales/record-follow-up.ts'
+import { getSaleRecord, type SaleRecord } from '../sales/sale-record.ts'
+import { handoverReport } from './report.ts'
+import { addSnag } from './snags.ts'
+
+export type Visit = Body<typeof routes.recordHandover>
+
+/** A buyer who disputes conformity may place this much in escrow. Construction code, R261-14. */
+const ESCROW_PERCENT = 5
+
+export async function prepareReport(context: Context, saleId: string, visit: Visit) {
+  const sale = await saleToHandOver(context, saleId, visit)
+  const facts = await factsOfSale(context, sale)
+  return produceDocument(
+    context,
+    facts,
+    handoverReport(languageOfBuyers(facts), visit, escrowedOf(context, sale, visit)),
+  )
+}
+
+export async function recordHandover(
+  tx: Tx,
+  saleId: string,
+  visit: Visit,
+  report: ProducedDocument,
+): Promise<string> {
+  const { on, balance, settlement } = visit
+  await lockPayments(tx, (await getSaleRecord(tx, saleId)).projectId)
+  const sale = await saleToHandOver(tx, saleId, visit)
+  await changeStep(tx, saleId, { to: 'delivered', on })
+  await noteOnSale(tx, saleId, { escrowed: escrowedOf(tx, sale, visit) })
+  await callSales(tx, sale.projectId, { saleId })
+  if (settlement === 'paid' && balance > 0) await recordPayment(tx, saleId, { amount: balance, paidOn: on })
+  for (const snag of visit.snags) await addSnag(tx, sale, snag, on)
+  await addRecord(tx, saleId, report)
+  return saleId
+}
+
+async function saleToHandOver(reader: Reader, id: string, { balance }: Visit): Promise<SaleRecord> {
+  const sale = await getSaleRecord(reader, id)
+  if (sale.step !== 'notaryDeed') refuse({ code: 'step_not_allowed' })
+  return balance === (await balanceOf(reader, id)) ? sale : refuse({ code: 'sale_changed' })
+}
+
+function escrowedOf(
+  { actor }: Reader,
+  { price, discount }: SaleRecord,
+  { settlement, balance }: Visit,
+): number {
+  if (settlement !== 'escrow') return 0
+  const netPrice = price - discount
+  return actor.org.legalRules === 'france'
+    ? Math.min(balance, netPrice - calledAt(netPrice, 100 - ESCROW_PERCENT))
+    : balance
+}
