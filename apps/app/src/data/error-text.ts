@@ -198,6 +198,32 @@ export function problemText(problem: Problem): string {
         ? t`The loan condition lasts at least a month, so until ${earliest} (consumer code, ${article}).`
         : t`Choose ${earliest} or a later day.`
     }
+    case 'sale_not_deeded':
+      return t`The deed must be signed first.`
+    case 'later_stage_called':
+      return t`A later stage has been called since. Withdraw that one first.`
+    case 'payment_already_reversed':
+      return t`This payment has already been reversed.`
+    case 'payment_over_balance':
+      return t`This is more than the ${max} that is left of the price.`
+    case 'slot_taken':
+      return t`This slot is no longer free.`
+    case 'schedule_invalid': {
+      const { stage } = problem
+      return {
+        notRising: t`“${stage}” must have a larger share than the stage before it.`,
+        milestoneOrder: t`“${stage}” repeats a milestone, or comes out of order.`,
+        incomplete: t`The last stage must reach 100%.`,
+      }[problem.reason]
+    }
+    case 'fund_call_over_legal_cap': {
+      const [{ stage, article }, cap] = [problem, format.percent(problem.maxPercent)]
+      return t`At most ${cap} may have been called at “${stage}” (construction code, ${article}).`
+    }
+    case 'interest_over_legal_cap': {
+      const [{ article }, cap] = [problem, format.percent(problem.maxPercent)]
+      return t`Late interest is at most ${cap} a month (construction code, ${article}).`
+    }
     case 'sale_cancelled':
       return t`This sale is cancelled.`
     case 'sale_not_approved':

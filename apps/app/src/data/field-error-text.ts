@@ -34,6 +34,8 @@ export function fieldErrorText({ code, limit = 0 }: FieldError): string {
       return t`Choose today or an earlier day.`
     case 'date_too_early':
       return t`This day is earlier than the one that it follows.`
+    case 'iban_invalid':
+      return t`This is not a valid IBAN. Check each character.`
     case 'repeated':
       return t`The same one is listed twice.`
   }
