@@ -33,6 +33,7 @@ module.exports = {
       ['platform'],
     ]),
     ...layered(`${SERVER}/features`, [
+      ['reports', 'partners', 'prospects'],
       ['imports', 'exports', 'deadlines'],
       ['handover'],
       ['signatures', 'payments', 'news'],
@@ -41,7 +42,7 @@ module.exports = {
       ['options'],
       ['registrations'],
       ['stock', 'contacts', 'documents', 'messages'],
-      ['accounts'],
+      ['accounts', 'integrations'],
       ['inbox', 'mail', 'audit'],
     ]),
     ...layered(APP, [

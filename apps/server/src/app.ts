@@ -14,15 +14,20 @@ import { handoverEndpoints } from './features/handover/routes.ts'
 import { importEndpoints } from './features/imports/routes.ts'
 import { pushJob, pushReceiptsJob } from './features/inbox/push.ts'
 import { inboxEndpoints } from './features/inbox/routes.ts'
+import { integrationEndpoints } from './features/integrations/routes.ts'
+import { deliveryJob } from './features/integrations/webhooks.ts'
 import { mailJob } from './features/mail/deliver-mail.ts'
 import { mailEndpoints } from './features/mail/routes.ts'
 import { messageEndpoints } from './features/messages/routes.ts'
 import { newsEndpoints } from './features/news/posts.ts'
 import { optionEndJob } from './features/options/expire-options.ts'
 import { optionEndpoints } from './features/options/routes.ts'
+import { partnerEndpoints } from './features/partners/routes.ts'
 import { callLettersJob } from './features/payments/call-letters.ts'
 import { paymentEndpoints } from './features/payments/routes.ts'
+import { prospectEndpoints } from './features/prospects/routes.ts'
 import { registrationEndpoints } from './features/registrations/routes.ts'
+import { reportEndpoints } from './features/reports/routes.ts'
 import { saleEndpoints } from './features/sales/routes.ts'
 import { signatureEndpoints } from './features/signatures/routes.ts'
 import { stockEndpoints } from './features/stock/routes.ts'
@@ -30,6 +35,7 @@ import type { Endpoint } from './http/endpoint.ts'
 import { healthEndpoint } from './http/health.ts'
 import { createHttpServer } from './http/server.ts'
 import { dailyBackupJob } from './platform/backup/daily.ts'
+import { removeFilesJob } from './platform/files.ts'
 import type { Job } from './platform/jobs.ts'
 import type { Mailer } from './platform/mailer.ts'
 import { type Clock, openRuntime } from './platform/runtime.ts'
@@ -40,9 +46,11 @@ import { expiryJob } from './workflows/expiry.ts'
 import { generationEndpoints } from './workflows/generate-document.ts'
 import { mergeEndpoints } from './workflows/merge-contacts.ts'
 import { portfolioEndpoints } from './workflows/portfolio.ts'
+import { privacyEndpoints } from './workflows/privacy/routes.ts'
 import { searchEndpoint } from './workflows/search.ts'
 import { setUpEndpoint } from './workflows/set-up.ts'
 import { unitEndpoints } from './workflows/units.ts'
+import { websiteEndpoints } from './workflows/website.ts'
 
 export const endpoints: Endpoint[] = [
   healthEndpoint,
@@ -63,6 +71,12 @@ export const endpoints: Endpoint[] = [
   ...attachmentEndpoints,
   ...paymentEndpoints,
   ...newsEndpoints,
+  ...prospectEndpoints,
+  ...partnerEndpoints,
+  ...reportEndpoints,
+  ...integrationEndpoints,
+  ...websiteEndpoints,
+  ...privacyEndpoints,
   ...handoverEndpoints,
   ...documentEndpoints,
   ...templateEndpoints,
@@ -77,7 +91,17 @@ export const endpoints: Endpoint[] = [
   searchEndpoint,
 ]
 
-const jobs: Job[] = [expiryJob, optionEndJob, remindersJob, callLettersJob, mailJob, pushJob, pushReceiptsJob]
+const jobs: Job[] = [
+  expiryJob,
+  optionEndJob,
+  remindersJob,
+  callLettersJob,
+  deliveryJob,
+  removeFilesJob,
+  mailJob,
+  pushJob,
+  pushReceiptsJob,
+]
 
 const WEB_ROOT = fileURLToPath(new URL('../../app/dist', import.meta.url))
 

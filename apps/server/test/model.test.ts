@@ -85,6 +85,10 @@ const operations = {
       reason: 'other',
       confirm: true,
     }),
+  queue: ({ units }, user, pick) =>
+    user.try.post(`/units/${pick(units).id}/waiting-list`, { contactId: pick(user.contacts).id }),
+  leaveQueue: async (_world, user, pick) =>
+    user.try.delete(`/waiting-list/${pick((await user.get('/waiting-list')).items).id}`),
   register: ({ project }, user, pick) =>
     user.try.post('/registrations', { contactId: pick(user.contacts).id, projectId: project.id }),
   withhold: ({ admin, units }, _, pick) =>
@@ -121,7 +125,7 @@ test.each([1, 2])(
     const succeeded = new Set()
     const script = await fc.sample(
       fc.tuple(
-        fc.constantFrom('placeOption', 'placeOption', ...Object.keys(operations)),
+        fc.constantFrom('placeOption', 'placeOption', 'queue', ...Object.keys(operations)),
         fc.array(fc.nat(), { minLength: 6, maxLength: 6 }),
       ),
       { seed, numRuns: 400, unbiased: true },
@@ -138,6 +142,8 @@ test.each([1, 2])(
       // Sessions end after 30 idle days.
       if (name === 'jump') await Promise.all(world.users.map((user) => user.get('/me')))
     }
+    const turns = server.db.selectFrom('notifications').select('id').where('projectId', '=', world.project.id)
+    expect(await turns.where('event', '=', 'optionGranted').execute()).not.toEqual([])
     expect(succeeded).toEqual(new Set(Object.keys(operations)))
   },
   180_000,
@@ -151,9 +157,11 @@ async function statusesShown({ admin }) {
 }
 
 /** Worked out again from the options and sales that the API lists. */
-async function statusesDue({ admin, units }) {
+async function statusesDue({ admin, users, units }) {
   const STATUS = { submitted: 'optioned', approved: 'reserved', signed: 'reserved', notaryDeed: 'sold' }
   const due = new Map(units.map(({ id }) => [id, 'available']))
+  for (const user of users)
+    for (const { unitId } of (await user.get('/waiting-list')).items) due.set(unitId, 'optioned')
   for (const { unitId } of (await admin.get('/options?status=active')).items) due.set(unitId, 'optioned')
   for (const { id } of (await admin.get(`/sales?step=${Object.keys(STATUS).join()}`)).items) {
     const { step, lines } = await admin.get(`/sales/${id}`)

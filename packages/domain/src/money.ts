@@ -45,3 +45,8 @@ export function splitVat(priceWithVat: number, vatRate: number): { beforeVat: nu
 export function addVat(beforeVat: number, vatRate: number): number {
   return Math.ceil(shareOf(beforeVat, 10_000 + Math.round(vatRate * 100), 5000) / 2)
 }
+
+/** To two decimals, rounded down, so that a threshold is never met by rounding. */
+export function percentOf(part: number, whole: number): number {
+  return whole === 0 ? 0 : shareOf(part, 10_000, whole) / 100
+}

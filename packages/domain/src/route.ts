@@ -2,6 +2,7 @@ import { z } from 'zod'
 import type { Role } from './accounts/roles.ts'
 import type { ErrorCode } from './errors.ts'
 import { text } from './fields.ts'
+import type { KeyScope } from './integrations/contract.ts'
 
 /**
  * The one declaration of an HTTP route. Validation, OpenAPI, the app's typed client, its forms and the
@@ -14,6 +15,8 @@ export interface Route {
   summary: string
   /** The roles that may call it. Which records they reach is decided by the server's scopes. */
   access: 'public' | readonly Role[]
+  /** For a public route that takes an API key with this scope in place of a session. */
+  keyScope?: KeyScope
   query?: z.ZodType
   body?: z.ZodType
   /** Takes one multipart file, in the field `file`. */

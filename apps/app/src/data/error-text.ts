@@ -224,6 +224,14 @@ export function problemText(problem: Problem): string {
       const [{ article }, cap] = [problem, format.percent(problem.maxPercent)]
       return t`Late interest is at most ${cap} a month (construction code, ${article}).`
     }
+    case 'already_in_line':
+      return t`You or this client already hold this unit, or are waiting for it.`
+    case 'waiting_list_closed':
+      return t`This unit has no waiting list now.`
+    case 'unit_allotted':
+      return t`This unit is allotted to partners.`
+    case 'webhook_target_refused':
+      return t`This address is on a private network.`
     case 'sale_cancelled':
       return t`This sale is cancelled.`
     case 'sale_not_approved':

@@ -14,6 +14,8 @@ export interface Actor extends Person {
   email: string
   language: Language | null
   pushEnabled: boolean
+  /** Spares each change a look at the webhooks, which most organizations lack. */
+  hasWebhooks?: boolean
   /** The projects within reach, or null for all. A partner's leave out drafts. */
   projectIds: string[] | null
   org: Pick<

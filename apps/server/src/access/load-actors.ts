@@ -18,6 +18,7 @@ export async function loadActors(
         select project_id from user_projects where user_id = users.id
         except select id from projects where org_id = users.org_id and status = 'draft' and role <> 'staff'
       )) end as project_ids,
+      exists (select from webhooks where org_id = users.org_id) as has_webhooks,
       json_build_object(
         'name', organizations.name, 'timeZone', time_zone, 'language', organizations.language,
         'legalRules', legal_rules, 'optionDays', option_days, 'registrationDays', registration_days,

@@ -48,12 +48,16 @@ export function visibleUnits(reader: Reader) {
   const { db, actor, now } = reader
   const reachable = inProjects(actor, 'units.projectId')
   const onSale = sql<SqlBool>`(not units.withheld or ${unitStatus(now)} <> 'withheld')`
+  const notOthers = sql<SqlBool>`units.id not in (
+    select unit_id from allotments where org_id = ${actor.orgId} and ends_at > ${now}
+    group by 1 having not bool_or(partner_id = ${actor.id})
+  )`
   const bought = sql<SqlBool>`units.sale_id in (${purchases(actor)})`
   return db.selectFrom('units').where(
     scope(actor, 'units', {
       admin: ALL,
       staff: reachable,
-      partner: both(reachable, onSale),
+      partner: both(both(reachable, onSale), notOthers),
       client: bought,
     }),
   )
@@ -144,12 +148,31 @@ export function visibleMessages(reader: Reader) {
     )
 }
 
+/** Each user sees their own places in a queue, and nobody else's. */
+export function visibleWaitingEntries({ db, actor }: Reader) {
+  const own = both(isActor(actor, 'waitingEntries.userId'), inProjects(actor, 'waitingEntries.projectId'))
+  return db
+    .selectFrom('waitingEntries')
+    .where(scope(actor, 'waitingEntries', { admin: own, staff: own, partner: own, client: NONE }))
+}
+
 export function visibleDeadlines({ db, actor }: Reader) {
   const shownTo = (reader: 'partner' | 'buyer') => isAnyOf('deadlines.kind', kindsShownTo(reader))
+  const callBacks = both(
+    scope(actor, 'deadlines', {
+      admin: NONE,
+      staff: actor.projectIds ? ALL : NONE,
+      partner: isActor(actor, 'deadlines.userId'),
+      client: NONE,
+    }),
+    sql`deadlines.project_id is null`,
+  )
   const bought = sql<SqlBool>`deadlines.deal_id in (${purchases(actor)})`
   return db
     .selectFrom('deadlines')
-    .where(deals(actor, 'deadlines', 'partnerId', both(bought, shownTo('buyer'))))
+    .where(({ or }) =>
+      or([deals(actor, 'deadlines', 'partnerId', both(bought, shownTo('buyer'))), callBacks]),
+    )
     .where(actor.role === 'partner' ? shownTo('partner') : ALL)
 }
 
@@ -173,7 +196,7 @@ export function visibleTemplates({ db, actor }: Reader) {
 }
 
 export function visibleNotifications({ db, actor }: Reader) {
-  const reachable = inProjects(actor, 'notifications.projectId')
+  const reachable = sql<SqlBool>`(notifications.project_id is null or ${inProjects(actor, 'notifications.projectId')})`
   const client = sql<SqlBool>`notifications.target_id in (${purchases(actor)})`
   return db
     .selectFrom('notifications')

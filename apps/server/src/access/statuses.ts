@@ -5,9 +5,10 @@ import type { SigningStatus } from '@crm/domain/signatures/contract'
 import type { UnitStatus } from '@crm/domain/stock/units'
 import { sql } from 'kysely'
 
+/** A lapsed option with a queue behind it is about to pass to the next client, so its unit is never available. */
 export function unitStatus(now: Date) {
   return sql<UnitStatus>`(case
-    when units.hold is null or units.held_until <= ${now}
+    when units.hold is null or (units.held_until <= ${now} and not units.queued)
       then case when units.withheld then 'withheld' else 'available' end
     when units.hold in ('option', 'pending') then 'optioned'
     else units.hold

@@ -46,11 +46,12 @@ export async function serveOpenApi(app: FastifyInstance): Promise<void> {
 }
 
 function describe(route: Route): FastifySchema {
-  const signedIn = route.access !== 'public'
+  const signedIn = route.access !== 'public' || route.keyScope !== undefined
+  const needs = route.keyScope ? `Needs an API key with the scope ${route.keyScope}.` : 'Needs no session.'
   return {
     ...requestSchema(route),
     summary: route.summary,
-    description: route.access === 'public' ? 'Needs no session.' : `Roles: ${route.access.join(', ')}.`,
+    description: route.access === 'public' ? needs : `Roles: ${route.access.join(', ')}.`,
     tags: [route.path.split('/')[1] ?? ''],
     security: signedIn ? [{ token: [] }] : [],
     ...(route.upload && { consumes: ['multipart/form-data'], body: z.object({ file: z.file() }) }),

@@ -14,7 +14,7 @@ import fastify, {
 import type { Download } from '../platform/files.ts'
 import type { Runtime } from '../platform/runtime.ts'
 import { sha256 } from '../platform/secrets.ts'
-import { authenticate } from './authenticate.ts'
+import { authenticate, authenticateKey } from './authenticate.ts'
 import { serveChannel } from './channel/serve-channel.ts'
 import type { Endpoint } from './endpoint.ts'
 import { slowingGuesses } from './guessing.ts'
@@ -41,6 +41,7 @@ export async function createHttpServer(runtime: Runtime, endpoints: Endpoint[], 
       sendProblem({ runtime, request, reply }, new Refusal({ code: 'not_found' })),
   })
   app.decorateRequest('actor', null)
+  app.decorateRequest('apiKey', null)
   app.setValidatorCompiler(validatorCompiler)
   app.setErrorHandler<FastifyError>((error, request, reply) =>
     sendProblem({ runtime, request, reply }, error),
@@ -77,8 +78,9 @@ function mount(
       // The app counts "in 5 days" from this, not from a device clock that may be wrong.
       reply.header('date', runtime.clock().toUTCString())
       if (usesCookie) checkOrigin(request, runtime.settings)
-      if (route.access === 'public') return
-      await authenticate(runtime, request, route.access)
+      if (route.keyScope) await authenticateKey(runtime, request, route.keyScope)
+      else if (route.access === 'public') return
+      else await authenticate(runtime, request, route.access)
       await limitRate(request)
     },
     async handler(request, reply) {

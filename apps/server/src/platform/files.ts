@@ -4,6 +4,7 @@ import { PDF, PDF_OR_PICTURE } from '@crm/domain/fields'
 import { fileTypeFromBuffer } from 'file-type'
 import { newId } from './database/sql.ts'
 import type { Row } from './database/tables.ts'
+import type { Job } from './jobs.ts'
 import { checkPdfOpens } from './pdf/check-pdf.ts'
 import { sha256 } from './secrets.ts'
 import type { Work, WorkTx } from './work.ts'
@@ -71,4 +72,12 @@ export async function storeOpenable(work: Work, orgId: string, upload: Upload): 
   const file = await identifyUpload(upload, PDF_OR_PICTURE)
   if (file.contentType === PDF) await checkPdfOpens(file.content)
   return storeFile(work, orgId, file)
+}
+
+/** Removes from the store files whose rows are gone. */
+export const removeFilesJob: Job<{ orgId: string; ids: string[] }> = {
+  name: 'remove-files',
+  async run({ files }, { orgId, ids }) {
+    for (const id of ids) await files.remove({ orgId, id })
+  },
 }

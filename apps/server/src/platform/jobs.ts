@@ -7,12 +7,17 @@ export interface Job<Data extends object = object> {
   name: string
   /** A scheduled job also runs at each start, to catch up on the time the server was down. */
   cron?: string
+  /** How many may run at once in each process, for a job that waits on the network. */
+  concurrency?: number
   run(work: Work, data: Data): Promise<void>
 }
 
+/** Enough to enqueue a job, where importing its code would make a cycle. */
+export type JobName<Data extends object> = Pick<Job<Data>, 'name'> & Partial<Job<Data>>
+
 export interface JobQueue {
   /** Commits with the transaction. `data` holds ids, never personal values. */
-  enqueue: <Data extends object>(tx: WorkTx, job: Job<Data>, data: Data, runAt?: Date) => Promise<void>
+  enqueue: <Data extends object>(tx: WorkTx, job: JobName<Data>, data: Data, runAt?: Date) => Promise<void>
 }
 
 const RETRIES = { retryLimit: 3, retryDelay: 10, retryBackoff: true }
@@ -34,15 +39,19 @@ export async function openJobs(engine: Engine, jobs: Job[], monitor: Monitor) {
 
   async function startWorking(newWork: () => Work): Promise<void> {
     for (const job of jobs) {
-      await boss.work<object>(job.name, { burstWhenBatchFull: true }, async (batch) => {
-        try {
-          for (const { data } of batch) await job.run(newWork(), data)
-        } catch (error) {
-          monitor.report(error, `job ${job.name}`)
-          // pg-boss stores what is thrown, and a database error can quote a row.
-          throw new Error('The job failed: see the server’s log')
-        }
-      })
+      await boss.work<object>(
+        job.name,
+        { burstWhenBatchFull: true, localConcurrency: job.concurrency ?? 1 },
+        async (batch) => {
+          try {
+            for (const { data } of batch) await job.run(newWork(), data)
+          } catch (error) {
+            monitor.report(error, `job ${job.name}`)
+            // pg-boss stores what is thrown, and a database error can quote a row.
+            throw new Error('The job failed: see the server’s log')
+          }
+        },
+      )
       if (job.cron) {
         await boss.schedule(job.name, job.cron)
         await boss.send(job.name)

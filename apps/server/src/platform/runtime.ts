@@ -1,6 +1,7 @@
 import { mkdirSync } from 'node:fs'
 import { sql } from 'kysely'
 import { addressOf } from './address.ts'
+import { createCourier } from './courier.ts'
 import { openDatabase } from './database/database.ts'
 import type { Listener } from './database/engine.ts'
 import { migrate } from './database/migrate.ts'
@@ -38,6 +39,7 @@ export async function openRuntime(settings: Settings, clock: Clock, jobs: Job[],
     jobs: runner.queue,
     report: monitor.report,
     mailer: mailer ?? (await openMailer(settings)),
+    courier: createCourier({ allowPrivate: settings.webhooksAllowPrivate }),
     pushService: await openPushService(settings),
   }
   let address = addressOf(settings)

@@ -47,6 +47,7 @@ const environment = z.object({
     .refine((given) => !/%(?![\da-f]{2})/i.test(given), 'must have %25 for a percent sign')
     .optional(),
   MAIL_FROM: z.email('must be an e-mail address').optional(),
+  WEBHOOKS_ALLOW_PRIVATE: z.stringbool('must be true or false').default(false),
   EXPO_PUSH: z.stringbool('must be true or false').default(false),
   EXPO_ACCESS_TOKEN: z.string().optional(),
   SENTRY_DSN: url(/^https?$/, 'https://key@sentry.example.com/1')
@@ -79,6 +80,7 @@ export function readSettings(variables: Record<string, string | undefined>) {
     rateLimitPerMinute: data.RATE_LIMIT_PER_MINUTE,
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,
+    webhooksAllowPrivate: data.WEBHOOKS_ALLOW_PRIVATE,
     expoPush: data.EXPO_PUSH,
     expoAccessToken: data.EXPO_ACCESS_TOKEN,
     sentryDsn: data.SENTRY_DSN,

@@ -15,7 +15,7 @@ export interface Readers {
 
 /** What a transaction tells every server process once it commits. It holds ids, never personal values. */
 export type Signal = { orgId: string } & (
-  | { kind: 'unit'; projectId: string; unit: ChannelEvents['unit'] }
+  | { kind: 'unit'; projectId: string; unit: ChannelEvents['unit']; allottedTo: string[] | null }
   | { kind: 'notification'; userIds: string[]; payload: NotificationPayload }
   | { kind: 'progress'; userIds: string[]; share: number }
   | ({ kind: 'changed'; subject: Subject } & Readers)

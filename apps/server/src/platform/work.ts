@@ -1,5 +1,6 @@
 import type { Transaction } from 'kysely'
 import { batched } from './batched.ts'
+import type { Courier } from './courier.ts'
 import type { Db } from './database/database.ts'
 import type { Tables } from './database/tables.ts'
 import type { FileStore } from './file-store.ts'
@@ -20,6 +21,7 @@ export interface Work {
   /** Null unless the operator has set it up. */
   mailer: Mailer | null
   pushService: PushService | null
+  courier: Courier
   report: Monitor['report']
 }
 

@@ -1,4 +1,5 @@
 import { forgetEndedSessions } from '../features/accounts/sessions.ts'
+import { forgetOldDeliveries } from '../features/integrations/webhooks.ts'
 import { expireOptions } from '../features/options/expire-options.ts'
 import { expireRegistrations } from '../features/registrations/expire-registrations.ts'
 import { forgetOldAttempts } from '../http/attempts.ts'
@@ -16,5 +17,6 @@ export const expiryJob: Job = {
     await forgetEndedSessions(work)
     await forgetOldIdempotencyKeys(work)
     await forgetOldAttempts(work)
+    await forgetOldDeliveries(work)
   },
 }

@@ -4,6 +4,7 @@ import { formatPhone } from '@crm/domain/contacts/phone'
 import { authorize, refuse } from '@crm/domain/errors'
 import type { Language } from '@crm/domain/fields'
 import { formats } from '@crm/domain/format'
+import { sql } from 'kysely'
 import type { Tx } from '../access/actor.ts'
 import { visibleSales } from '../access/scopes.ts'
 import { audit, changesOf } from '../features/audit/record.ts'
@@ -13,6 +14,7 @@ import { getContact } from '../features/contacts/queries.ts'
 import {
   addNotes,
   type ContactValues,
+  filledValues,
   saveContactEdits,
   valuesOfContact,
 } from '../features/contacts/save-contacts.ts'
@@ -33,7 +35,9 @@ export const mergeEndpoints = [
 /** Every table whose rows follow a contact into a merge. A test compares this with the database's foreign keys. */
 export const HISTORY_OF_A_CONTACT = [
   'buyerDetails',
+  'callBacks',
   'clientContacts',
+  'consents',
   'contactNotes',
   'discountRequests',
   'documents',
@@ -41,12 +45,25 @@ export const HISTORY_OF_A_CONTACT = [
   'files',
   'options',
   'outbox',
+  'prospects',
   'registrations',
   'saleBuyers',
   'saleRevisionBuyers',
   'signers',
+  'waitingEntries',
+  'wishedProjects',
   'withdrawalNotices',
 ] as const
+
+/** Where a contact has one row at most for each value of a column, the kept contact's stays. */
+const ONE_ROW_FOR_EACH = Object.entries({
+  buyerDetails: 'orgId',
+  clientContacts: 'orgId',
+  prospects: 'orgId',
+  callBacks: 'userId',
+  waitingEntries: 'unitId',
+  wishedProjects: 'projectId',
+})
 
 async function mergeContacts(tx: Tx, keptId: string, goneId: string): Promise<string> {
   const { db } = tx
@@ -56,23 +73,19 @@ async function mergeContacts(tx: Tx, keptId: string, goneId: string): Promise<st
 
   // A person does not become a company, or the reverse, by filling a blank.
   const sameKind = Boolean(kept.companyName) === Boolean(gone.companyName)
-  const filled = Object.entries(valuesOfContact(kept)).filter(([, value]) => value !== null && value !== '')
   const after = {
     ...valuesOfContact(gone),
     ...(!sameKind && { companyName: null }),
-    ...Object.fromEntries(filled),
+    ...filledValues(kept),
   }
   for (const buyer of [kept, gone])
     if (buyer.isBuyer && buyer.email !== after.email) await leaveBuyerEmail(tx, buyer, after.email)
 
-  // A contact has at most one row in each of these.
-  for (const table of ['clientContacts', 'buyerDetails'] as const) {
-    const ofKept = db.selectFrom(table).select('contactId').where('contactId', '=', keptId)
-    await db
-      .deleteFrom(table)
-      .where('contactId', '=', goneId)
-      .where(({ exists }) => exists(ofKept))
-      .execute()
+  for (const [table, key] of ONE_ROW_FOR_EACH) {
+    await sql`delete from ${sql.table(table)} where contact_id = ${goneId}
+      and ${sql.ref(key)} in (select ${sql.ref(key)} from ${sql.table(table)} where contact_id = ${keptId})`.execute(
+      db,
+    )
   }
   for (const table of HISTORY_OF_A_CONTACT)
     await db.updateTable(table).set({ contactId: keptId }).where('contactId', '=', goneId).execute()

@@ -8,9 +8,11 @@ import { optionStatus } from '../access/statuses.ts'
 import { editUser } from '../features/accounts/edit-user.ts'
 import { getUser } from '../features/accounts/queries.ts'
 import { audit } from '../features/audit/record.ts'
+import { handOverCallBacks } from '../features/contacts/call-backs.ts'
 import { handOverContacts } from '../features/contacts/hand-over-contacts.ts'
 import { handOverOption } from '../features/options/hand-over-option.ts'
 import { lockUnits } from '../features/options/lock-units.ts'
+import { handOverWaitingEntries } from '../features/options/waiting-list.ts'
 import { handOverSales } from '../features/sales/hand-over-sales.ts'
 import { read, write } from '../http/endpoint.ts'
 import { isAnyOf } from '../platform/database/sql.ts'
@@ -52,6 +54,8 @@ async function handOver(
     toId,
   )
   await handOverContacts(tx, fromId, toId)
+  await handOverWaitingEntries(tx, fromId, toId)
+  await handOverCallBacks(tx, fromId, toId)
   await audit(tx, 'portfolioHandedOver', fromId, { colleague: { from: null, to: colleague.name } })
   return fromId
 }

@@ -30,14 +30,14 @@ export const unitEndpoints = [
 ]
 
 async function getUnit(reader: Reader, id: string): Promise<routes.Unit> {
-  const { optionId, saleId, ...record } = await getUnitRecord(reader, id)
+  const { optionId, saleId, hasWaitingList, ...record } = await getUnitRecord(reader, id)
   const option = optionId ? await findOption(reader, optionId) : undefined
   const unit = {
     ...record,
     option: option?.status === 'active' ? option : null,
     sale: saleId ? await saleInView(reader, saleId) : null,
   }
-  return { ...unit, actions: actionsOnUnit(reader.actor, unit) }
+  return { ...unit, actions: actionsOnUnit(reader.actor, { ...unit, hasWaitingList }) }
 }
 
 async function saleInView(reader: Reader, id: string): Promise<routes.Unit['sale']> {

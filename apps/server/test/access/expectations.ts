@@ -3,6 +3,7 @@ import { addContact, newSetupCode, PASSWORD, reservation, uniqueEmail } from '..
 import { moveSale, optionOn } from '../sales-office.ts'
 import { pdfSaying, png } from '../samples.ts'
 import { followUpRows } from './follow-up-rows.ts'
+import { growthRows } from './growth-rows.ts'
 import { spreadsheetRows } from './spreadsheet-rows.ts'
 import {
   ADMINS,
@@ -330,4 +331,5 @@ export const expectations = [
   ...spreadsheetRows,
   ...followUpRows,
   ...worksRows,
+  ...growthRows,
 ]

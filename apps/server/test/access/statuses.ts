@@ -4,6 +4,7 @@
 export const all = (status: number) => Array(10).fill(status).join(' ')
 export const EVERYONE = '200 200 200 200 200 200 200 200 401 401'
 export const SELLERS = '200 200 200 200 200 403 403 200 401 401'
+export const TEAM = '200 200 200 403 403 403 403 200 401 401'
 export const OF_PROJECT = '200 200 404 200 200 403 403 404 401 401'
 export const OF_DEAL = '200 200 404 200 404 403 403 404 401 401'
 export const OF_SALE = '200 200 404 200 404 200 404 404 401 401'

@@ -1,23 +1,14 @@
 import { file } from '../client.ts'
-import { PASSWORD, reservation } from '../organization.ts'
-import { moveSale } from '../sales-office.ts'
+import { PASSWORD } from '../organization.ts'
 import { png } from '../samples.ts'
 import { STAGES, VISIT } from '../site.ts'
-import { created, done, OWN_ADMIN, TEAM_AND_BUYER, TEAM_OF_PROJECT } from './statuses.ts'
+import { created, done, OWN_ADMIN, TEAM, TEAM_AND_BUYER, TEAM_OF_PROJECT } from './statuses.ts'
 
-const TEAM = '200 200 200 403 403 403 403 200 401 401'
 const NO_PARTNER = '200 200 200 403 403 200 200 200 401 401'
 const [on, SNAG] = ['2027-01-06', { room: 'Hall', text: 'Private-snag' }]
 const photo = () => file('photo.png', png())
 
-/** One more home of the world's buyer, deeded. */
-async function newDeed({ users: { admin, partner }, newUnit, contact }) {
-  const sale = await partner.post('/sales', reservation(await newUnit(), contact))
-  for (const step of ['approved', 'signed', 'notaryDeed'])
-    await moveSale(admin, sale, step, { confirm: true })
-  return sale
-}
-const deed = (world) => (world.deed ??= newDeed(world))
+const deed = (world) => (world.deed ??= world.newDeed())
 const ofDeed = (body?) => async (world) => ({ of: await deed(world), body })
 const ofProject =
   (body?) =>
@@ -102,7 +93,7 @@ export const worksRows = [
   [
     'POST /sales/:id/handover',
     created(TEAM_OF_PROJECT),
-    async (world) => ({ of: await newDeed(world), body: { ...VISIT, balance: 300_000_00 } }),
+    async (world) => ({ of: await world.newDeed(), body: { ...VISIT, balance: 300_000_00 } }),
   ],
   ['POST /sales/:id/snags', created(TEAM_AND_BUYER), ofDeed(SNAG)],
   [

@@ -45,6 +45,7 @@ const planted = {
   WITHHELD1: TEAM,
   'Unlaunched project': TEAM,
   'Private-template-text': TEAM,
+  'Private-key-name': ['admin', 'staff', 'otherStaff'],
   Otherbuyersurname: [...TEAM, 'otherStaff', 'otherBuyer'],
   'Another developer': ['otherAdmin'],
 }
@@ -153,6 +154,13 @@ export async function buildWorld() {
     newAnnex,
     newOption,
     newSale,
+    /** One more home of the buyer, deeded. */
+    async newDeed() {
+      const deeded = await partner.post('/sales', reservation(await newUnit(), contact))
+      for (const step of ['approved', 'signed', 'notaryDeed'])
+        await moveSale(admin, deeded, step, { confirm: true })
+      return deeded
+    },
     newDiscountRequest,
     newRequest,
     addUser,

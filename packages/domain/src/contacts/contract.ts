@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import { SELLERS } from '../accounts/roles.ts'
 import { cents, day, email, id, instant, language, optional, requiredText, text, version } from '../fields.ts'
+import { noteKinds, prospectStages } from '../prospects/stages.ts'
 import { defineRoute, pageOf, pageQuery, sortOrder } from '../route.ts'
 import { normalizePhone } from './phone.ts'
 
@@ -72,7 +73,7 @@ export const contactSummary = z.object({
 })
 export type ContactSummary = z.output<typeof contactSummary>
 
-const note = z.object({ id, text: z.string(), authorName: z.string(), at: instant })
+const note = z.object({ id, kind: z.enum(noteKinds), text: z.string(), authorName: z.string(), at: instant })
 export type Note = z.output<typeof note>
 
 export const contactActions = ['edit', 'editEmail', 'delete', 'addNote'] as const
@@ -105,6 +106,7 @@ export const listContacts = defineRoute({
   access: SELLERS,
   query: pageQuery.extend({
     owner: z.enum(['mine', 'all']).default('all'),
+    stage: z.enum(prospectStages).optional(),
     sort: z.enum(contactSorts).default('name'),
     order: sortOrder.default('asc'),
   }),
@@ -153,7 +155,11 @@ export const addNote = defineRoute({
   summary:
     'Append a note to a contact. With an `id` of the caller’s own, a repeat adds nothing, however late',
   access: SELLERS,
-  body: z.object({ text: requiredText(MAX_NOTE_LENGTH), id: id.optional() }),
+  body: z.object({
+    text: requiredText(MAX_NOTE_LENGTH),
+    kind: z.enum(noteKinds).exclude(['lead']).optional(),
+    id: id.optional(),
+  }),
   output: note,
   creates: true,
 })

@@ -8,15 +8,16 @@ const deadline = z.object({
   id,
   kind: z.enum(deadlineKinds),
   dueOn: day,
-  targetType: z.enum(['sale', 'unit']),
+  targetType: z.enum(['sale', 'unit', 'contact']),
   targetId: id,
   /** The buyer, document, option or request that it is about, if any. */
   subjectId: id.nullable(),
   /** That buyer's or document's name. */
   subject: z.string().nullable(),
   amount: cents.nullable(),
-  lot: z.string(),
-  projectName: z.string(),
+  /** Null for a call-back, like the project. */
+  lot: z.string().nullable(),
+  projectName: z.string().nullable(),
   /** The deal's first buyer or its client. */
   contactName: z.string().nullable(),
 })

@@ -18,6 +18,8 @@ export const delays = z.object({
   refund: days,
   /** From the report of the oldest open one. */
   snags: days,
+  /** How long an option lasts that comes from a waiting list. */
+  waitingListOption: days,
   remindBefore: days,
   remindAfter: days,
 })
@@ -33,6 +35,7 @@ export const USUAL_DELAYS: Delays = {
   loanOffer: 60,
   refund: 30,
   snags: 30,
+  waitingListOption: 2,
   remindBefore: 2,
   remindAfter: 2,
 }

@@ -2,6 +2,7 @@ import type { Audience } from '../documents/contract.ts'
 
 /** Each kind of deadline, with who is shown it besides the team. */
 export const audienceOfDeadline = {
+  callBack: 'partner',
   optionEnd: 'partner',
   discountDecision: 'team',
   approval: 'team',

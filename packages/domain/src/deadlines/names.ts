@@ -3,6 +3,7 @@ import type { DeadlineKind } from './kinds.ts'
 
 /** How reminders name each deadline, to the team and to buyers alike. */
 export const deadlineNames: Record<DeadlineKind, Record<Language, string>> = {
+  callBack: { en: 'Call back', fr: 'Contact à rappeler' },
   optionEnd: { en: 'End of the option', fr: 'Fin de l’option' },
   discountDecision: { en: 'Discount to decide', fr: 'Remise à décider' },
   approval: { en: 'Reservation to approve', fr: 'Réservation à valider' },

@@ -45,12 +45,14 @@ export interface SaleToFollow extends SaleSchedule, SaleRecords {
 export type Deal =
   | { option: { id: string; expiresAt: Date } }
   | { discountRequest: { id: string; amount: number; askedOn: Day } }
+  | { callBackOn: Day }
   | { sale: SaleToFollow }
 
 type Found = Due | false | null | undefined | ''
 
 /** Everything that is to be done about a deal, from its facts alone. */
 export function deadlinesOf(deal: Deal, rules: Rules): Due[] {
+  if ('callBackOn' in deal) return [{ kind: 'callBack', dueOn: deal.callBackOn }]
   if ('option' in deal) {
     const { id, expiresAt } = deal.option
     return [{ kind: 'optionEnd', dueOn: dayOf(expiresAt, rules.timeZone), subjectId: id, overAt: expiresAt }]
@@ -160,10 +162,17 @@ function works({ unpaidCalls, oldestSnagOn }: SaleToFollow, { delays }: Rules): 
   return [...calls, oldestSnagOn && { kind: 'snags', dueOn: after(oldestSnagOn, delays.snags) }]
 }
 
-function refund(sale: SaleToFollow, { legalRules, delays }: Rules): Found[] {
+function refund(sale: SaleToFollow, rules: Rules): Found[] {
   const held =
     sale.deposit > 0 && sale.depositReceivedOn && !sale.depositRefundedOn && !sale.depositForfeitedOn
-  const dueOn =
-    legalRules === 'france' ? refundDueOn(sale.stepOn, sale.cancelReason) : after(sale.stepOn, delays.refund)
-  return [held && { kind: 'refund', dueOn, amount: sale.deposit }]
+  return [held && { kind: 'refund', dueOn: refundDay(sale, rules), amount: sale.deposit }]
+}
+
+export function refundDay(
+  { stepOn, cancelReason }: Pick<SaleToFollow, 'stepOn' | 'cancelReason'>,
+  { legalRules, delays }: Pick<Rules, 'legalRules' | 'delays'>,
+): Day {
+  return legalRules === 'france'
+    ? refundDueOn(stepOn, cancelReason)
+    : addToDay(stepOn, { days: delays.refund })
 }

@@ -12,6 +12,11 @@ export type TargetType = (typeof targetTypes)[number]
 /** What can be notified, with the type that it is filed under and the record that it opens. */
 export const eventKinds = {
   optionPlaced: { type: 'option', targetType: 'unit' },
+  optionGranted: { type: 'option', targetType: 'unit' },
+  turnMissed: { type: 'option', targetType: 'unit' },
+  unitsAllotted: { type: 'option', targetType: 'project' },
+  leadReceived: { type: 'registration', targetType: 'contact' },
+  contactReminder: { type: 'registration', targetType: 'contact' },
   optionExtended: { type: 'option', targetType: 'unit' },
   optionHandedOver: { type: 'option', targetType: 'unit' },
   optionReleased: { type: 'option', targetType: 'unit' },

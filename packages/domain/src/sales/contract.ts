@@ -2,6 +2,7 @@ import { z } from 'zod'
 import { ADMINS, EVERYONE, SELLERS, TEAM } from '../accounts/roles.ts'
 import { cents, day, id, ids, instant, named, optional, requiredText, text, version } from '../fields.ts'
 import { legalDetails } from '../french-law/contract-details.ts'
+import { figureFilters } from '../reports/filters.ts'
 import { anyOf, defineRoute, pageOf, pageQuery, sortOrder } from '../route.ts'
 import { unitTypes } from '../stock/units.ts'
 import { cancelReasons, financings, milestones, saleSteps } from './steps.ts'
@@ -207,6 +208,7 @@ export const listSales = defineRoute({
   summary: 'List sales. `q` looks in buyers’ names and lot numbers',
   access: EVERYONE,
   query: pageQuery.extend({
+    ...figureFilters.shape,
     step: anyOf(z.enum(saleSteps)).optional(),
     projectId: id.optional(),
     contactId: id.optional(),

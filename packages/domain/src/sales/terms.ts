@@ -104,3 +104,7 @@ export function vatBreakdown(lines: readonly { price: number; vatRate: number }[
     return { vatRate, withVat, ...splitVat(withVat, vatRate) }
   })
 }
+
+export function netBeforeVat(lines: readonly { price: number; vatRate: number }[], discount: number): number {
+  return sum(vatBreakdown(lines, discount).map(({ beforeVat }) => beforeVat))
+}

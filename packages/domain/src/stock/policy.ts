@@ -7,15 +7,20 @@ interface UnitState {
   homeId: string | null
   hasHistory: boolean
   option: { userId: string } | null
+  allotment?: object | null
+  hasWaitingList?: boolean
 }
 
 export function actionsOnUnit(person: Person, unit: UnitState): UnitAction[] {
   const admin = person.role === 'admin'
   const soldByItself = person.role !== 'client' && unit.homeId === null
-  const available = unit.status === 'available'
+  const open = person.role !== 'staff' || !unit.allotment
+  const available = open && unit.status === 'available'
   return allowedActions(unitActions, {
     placeOption: soldByItself && available,
     reserve: soldByItself && (available || unit.option?.userId === person.id),
+    queue:
+      soldByItself && open && unit.hasWaitingList === true && ['optioned', 'reserved'].includes(unit.status),
     edit: admin,
     delete: admin && !unit.hasHistory,
   })

@@ -30,6 +30,9 @@ export const projectFields = z.object({
   papers: papers.optional(),
   /** The developer's acceptance of the works, from which the warranties run. */
   worksAcceptedOn: optional(day),
+  hasWaitingList: z.boolean().optional(),
+  /** The share of its value that its lender wants sold. */
+  presaleThreshold: z.int().min(1).max(100).nullable().optional(),
 })
 
 /** Homes only: parkings and cellars are left out, and delivered counts under sold. */
@@ -72,6 +75,9 @@ export const project = projectSummary.extend({
   annexes: z.array(annex),
   papers,
   worksAcceptedOn: day.nullable(),
+  hasWaitingList: z.boolean(),
+  /** Given to the team only. */
+  presaleThreshold: z.int().nullable(),
   /** While anything is listed here, the project's contracts are marked as drafts. */
   missingLegalDetails: z.array(z.enum(legalDetails)),
   /** The floors and buildings that its units are on, for filters and forms. */

@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { ADMINS, EVERYONE, SELLERS } from '../accounts/roles.ts'
-import { cents, id, instant, named, optional, requiredText, text, version } from '../fields.ts'
+import { cents, day, id, instant, named, optional, requiredText, text, version } from '../fields.ts'
 import { option } from '../options/contract.ts'
 import { anyOf, defineRoute, pageOf, pageQuery, sortOrder } from '../route.ts'
 import { saleSteps } from '../sales/step-names.ts'
@@ -72,6 +72,7 @@ const unitEventKinds = [
   'withheld',
   'putOnSale',
   'optionPlaced',
+  'optionGranted',
   'optionExtended',
   'optionHandedOver',
   'optionReleased',
@@ -98,7 +99,7 @@ const unitEvent = unitEventDetails.extend({
 })
 export type UnitEvent = z.output<typeof unitEvent>
 
-export const unitActions = ['placeOption', 'reserve', 'edit', 'delete'] as const
+export const unitActions = ['placeOption', 'reserve', 'queue', 'edit', 'delete'] as const
 export type UnitAction = (typeof unitActions)[number]
 
 const linkedLot = z.object({ id, lot: z.string(), type: z.enum(unitTypes), price: cents })
@@ -108,6 +109,8 @@ const unit = unitSummary.extend({
   withheld: z.boolean(),
   /** Given to the team only. */
   withheldReason: z.string().nullable(),
+  /** Set while only some partners may take it. A partner is given no name but their own. */
+  allotment: z.object({ until: day, partners: z.array(named) }).nullable(),
   home: linkedLot.nullable(),
   annexes: z.array(linkedLot),
   /** The option or sale that holds the unit, when the reader may see it. */

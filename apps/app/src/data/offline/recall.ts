@@ -91,6 +91,7 @@ function unitOf(units: UnitSummary[], id: string, me: Me): Unit | undefined {
     option: null,
     sale: null,
     withheldReason: null,
+    allotment: null,
     hasHistory: true,
     history: [],
     version: 0,

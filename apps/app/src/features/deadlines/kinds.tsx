@@ -16,11 +16,14 @@ import KeyRound from 'lucide-react-native/icons/key-round'
 import Landmark from 'lucide-react-native/icons/landmark'
 import Mail from 'lucide-react-native/icons/mail'
 import PenLine from 'lucide-react-native/icons/pen-line'
+import Phone from 'lucide-react-native/icons/phone'
+import Receipt from 'lucide-react-native/icons/receipt'
 import ScrollText from 'lucide-react-native/icons/scroll-text'
 import Signature from 'lucide-react-native/icons/signature'
 import Stamp from 'lucide-react-native/icons/stamp'
 import Timer from 'lucide-react-native/icons/timer'
 import Undo from 'lucide-react-native/icons/undo-2'
+import Wrench from 'lucide-react-native/icons/wrench'
 import { shortDay } from '../../data/dates'
 import type { Glyph } from '../../ui/icon'
 import { LoanRefusalDialog } from '../follow-up/loan-refusal-dialog'
@@ -133,5 +136,9 @@ export const kinds: Record<DeadlineKind, (count: number) => Kind> = {
   deed: () => ({ icon: CalendarPlus, title: t`Deed to schedule`, action: appointment() }),
   deedAppointment: () => ({ icon: CalendarClock, title: t`Deed to sign`, action: recordStep('notaryDeed') }),
   delivery: () => ({ icon: KeyRound, title: t`Keys to hand over`, action: recordStep('delivered') }),
+  fundCall: () => ({ icon: Receipt, title: t`Fund call unpaid` }),
+  handoverAppointment: () => ({ icon: CalendarClock, title: t`Handover appointment` }),
+  snags: () => ({ icon: Wrench, title: t`Snags to fix` }),
+  callBack: () => ({ icon: Phone, title: t`Call back` }),
   refund: () => ({ icon: Undo, title: t`Deposit to refund`, action: recordDay(depositOutcome()) }),
 }

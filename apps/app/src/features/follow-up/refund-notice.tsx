@@ -1,7 +1,7 @@
-import { addToDay, laterDay } from '@crm/domain/calendar'
+import { laterDay } from '@crm/domain/calendar'
+import { refundDay } from '@crm/domain/deadlines/rules'
 import { day as dayField } from '@crm/domain/fields'
 import { getFollowUp } from '@crm/domain/follow-up/contract'
-import { refundDueOn } from '@crm/domain/french-law/periods'
 import { getOrganization } from '@crm/domain/organization/contract'
 import type { Sale } from '@crm/domain/sales/contract'
 import type { CancelReason } from '@crm/domain/sales/steps'
@@ -23,9 +23,6 @@ export function RefundNotice({ sale, reason, on }: { sale: Sale; reason?: Cancel
   const amount = money(sale.deposit)
   if (!reason || !typed)
     return <Notice tone="blue" text={t`The deposit of ${amount} will have to be refunded.`} />
-  const from = laterDay(typed, sale.stepOn)
-  const day = longDay(
-    rules.legalRules === 'france' ? refundDueOn(from, reason) : addToDay(from, { days: rules.delays.refund }),
-  )
+  const day = longDay(refundDay({ stepOn: laterDay(typed, sale.stepOn), cancelReason: reason }, rules))
   return <Notice tone="blue" text={t`The deposit of ${amount} will have to be refunded by ${day}.`} />
 }

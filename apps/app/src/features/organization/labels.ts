@@ -28,6 +28,8 @@ export function delayLabels(): Record<keyof Delays, string> {
     loanApplication: t`Time to apply for the loan`,
     loanOffer: t`Time to obtain the loan`,
     refund: t`Time to refund the deposit`,
+    snags: t`Time to fix snags`,
+    waitingListOption: t`Option from a waiting list`,
     remindBefore: t`First reminder`,
     remindAfter: t`Second reminder`,
   }

@@ -39,6 +39,8 @@ function eventText(event: Happening, earlier: UnitEvent[]): string {
       return t`Put on sale`
     case 'optionPlaced':
       return t`Option placed`
+    case 'optionGranted':
+      return t`Option given to the next in line`
     case 'optionExtended':
       return t`Option extended`
     case 'optionHandedOver':

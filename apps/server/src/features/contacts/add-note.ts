@@ -5,11 +5,12 @@ import type { Tx } from '../../access/actor.ts'
 import { visibleContacts } from '../../access/scopes.ts'
 import { newId } from '../../platform/database/sql.ts'
 import { announceContactChange } from './announce-change.ts'
+import { closeCallBack } from './call-backs.ts'
 
 export async function addNote(
   tx: Tx,
   contactId: string,
-  { text, id = newId() }: Body<typeof routes.addNote>,
+  { text, kind = 'note', id = newId() }: Body<typeof routes.addNote>,
 ): Promise<string> {
   const { db, actor } = tx
   const contact = await visibleContacts(tx)
@@ -17,7 +18,7 @@ export async function addNote(
     .where('id', '=', contactId)
     .forKeyShare()
     .executeTakeFirst()
-  const note = { id, orgId: (contact ?? notFound()).orgId, contactId, authorId: actor.id, text }
+  const note = { id, orgId: (contact ?? notFound()).orgId, contactId, authorId: actor.id, text, kind }
   await db
     .insertInto('contactNotes')
     .values({ ...note, at: tx.now })
@@ -29,6 +30,7 @@ export async function addNote(
     .where(({ and }) => and(note))
     .executeTakeFirst()
   if (!stored) refuse({ code: 'idempotency_key_reused' })
+  if (kind !== 'note') await closeCallBack(tx, contactId)
   // A partner reads no note but their own, so only its author is told beside the team.
   announceContactChange(tx, actor.id)
   return id

@@ -11,16 +11,17 @@ import { enteredByBuyer } from '../../access/sale-people.ts'
 import { visibleContacts, visibleNotes } from '../../access/scopes.ts'
 import { type Order, paginate } from '../../platform/database/paginate.ts'
 import { hasEveryWord, isoTime } from '../../platform/database/sql.ts'
+import { isAtStage } from './stage.ts'
 
 /** Any sale names the contact, or once did. */
 export const isBuyer = sql<boolean>`exists (select from sale_revision_buyers where contact_id = contacts.id)`
 
-type Filters = Pick<Query<typeof listContacts>, 'owner' | 'q'>
+type Filters = Pick<Query<typeof listContacts>, 'owner' | 'q' | 'stage'>
 
 export function findContacts(reader: Reader, query: Query<typeof listContacts>) {
   return paginate(reader, filteredContacts(reader, query).select(SUMMARY), query, {
     ...contactOrder(query),
-    scattered: Boolean(query.q) && !hasOneOwner(reader, query),
+    scattered: Boolean(query.q ?? query.stage) && !hasOneOwner(reader, query),
     present: summarize,
   })
 }
@@ -30,11 +31,12 @@ export function contactOrder({ sort, order }: { sort: ContactSort; order: SortOr
 }
 
 export function filteredContacts(reader: Reader, filters: Filters) {
-  const { owner, q } = filters
+  const { owner, q, stage } = filters
   // One user's contacts are read faster than the index of everyone's, which an expression cannot use.
   const text = hasOneOwner(reader, filters) ? sql`search_text || ''` : sql.ref('searchText')
   let found = visibleContacts(reader)
   if (owner === 'mine') found = found.where('ownerId', '=', reader.actor.id)
+  if (stage) found = found.where(isAtStage(reader, stage))
   return q ? found.where(hasEveryWord(text, contactSearchWords(q))) : found
 }
 
@@ -96,10 +98,18 @@ function notes(reader: Reader) {
 }
 
 const NOTE = sql<Note>`json_build_object(
-  'id', id, 'text', text, 'at', ${isoTime('at')}, 'authorName', (select name from users where id = author_id)
+  'id', id, 'kind', kind, 'text', text, 'at', ${isoTime('at')}, 'authorName', (select name from users where id = author_id)
 )`.as('note')
 
 /** The partner who owns a contact, or null for one of the team's. */
 export const partnerOfContact = sql<
   string | null
 >`(select id from users where id = contacts.owner_id and role = 'partner')`
+
+/** Refuses a contact that the reader cannot see. */
+export async function ownerOfContact(reader: Reader, id: string): Promise<string> {
+  return (
+    (await visibleContacts(reader).select('ownerId').where('id', '=', id).executeTakeFirst())?.ownerId ??
+    notFound()
+  )
+}

@@ -1,5 +1,6 @@
 import { contactFields } from '@crm/domain/contacts/contract'
 import { searchKeys } from '@crm/domain/contacts/search'
+import type { NoteKind } from '@crm/domain/prospects/stages'
 import type { Tx } from '../../access/actor.ts'
 import { insertMany, updateMany } from '../../platform/database/many-rows.ts'
 import { newId } from '../../platform/database/sql.ts'
@@ -40,7 +41,10 @@ export async function saveContactEdits(tx: Tx, edits: { before: Row<'contacts'>;
   if (edits[0]) announceContactChange(tx, edits[0].before.ownerId)
 }
 
-export async function addNotes(tx: Tx, notes: { contactId: string; text: string }[]): Promise<void> {
+export async function addNotes(
+  tx: Tx,
+  notes: { contactId: string; text: string; kind?: NoteKind }[],
+): Promise<void> {
   const signed = { orgId: tx.actor.orgId, authorId: tx.actor.id, at: tx.now }
   await insertMany(
     tx.db,
@@ -53,4 +57,10 @@ export function valuesOfContact(contact: ContactValues): ContactValues {
   return Object.fromEntries(
     Object.entries(contact).filter(([field]) => field in BLANK_CONTACT),
   ) as ContactValues
+}
+
+export function filledValues(contact: ContactValues): Partial<ContactValues> {
+  return Object.fromEntries(
+    Object.entries(valuesOfContact(contact)).filter(([, value]) => value !== null && value !== ''),
+  )
 }

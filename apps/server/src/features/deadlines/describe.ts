@@ -1,3 +1,4 @@
+import type { Deadline } from '@crm/domain/deadlines/contract'
 import { type SelectQueryBuilder, sql, type SqlBool } from 'kysely'
 import type { Tables } from '../../platform/database/tables.ts'
 
@@ -9,15 +10,19 @@ export function describeDeadlines(deadlines: SelectQueryBuilder<Tables, 'deadlin
     .where(sql<SqlBool>`(over_at is null or over_at > ${now})`)
     .select(['id', 'kind', 'dueOn', 'subjectId', 'amount'])
     .select([
-      sql<'sale' | 'unit'>`case when sale_id is null then 'unit' else 'sale' end`.as('targetType'),
-      sql<string>`coalesce(sale_id, unit_id)`.as('targetId'),
+      sql<
+        Deadline['targetType']
+      >`case when sale_id is not null then 'sale' when unit_id is not null then 'unit' else 'contact' end`.as(
+        'targetType',
+      ),
+      sql<string>`coalesce(sale_id, unit_id, contact_id)`.as('targetId'),
       sql<
         string | null
       >`coalesce(${nameOf('deadlines.subjectId')}, (select name from documents where id = subject_id), (select stage_name from fund_calls where id = subject_id))`.as(
         'subject',
       ),
-      sql<string>`(select lot from units where id = unit_id)`.as('lot'),
-      sql<string>`(select name from projects where id = project_id)`.as('projectName'),
+      sql<string | null>`(select lot from units where id = unit_id)`.as('lot'),
+      sql<string | null>`(select name from projects where id = project_id)`.as('projectName'),
       nameOf('deadlines.contactId').$castTo<string | null>().as('contactName'),
     ])
 }

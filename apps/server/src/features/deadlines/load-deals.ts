@@ -14,7 +14,7 @@ type Place = Pick<
   'dealId' | 'saleId' | 'unitId' | 'projectId' | 'contactId' | 'userId' | 'partnerId'
 >
 
-/** The facts of the running options, pending discount requests and sales that have these ids. */
+/** The facts of the call-backs, running options, pending discount requests and sales that have these ids. */
 export async function loadDeals(
   db: Db,
   ids: string[],
@@ -34,7 +34,19 @@ export async function loadDeals(
     .where('status', '=', 'pending')
     .execute()
   const sales = await salesToFollow(db, timeZone).where(isAnyOf('sales.id', ids)).execute()
+  const callBacks = await db
+    .selectFrom('callBacks')
+    .selectAll()
+    .select(
+      sql<string | null>`(select id from users where id = user_id and role = 'partner')`.as('partnerId'),
+    )
+    .where(isAnyOf('id', ids))
+    .execute()
   return [
+    ...callBacks.map((call) => ({
+      place: placeOf({ ...call, unitId: null, projectId: null }),
+      deal: { callBackOn: call.dueOn },
+    })),
     ...options.map((option) => ({ place: placeOf(option), deal: { option } })),
     ...requests.map((discountRequest) => ({
       place: placeOf({ ...discountRequest, partnerId: null }),

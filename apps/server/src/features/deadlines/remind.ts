@@ -104,9 +104,11 @@ async function remindSellers(tx: OrgTx, reminders: Reminder[]): Promise<void> {
   // The deal's owner in the team, or else the admins; and its partner, for what a partner is shown.
   function recipientsOf({ kind, projectId, userId, partnerId }: Reminder) {
     const reaching = (id: string | null) =>
-      sellers.filter((user) => user.id === id && (user.allProjects || user.projectIds.includes(projectId)))
+      sellers.filter(
+        (user) => user.id === id && (user.allProjects || !projectId || user.projectIds.includes(projectId)),
+      )
     const owners = ADMINS_DEADLINES.includes(kind) ? [] : reaching(userId).filter(isTeam)
-    const team = owners.length > 0 || kind === 'optionEnd' ? owners : admins
+    const team = owners.length > 0 || kind === 'optionEnd' || kind === 'callBack' ? owners : admins
     return [...team, ...(kindsShownTo('partner').includes(kind) ? reaching(partnerId) : [])]
   }
 
@@ -153,7 +155,7 @@ function notifyOf(
     orgId: tx.actor.orgId,
     projectId,
     targetId,
-    params: { lot, deadline: kind, dueOn },
+    params: { lot: lot ?? undefined, deadline: kind, dueOn },
     byUserId: null,
   }
   return notify(tx, { ...notice, event: `${targetType}Reminder` }, { userIds })

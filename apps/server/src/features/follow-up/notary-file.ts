@@ -1,12 +1,11 @@
 import { basename, extname } from 'node:path'
-import { Readable } from 'node:stream'
-import { Zip, ZipPassThrough } from 'fflate'
 import type { Context } from '../../access/actor.ts'
 import { visibleDocuments, visibleUnits } from '../../access/scopes.ts'
 import { isAnyOf } from '../../platform/database/sql.ts'
 import type { FileKey } from '../../platform/file-store.ts'
 import type { Download } from '../../platform/files.ts'
 import { transact } from '../../platform/work.ts'
+import { safeName, zipDownload } from '../../platform/zip.ts'
 import { audit, changesOf } from '../audit/record.ts'
 import { renderDocument } from '../documents/produce-document.ts'
 import { factsOfSale } from '../sales/facts.ts'
@@ -63,28 +62,5 @@ export async function notaryFile(context: Context, saleId: string): Promise<Down
   ]
   const name = safeName(`${wording.file} - ${facts.project.name} - Lot ${facts.lines[0]?.lot}.zip`)
   await transact(context, (tx) => audit(tx, 'dataExported', sale.unitId, changesOf({}, { file: name })))
-  return {
-    name,
-    contentType: 'application/zip',
-    content: Readable.from(zipped(entries), { objectMode: false }),
-  }
-}
-
-const safeName = (name: string) => name.replace(/[/\\:*?"<>|\p{Control}]/gu, '-')
-
-/** One file at a time, so that a large dossier is never in memory whole. PDFs and photos gain nothing from compression. */
-async function* zipped(entries: { path: string; read: () => Promise<Uint8Array> }[]) {
-  const chunks: Uint8Array[] = []
-  const zip = new Zip((error, chunk) => {
-    if (error) throw error
-    chunks.push(chunk)
-  })
-  for (const { path, read } of entries) {
-    const entry = new ZipPassThrough(path)
-    zip.add(entry)
-    entry.push(await read(), true)
-    yield* chunks.splice(0)
-  }
-  zip.end()
-  yield* chunks
+  return zipDownload(name, entries)
 }

@@ -7,7 +7,7 @@ import { pushJob, saveDevice } from './push.ts'
 
 export interface Notice {
   orgId: string
-  projectId: string
+  projectId: string | null
   event: NotificationEvent
   targetId: string
   params: NotificationParams

@@ -1,5 +1,6 @@
 import { TEAM } from '@crm/domain/accounts/roles'
 import { sql, type SqlBool } from 'kysely'
+import { reachesProjectInSql } from '../../access/project-team.ts'
 import { isAnyOf } from '../../platform/database/sql.ts'
 import type { WorkTx } from '../../platform/work.ts'
 import { type Notice, notifierOf } from './notifier.ts'
@@ -31,10 +32,9 @@ export async function notify(
     .select('id')
     .where(({ and }) => and({ orgId: notice.orgId, active: true }))
     .where(({ or, eb }) => or(team ? [named, eb('role', 'in', TEAM)] : [named]))
-    .where(sql<SqlBool>`(role = 'client' or all_projects or exists (
-      select from user_projects join projects on projects.id = project_id
-      where user_id = users.id and project_id = ${notice.projectId} and (role = 'staff' or status <> 'draft')
-    ))`)
+    .where(
+      sql<SqlBool>`(role = 'client' or ${notice.projectId ? reachesProjectInSql(notice.projectId) : sql`true`})`,
+    )
     .execute()
   const recipients = users.map(({ id }) => id).filter((id) => id !== except)
   if (recipients.length > 0) await notifierOf(tx).deliver(tx, notice, recipients)

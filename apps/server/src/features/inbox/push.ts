@@ -75,7 +75,7 @@ function dueOnDevices({ db }: Work, notificationIds: string[]) {
     .innerJoin('devices', 'devices.userId', 'notifications.userId')
     .innerJoin('users', 'users.id', 'notifications.userId')
     .innerJoin('organizations', 'organizations.id', 'users.orgId')
-    .innerJoin('projects', 'projects.id', 'notifications.projectId')
+    .leftJoin('projects', 'projects.id', 'notifications.projectId')
     .leftJoin('users as author', 'author.id', 'notifications.byUserId')
     .select(['notifications.id', 'event', 'params', 'targetId', 'token', 'devices.id as deviceId'])
     .select(['projects.name as projectName', 'author.name as byName', 'organizations.name as orgName'])

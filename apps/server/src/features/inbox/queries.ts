@@ -30,7 +30,7 @@ function notifications(reader: Reader) {
   return visibleNotifications(reader)
     .select(['notifications.id', 'userId', 'event', 'params', 'targetId', 'byUserId', 'read', 'at'])
     .select([
-      sql<string>`(select name from projects where id = project_id)`.as('projectName'),
+      sql<string | null>`(select name from projects where id = project_id)`.as('projectName'),
       sql<string | null>`(select name from users where id = by_user_id)`.as('byName'),
     ])
 }

@@ -48,6 +48,11 @@ const sentences: Record<Language, Record<NotificationEvent, (facts: Facts) => st
     snagReported: ({ lot }) => `A snag is open on lot ${lot}`,
     snagFixed: ({ lot }) => `A snag was fixed on lot ${lot}`,
     snagAccepted: ({ lot }) => `A repair was accepted on lot ${lot}`,
+    optionGranted: ({ lot }) => `Lot ${lot} came free: the first client in line has a short option`,
+    turnMissed: ({ lot }) => `Lot ${lot} came free, but your client could not be given the option`,
+    unitsAllotted: ({ by }) => `${by} allotted units to you`,
+    leadReceived: () => 'New enquiry from the website',
+    contactReminder: ({ due }) => due,
     documentAdded: ({ lot }) => `New document for lot ${lot}`,
     fileUploaded: ({ lot }) => `A file was uploaded for lot ${lot}`,
     fileRequested: ({ lot }) => `A document is requested for lot ${lot}`,
@@ -92,6 +97,12 @@ const sentences: Record<Language, Record<NotificationEvent, (facts: Facts) => st
     snagReported: ({ lot }) => `Une réserve est ouverte sur le lot ${lot}`,
     snagFixed: ({ lot }) => `Une réserve a été reprise sur le lot ${lot}`,
     snagAccepted: ({ lot }) => `Une réserve a été levée sur le lot ${lot}`,
+    optionGranted: ({ lot }) =>
+      `Le lot ${lot} s’est libéré\u00A0: le premier client en attente a une option courte`,
+    turnMissed: ({ lot }) => `Le lot ${lot} s’est libéré, mais votre client n’a pas pu recevoir l’option`,
+    unitsAllotted: ({ by }) => `${by} vous a attribué des lots`,
+    leadReceived: () => 'Nouvelle demande depuis le site',
+    contactReminder: ({ due }) => due,
     documentAdded: ({ lot }) => `Nouveau document pour le lot ${lot}`,
     fileUploaded: ({ lot }) => `Un fichier a été ajouté pour le lot ${lot}`,
     fileRequested: ({ lot }) => `Un document est demandé pour le lot ${lot}`,
@@ -129,7 +140,7 @@ interface Wordable {
   event: NotificationEvent
   params: NotificationParams
   byName: string | null
-  projectName: string
+  projectName: string | null
 }
 
 export function wordNotification(
@@ -146,5 +157,5 @@ export function wordNotification(
         : '',
     step: params.step ? steps[language][params.step] : '',
   })
-  return `${sentence} · ${projectName}`
+  return projectName ? `${sentence} · ${projectName}` : sentence
 }

@@ -22,13 +22,16 @@ export interface SaleMailFacts {
   signingRequested: Purchase & { document: string }
   signingCode: { org: string; document: string; signer: string }
   buyerReminder: Purchase & { tasks: Task[] }
-  morningList: { tasks: (Task & { lot: string; projectName: string })[] }
+  morningList: { tasks: (Task & { lot: string | null; projectName: string | null })[] }
 }
 
 const TASKS_IN_A_MAIL = 40
 const bullets = (lines: string[]) => lines.map((line) => `• ${line}`).join('\n')
 
-function listOf(tasks: (Task & { lot?: string; projectName?: string })[], language: Language): string {
+function listOf(
+  tasks: (Task & { lot?: string | null; projectName?: string | null })[],
+  language: Language,
+): string {
   const lines = tasks
     .slice(0, TASKS_IN_A_MAIL)
     .map(({ kind, dueOn, subject, lot, projectName }) =>

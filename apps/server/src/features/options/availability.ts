@@ -2,7 +2,7 @@ import { refuse } from '@crm/domain/errors'
 import type { Row } from '../../platform/database/tables.ts'
 import { isHeld } from '../stock/holder.ts'
 
-type Unit = Pick<Row<'units'>, 'hold' | 'heldUntil' | 'withheld' | 'homeId'>
+type Unit = Pick<Row<'units'>, 'hold' | 'heldUntil' | 'queued' | 'withheld' | 'homeId'>
 
 export function refuseUnlessAvailable(unit: Unit, now: Date): void {
   if (isHeld(unit, now)) refuse({ code: 'unit_just_taken' })

@@ -1,7 +1,7 @@
 import type { Row } from '../../platform/database/tables.ts'
 import type { WorkTx } from '../../platform/work.ts'
-import { setHolder } from '../stock/holder.ts'
 import { announceOption } from './announce-option.ts'
+import { freeUnits } from './free-units.ts'
 
 const events = { expired: 'optionExpired', released: 'optionReleased' } as const
 
@@ -12,8 +12,6 @@ export async function endOption(
   lockedUnits: Row<'units'>[],
   { status, byUserId }: { status: keyof typeof events; byUserId: string | null },
 ): Promise<void> {
-  const held = lockedUnits.filter((unit) => unit.optionId === optionId).map((unit) => unit.id)
-  await setHolder(tx, held, null)
   const ended = await tx.db
     .updateTable('options')
     .set({ status })
@@ -21,13 +19,19 @@ export async function endOption(
     .where('status', '=', 'active')
     .returningAll()
     .executeTakeFirst()
-  if (!ended) return
-  // The caller may have locked only an annex of the option's home.
-  const units = await tx.db
+  if (ended) await announceOption(tx, ended, events[status], byUserId, await unitsOfOption(tx, optionId))
+  await freeUnits(
+    tx,
+    lockedUnits.filter((unit) => unit.optionId === optionId),
+  )
+}
+
+// The caller may have locked only an annex of the option's home.
+function unitsOfOption({ db }: WorkTx, optionId: string) {
+  return db
     .selectFrom('optionLines')
     .innerJoin('units', 'units.id', 'optionLines.unitId')
     .selectAll('units')
     .where('optionLines.optionId', '=', optionId)
     .execute()
-  await announceOption(tx, ended, events[status], byUserId, units)
 }

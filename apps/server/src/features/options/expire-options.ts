@@ -1,5 +1,6 @@
 import type { Job } from '../../platform/jobs.ts'
 import { transact, type Work } from '../../platform/work.ts'
+import { optionEnd } from './hold-for-option.ts'
 import { lockUnitsOfOption } from './lock-units.ts'
 
 /** Records the end of every option that has lapsed. One transaction each keeps the locks short. */
@@ -16,7 +17,7 @@ export async function expireOptions(work: Work): Promise<void> {
 
 /** Set for the moment an option ends. It does nothing to one that was extended or has ended otherwise. */
 export const optionEndJob: Job<{ optionId: string }> = {
-  name: 'option-end',
+  ...optionEnd,
   run: (work, { optionId }) => expireIfLapsed(work, optionId),
 }
 

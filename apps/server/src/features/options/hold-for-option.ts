@@ -1,7 +1,9 @@
 import type { Row } from '../../platform/database/tables.ts'
+import type { JobName } from '../../platform/jobs.ts'
 import type { WorkTx } from '../../platform/work.ts'
 import { setHolder } from '../stock/holder.ts'
-import { optionEndJob } from './expire-options.ts'
+
+export const optionEnd: JobName<{ optionId: string }> = { name: 'option-end' }
 
 /** Holds locked units until the option's end, and sets the job that will announce that end. */
 export async function holdForOption(
@@ -11,5 +13,5 @@ export async function holdForOption(
 ): Promise<void> {
   const unitIds = units.map((unit) => unit.id)
   await setHolder(tx, unitIds, { hold: 'option', optionId: option.id, heldUntil: option.expiresAt })
-  await tx.jobs.enqueue(tx, optionEndJob, { optionId: option.id }, option.expiresAt)
+  await tx.jobs.enqueue(tx, optionEnd, { optionId: option.id }, option.expiresAt)
 }

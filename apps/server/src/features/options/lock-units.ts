@@ -1,6 +1,6 @@
 import type { Row } from '../../platform/database/tables.ts'
 import type { WorkTx } from '../../platform/work.ts'
-import { isHeld, lockUnitRows } from '../stock/holder.ts'
+import { hasLapsed, lockUnitRows } from '../stock/holder.ts'
 import { endOption } from './end-option.ts'
 
 /**
@@ -9,7 +9,7 @@ import { endOption } from './end-option.ts'
  */
 export async function lockUnits(tx: WorkTx, unitIds: string[]): Promise<Row<'units'>[]> {
   const units = await lockUnitRows(tx, unitIds)
-  const lapsed = new Set(units.flatMap((unit) => (isHeld(unit, tx.now) ? [] : (unit.optionId ?? []))))
+  const lapsed = new Set(units.flatMap((unit) => (hasLapsed(unit, tx.now) ? (unit.optionId ?? []) : [])))
   if (lapsed.size === 0) return units
 
   for (const optionId of lapsed) await endOption(tx, optionId, units, { status: 'expired', byUserId: null })

@@ -4,20 +4,19 @@ import type { Body } from '@crm/domain/route'
 import { addCalendarDays } from '@crm/domain/wall-clock'
 import type { Tx } from '../../access/actor.ts'
 import { visibleContacts, visibleUnits } from '../../access/scopes.ts'
-import { newId } from '../../platform/database/sql.ts'
 import { refuseIfHeldByAnotherPartner } from '../registrations/refuse-if-held.ts'
+import { refuseIfAllotted } from '../stock/allotment.ts'
 import { announceOption } from './announce-option.ts'
 import { refuseIfAttached, refuseUnlessAvailable } from './availability.ts'
-import { holdForOption } from './hold-for-option.ts'
+import { createOption } from './create-option.ts'
 import { lockUnits } from './lock-units.ts'
 import { countActiveOptions } from './queries.ts'
 
 export async function placeOption(tx: Tx, body: Body<typeof routes.placeOption>): Promise<string> {
-  const { actor, db, now } = tx
-  const { orgId } = actor
+  const { actor, now } = tx
   const { unitId, contactId, comment = '' } = body
   const seen = await visibleUnits(tx)
-    .select(['hold', 'heldUntil', 'withheld', 'homeId'])
+    .select(['hold', 'heldUntil', 'queued', 'withheld', 'homeId'])
     .where('id', '=', unitId)
     .executeTakeFirst()
   // At a launch most come too late, and are told so without queueing for the lock.
@@ -29,33 +28,13 @@ export async function placeOption(tx: Tx, body: Body<typeof routes.placeOption>)
 
   refuseIfAttached(unit)
   for (const each of units) refuseUnlessAvailable(each, now)
-  if (quota !== null && (await countActiveOptions(tx)) >= quota) refuse({ code: 'quota_reached', quota })
+  if (quota !== null && (await countActiveOptions(tx, actor.id)) >= quota)
+    refuse({ code: 'quota_reached', quota })
+  await refuseIfAllotted(tx, [unitId])
   await refuseIfHeldByAnotherPartner(tx, unit.projectId, [contact])
 
-  const option = await db
-    .insertInto('options')
-    .values({
-      id: newId(),
-      orgId,
-      projectId: unit.projectId,
-      unitId,
-      contactId,
-      userId: actor.id,
-      partnerId: actor.role === 'partner' ? actor.id : null,
-      status: 'active',
-      comment,
-      expiresAt: addCalendarDays(now, actor.org.optionDays, actor.org.timeZone),
-      createdAt: now,
-    })
-    .returningAll()
-    .executeTakeFirstOrThrow()
-  await db
-    .insertInto('optionLines')
-    .values(
-      units.map(({ id, price, vatRate }) => ({ orgId, optionId: option.id, unitId: id, price, vatRate })),
-    )
-    .execute()
-  await holdForOption(tx, option, units)
+  const expiresAt = addCalendarDays(now, actor.org.optionDays, actor.org.timeZone)
+  const option = await createOption(tx, unit, units, { contactId, comment, expiresAt, user: actor })
   await announceOption(tx, option, 'optionPlaced', actor.id, units)
   return option.id
 }

@@ -66,11 +66,14 @@ function present({ actor }: Reader, row: InferResult<ReturnType<typeof options>>
   }
 }
 
-export async function countActiveOptions({ db, actor, now }: Reader): Promise<number> {
+export async function countActiveOptions(
+  { db, now }: Pick<Reader, 'db' | 'now'>,
+  userId: string,
+): Promise<number> {
   const { count } = await db
     .selectFrom('options')
     .select(({ fn }) => fn.countAll<number>().as('count'))
-    .where('userId', '=', actor.id)
+    .where('userId', '=', userId)
     .where('status', '=', 'active')
     .where('expiresAt', '>', now)
     .executeTakeFirstOrThrow()
@@ -82,5 +85,5 @@ export async function getQuota(reader: Reader) {
     .select('optionQuota')
     .where('id', '=', reader.actor.id)
     .executeTakeFirstOrThrow()
-  return { quota: optionQuota, active: await countActiveOptions(reader) }
+  return { quota: optionQuota, active: await countActiveOptions(reader, reader.actor.id) }
 }

@@ -1,3 +1,4 @@
+import type { Person } from '@crm/domain/accounts/roles'
 import { notFound } from '@crm/domain/errors'
 import type { Reader } from '../../access/actor.ts'
 import { visibleContacts, visibleProjects } from '../../access/scopes.ts'
@@ -17,7 +18,7 @@ export interface Claim {
  * The running registrations of these people on a project, whoever made them. This is outside the actor's
  * scope on purpose: a partner must be told no more than that one exists.
  */
-export function claimsOn({ db, now }: Reader, projectId: string, people: Identity[]) {
+export function claimsOn({ db, now }: Pick<Reader, 'db' | 'now'>, projectId: string, people: Identity[]) {
   const known = (key: keyof Identity) => people.flatMap((person) => person[key] ?? [])
   return db
     .selectFrom('registrations')
@@ -28,7 +29,7 @@ export function claimsOn({ db, now }: Reader, projectId: string, people: Identit
 }
 
 export async function isHeldByAnother(
-  reader: Reader,
+  reader: Pick<Reader, 'db' | 'now'> & { actor: Person },
   projectId: string,
   people: Identity[],
 ): Promise<boolean> {

@@ -9,6 +9,7 @@ import type { Row } from '../../platform/database/tables.ts'
 import { withdrawOpenRequests } from '../documents/file-requests.ts'
 import { requestPapers } from '../documents/request-papers.ts'
 import { tellReaders } from '../inbox/notify-readers.ts'
+import { freeUnits } from '../options/free-units.ts'
 import { setHolder } from '../stock/holder.ts'
 import { loadBuyers } from './buyers.ts'
 import { saleEvents } from './events.ts'
@@ -41,7 +42,6 @@ export async function changeStep(tx: Tx, id: string, request: Body<typeof routes
     })
     .where('id', '=', id)
     .execute()
-  await moveUnits(tx, id, after.step, heldUnits)
   await recordStep(
     tx,
     {
@@ -54,6 +54,7 @@ export async function changeStep(tx: Tx, id: string, request: Body<typeof routes
     },
     heldUnits,
   )
+  await moveUnits(tx, id, after.step, heldUnits)
   if (move === 'approve') {
     await inviteBuyers(tx, sale.buyerContactIds)
     await requestPapers(tx, sale, await loadBuyers(tx, sale.buyerContactIds, sale))
@@ -76,6 +77,6 @@ function loanDays(sale: SaleRecord, { signedOn, loanOfferOn }: StepPlan['after']
 async function moveUnits(tx: Tx, saleId: string, step: SaleStep, units: Row<'units'>[]): Promise<void> {
   const unitIds = units.map((unit) => unit.id)
   if (step !== 'cancelled') return setHolder(tx, unitIds, { hold: holdAt[step], saleId })
-  await setHolder(tx, unitIds, null)
+  await freeUnits(tx, units)
   await tx.db.updateTable('saleLines').set({ live: false }).where('saleId', '=', saleId).execute()
 }

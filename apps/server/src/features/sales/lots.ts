@@ -6,6 +6,7 @@ import { visibleUnits } from '../../access/scopes.ts'
 import { isAnyOf } from '../../platform/database/sql.ts'
 import type { Row } from '../../platform/database/tables.ts'
 import { refuseIfAttached, refuseUnlessAvailable } from '../options/availability.ts'
+import { refuseIfAllotted } from '../stock/allotment.ts'
 import type { SaleRecord } from './sale-record.ts'
 
 type Unit = Row<'units'>
@@ -36,6 +37,10 @@ export async function loadLots(reader: Reader, selection: Selection, corrected?:
   const chosenIds = annexUnitIds ?? corrected?.lines.slice(1).map((line) => line.unitId) ?? []
   const lots = await priceLots(reader, [unit, ...(await annexesOf(reader, unit, chosenIds))], corrected)
   for (const lot of lots) if (!isOurs(lot, corrected)) refuseUnlessAvailable(lot, reader.now)
+  await refuseIfAllotted(
+    reader,
+    lots.filter((lot) => !isOurs(lot, corrected)).map(({ id }) => id),
+  )
   return { unit, lots, price: sum(lots.map((lot) => lot.price)) }
 }
 

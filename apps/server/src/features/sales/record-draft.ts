@@ -1,9 +1,11 @@
+import { netBeforeVat } from '@crm/domain/sales/terms'
 import { today, type Tx } from '../../access/actor.ts'
 import { newId } from '../../platform/database/sql.ts'
 import type { Row } from '../../platform/database/tables.ts'
 import type { SaleFacts } from '../documents/facts.ts'
 import { type ProducedDocument, recordDocument } from '../documents/produce-document.ts'
 import { convertOptions } from '../options/convert-options.ts'
+import { freeUnits } from '../options/free-units.ts'
 import { setHolder } from '../stock/holder.ts'
 import { recordUnitEvent } from '../stock/record-unit-event.ts'
 import { spendDiscountApproval } from './discount-approval.ts'
@@ -36,6 +38,11 @@ export async function recordRevision(
   const inSale = <Item>(item: Item, position: number) => ({ ...item, saleId, position })
   const inRevision = <Item>(item: Item) => ({ ...item, revisionId })
 
+  await db
+    .updateTable('sales')
+    .set({ netBeforeVat: netBeforeVat(lines, facts.terms.discount) })
+    .where('id', '=', saleId)
+    .execute()
   await db.deleteFrom('saleLines').where('saleId', '=', saleId).execute()
   await db.deleteFrom('saleBuyers').where('saleId', '=', saleId).execute()
   await db.insertInto('saleLines').values(lines.map(inSale)).execute()
@@ -58,11 +65,6 @@ export async function recordLotChanges(
   lots: Lot[],
 ) {
   const dropped = held.filter((unit) => !lots.some((lot) => lot.id === unit.id))
-  await setHolder(
-    tx,
-    dropped.map(({ id }) => id),
-    null,
-  )
   await recordStepOfUnits(
     tx,
     saleId,
@@ -70,4 +72,5 @@ export async function recordLotChanges(
     lots.filter((lot) => lot.saleId !== saleId),
   )
   await recordUnitEvent(tx, dropped, { kind: 'leftSale', byUserId: tx.actor.id, saleId })
+  await freeUnits(tx, dropped)
 }

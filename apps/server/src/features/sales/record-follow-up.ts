@@ -31,7 +31,7 @@ export async function recordFollowUp(
 export async function noteOnSale(
   tx: Tx,
   id: string,
-  facts: Partial<Pick<Row<'sales'>, 'amendedOn' | 'handoverOn' | 'escrowed'>>,
+  facts: Partial<Pick<Row<'sales'>, 'amendedOn' | 'handoverOn' | 'escrowed' | 'commissionPaidOn'>>,
 ): Promise<void> {
   await tx.db
     .updateTable('sales')

@@ -1,6 +1,7 @@
 import type { Day } from '@crm/domain/calendar'
 import { sum } from '@crm/domain/money'
 import { holdAt } from '@crm/domain/sales/steps'
+import { netBeforeVat } from '@crm/domain/sales/terms'
 import type { Reached } from '@crm/domain/sales/timeline'
 import type { Insertable } from 'kysely'
 import type { Tx } from '../../access/actor.ts'
@@ -79,6 +80,7 @@ function rowsOf(
     depositReceivedOn: terms.deposit > 0 ? signedOn : null,
     deedOn: later[0]?.on,
     imported: true,
+    netBeforeVat: netBeforeVat(lines, terms.discount),
     createdAt: now,
   }
   return {

@@ -4,6 +4,7 @@ import { newId } from '../../platform/database/sql.ts'
 import { type ProducedDocument, produceDocument } from '../documents/produce-document.ts'
 import { lockUnits } from '../options/lock-units.ts'
 import { loadDraft } from './draft.ts'
+import { freezeCommissions } from './freeze-commissions.ts'
 import { notifySale } from './notify-sale.ts'
 import { recordDraft } from './record-draft.ts'
 import { recordStep } from './record-step.ts'
@@ -33,6 +34,7 @@ export async function submitSale(tx: Tx, asked: Reservation, contract: ProducedD
       createdAt: now,
     })
     .execute()
+  await freezeCommissions(tx, { 'sales.id': saleId })
   await recordDraft(tx, saleId, draft, contract)
   await recordStep(
     tx,

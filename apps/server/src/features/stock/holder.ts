@@ -1,11 +1,10 @@
 import type { Hold } from '@crm/domain/stock/units'
 import type { Tx } from '../../access/actor.ts'
-import { unitStatus } from '../../access/statuses.ts'
 import { updateMany } from '../../platform/database/many-rows.ts'
 import { isAnyOf } from '../../platform/database/sql.ts'
 import type { Row } from '../../platform/database/tables.ts'
 import type { WorkTx } from '../../platform/work.ts'
-import { announceUnits, signalUnits } from './announce-units.ts'
+import { announceUnits, signalUnits, unitNews } from './announce-units.ts'
 
 export type Holder =
   | { hold: 'option'; optionId: string; heldUntil: Date }
@@ -29,9 +28,9 @@ export async function setHolder(tx: WorkTx, unitIds: string[], holder: Holder | 
     .updateTable('units')
     .set({ hold: null, optionId: null, heldUntil: null, saleId: null, ...holder, updatedAt: tx.now })
     .where(isAnyOf('id', unitIds))
-    .returning(['id', 'orgId', 'projectId', unitStatus(tx.now).as('status')])
+    .returning(unitNews(tx.now))
     .execute()
-  signalUnits(tx, units)
+  await signalUnits(tx, units)
 }
 
 /** Gives many locked, free units each to its own sale. */
@@ -47,6 +46,19 @@ export async function holdForSales(tx: Tx, holds: (Extract<Holder, { saleId: str
   )
 }
 
-export function isHeld({ hold, heldUntil }: Pick<Row<'units'>, 'hold' | 'heldUntil'>, now: Date): boolean {
-  return hold !== null && (heldUntil === null || heldUntil > now)
+/** Marks locked homes, and their annexes, as having a queue or none. */
+export async function setQueued({ db }: WorkTx, ids: string[], queued: boolean): Promise<void> {
+  await db
+    .updateTable('units')
+    .set({ queued })
+    .where(({ or }) => or([isAnyOf('id', ids), isAnyOf('homeId', ids)]))
+    .execute()
+}
+
+export function hasLapsed({ heldUntil }: Pick<Row<'units'>, 'heldUntil'>, now: Date): boolean {
+  return heldUntil !== null && heldUntil <= now
+}
+
+export function isHeld(unit: Pick<Row<'units'>, 'hold' | 'heldUntil' | 'queued'>, now: Date): boolean {
+  return unit.hold !== null && (unit.queued || !hasLapsed(unit, now))
 }

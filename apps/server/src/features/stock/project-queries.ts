@@ -1,3 +1,4 @@
+import { isTeam } from '@crm/domain/accounts/roles'
 import { notFound } from '@crm/domain/errors'
 import { missingLegalDetails } from '@crm/domain/french-law/contract-details'
 import type { PageQuery } from '@crm/domain/route'
@@ -43,6 +44,8 @@ export async function getProject(reader: Reader, id: string): Promise<Project> {
     plannedDeedOn: row.plannedDeedOn,
     annexes,
     papers: row.papers,
+    hasWaitingList: row.hasWaitingList,
+    presaleThreshold: isTeam(reader.actor) ? row.presaleThreshold : null,
     worksAcceptedOn: row.worksAcceptedOn,
     missingLegalDetails: missingLegalDetails(reader.actor.org.legalRules, row, annexes.length),
     floors: [...new Set(places.flatMap(({ floor }) => floor ?? []))],
@@ -59,7 +62,7 @@ function projects(reader: Reader) {
   const homes = visibleUnits(reader)
     .select([unitStatus(reader.now).as('status'), sql`count(*)`.as('size')])
     .where(sql<SqlBool>`units.project_id = projects.id and ${isHome}`)
-    .groupBy(['hold', 'withheld', 'heldUntil'])
+    .groupBy(['hold', 'withheld', 'heldUntil', 'queued'])
   const counts = sql<Partial<Record<UnitStatus, number>> | null>`(
     select json_object_agg(status, size) from (select status, sum(size) as size from ${homes} as homes group by 1) as totals
   )`

@@ -4,6 +4,7 @@ import type { UnitEvent } from '@crm/domain/stock/unit-contract'
 import { sql } from 'kysely'
 import type { Reader } from '../../access/actor.ts'
 import { visibleUnitEvents, visibleUnits } from '../../access/scopes.ts'
+import { allotmentOfUnit } from './allotment.ts'
 import { unitSummaries } from './find-units.ts'
 
 const HISTORY_LENGTH = 100
@@ -21,6 +22,10 @@ export async function getUnitRecord(reader: Reader, id: string) {
     .select(
       sql<string | null>`(select content_type from files where id = plan_file_id)`.as('planContentType'),
     )
+    .select([
+      allotmentOfUnit(reader).as('allotment'),
+      sql<boolean>`(select has_waiting_list from projects where id = project_id)`.as('hasWaitingList'),
+    ])
     .where('units.id', '=', id)
     .executeTakeFirst()
   const {

@@ -56,3 +56,9 @@ export async function lockSelection(tx: Tx, ids: string[]): Promise<Unit[]> {
 export function firstLots(units: Unit[]): string[] {
   return units.slice(0, 10).map(({ lot }) => lot)
 }
+
+export function refuseAnnexesWithoutTheirHome(units: Unit[]): void {
+  const ids = new Set(units.map(({ id }) => id))
+  if (units.some(({ homeId }) => homeId !== null && !ids.has(homeId)))
+    refuse({ code: 'unit_attached_to_home' })
+}

@@ -35,7 +35,8 @@ function deliver(connection: Connection, signal: Exclude<Signal, { kind: 'access
   const { actor } = connection
   if (signal.kind === 'unit') {
     const { projectId, unit } = signal
-    const roles = unit.status === 'withheld' ? 'team' : 'sellers'
+    const roles =
+      unit.status === 'withheld' || signal.allottedTo?.includes(actor.id) === false ? 'team' : 'sellers'
     if (isAmong(actor, { roles, projectId })) connection.push(projectTopic(projectId), 'unit', unit)
   } else if (isAmong(actor, signal)) {
     if (signal.kind === 'notification') connection.push(userTopic(actor.id), 'notification', signal.payload)

@@ -53,11 +53,11 @@ export interface FollowUpTables {
   }
   /** What `deadlinesOf` gives for each deal, kept so that it can be sorted and counted. */
   deadlines: Entity & {
-    /** A sale, an option or a discount request. */
+    /** A sale, an option, a discount request or a call-back. */
     dealId: string
     saleId: string | null
-    unitId: string
-    projectId: string
+    unitId: string | null
+    projectId: string | null
     contactId: string | null
     userId: string
     partnerId: string | null

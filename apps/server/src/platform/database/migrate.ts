@@ -5,9 +5,15 @@ import type { Db } from './database.ts'
 import { model } from './migrations/0001-model.ts'
 import { followUp } from './migrations/0002-follow-up.ts'
 import { works } from './migrations/0003-works.ts'
+import { growth } from './migrations/0004-growth.ts'
 
 /** Applied in order, and never edited once released. */
-const scripts = { '0001-model': model, '0002-follow-up': followUp, '0003-works': works }
+const scripts = {
+  '0001-model': model,
+  '0002-follow-up': followUp,
+  '0003-works': works,
+  '0004-growth': growth,
+}
 
 export function isKnownVersion(version: string): boolean {
   return Object.hasOwn(scripts, version)

@@ -16,6 +16,8 @@ import type { NotificationEvent, NotificationParams } from '@crm/domain/inbox/ev
 import type { MailKind, MailStatus } from '@crm/domain/mail/contract'
 import type { OptionStatus } from '@crm/domain/options/policy'
 import type { LegalRules } from '@crm/domain/organization/contract'
+import type { CommissionBase } from '@crm/domain/partners/commission'
+import type { NoteKind } from '@crm/domain/prospects/stages'
 import type { RegistrationStatus } from '@crm/domain/registrations/contract'
 import type { DiscountStatus } from '@crm/domain/sales/discount-contract'
 import type { CancelReason, Financing, SaleStep } from '@crm/domain/sales/steps'
@@ -24,6 +26,7 @@ import type { UnitEventDetails, UnitEventKind } from '@crm/domain/stock/unit-con
 import type { Hold, UnitType } from '@crm/domain/stock/units'
 import type { ColumnType, Generated, Selectable } from 'kysely'
 import type { FollowUpTables } from './follow-up-tables.ts'
+import type { GrowthTables } from './growth-tables.ts'
 import type { WorksTables } from './works-tables.ts'
 
 export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>
@@ -56,7 +59,7 @@ interface SaleTerms {
 }
 
 /** The schema as the migrations leave it, in camel case. */
-export interface Tables extends FollowUpTables, WorksTables {
+export interface Tables extends FollowUpTables, WorksTables, GrowthTables {
   secrets: { name: string; value: string }
   attempts: { keyHash: string; count: number; expiresAt: Date }
   setupCodes: { codeHash: string; expiresAt: Date }
@@ -82,6 +85,7 @@ export interface Tables extends FollowUpTables, WorksTables {
       passwordHash: string | null
       active: Generated<boolean>
       optionQuota: number | null
+      lastLeadAt: Date | null
       allProjects: boolean
       pushEnabled: Generated<boolean>
       language: Language | null
@@ -134,12 +138,21 @@ export interface Tables extends FollowUpTables, WorksTables {
       maritalStatus: MaritalStatus | null
       language: Language | null
       source: string | null
+      anonymizedOn: Day | null
+      /** Until when the law keeps an anonymized buyer's documents. */
+      keptUntil: Day | null
       sortName: string
       searchText: string
       createdAt: Date
     }
   distinctContacts: InOrg & { contactId: string; otherId: string }
-  contactNotes: Entity & { contactId: string; authorId: string; text: string; at: Date }
+  contactNotes: Entity & {
+    kind: Generated<NoteKind>
+    contactId: string
+    authorId: string
+    text: string
+    at: Date
+  }
   projects: Entity &
     Versioned & {
       name: string
@@ -157,6 +170,8 @@ export interface Tables extends FollowUpTables, WorksTables {
       callDueDays: Generated<number>
       lateInterestPercent: number | null
       worksAcceptedOn: Day | null
+      hasWaitingList: Generated<boolean>
+      presaleThreshold: number | null
       papers: ColumnType<Papers, string | undefined, string>
       searchText: string
       createdAt: Date
@@ -180,6 +195,8 @@ export interface Tables extends FollowUpTables, WorksTables {
       homeId: string | null
       withheld: Generated<boolean>
       withheldReason: string | null
+      /** Clients wait for it, or for its home. */
+      queued: Generated<boolean>
       planFileId: string | null
       hold: Hold | null
       optionId: string | null
@@ -235,6 +252,10 @@ export interface Tables extends FollowUpTables, WorksTables {
     Versioned &
     SaleTerms &
     Record<RecordedDay | 'signedOn' | 'loanOfferOn' | 'deedOn' | 'amendedOn', Day | null> & {
+      netBeforeVat: Generated<number>
+      commissionPercent: number | null
+      commissionBase: CommissionBase | null
+      commissionPaidOn: Day | null
       handoverOn: Day | null
       escrowed: Generated<number>
       deedAppointmentTime: string | null
@@ -306,7 +327,7 @@ export interface Tables extends FollowUpTables, WorksTables {
   messages: Entity & { saleId: string; authorId: string; text: string; audience: Audience; at: Date }
   notifications: Entity & {
     userId: string
-    projectId: string
+    projectId: string | null
     event: NotificationEvent
     params: NotificationParams
     targetId: string

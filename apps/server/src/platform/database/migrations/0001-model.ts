@@ -111,7 +111,7 @@ create table contacts (
   unique (org_id, id),
   foreign key (org_id, owner_id) references users (org_id, id),
   check (first_name <> '' or last_name <> '' or company_name is not null),
-  check (email is not null or phone is not null)
+  constraint contacts_reachable check (email is not null or phone is not null)
 ) with (fillfactor = 90);
 create index on contacts (org_id, sort_name, id);
 create index on contacts (org_id, created_at, id);
@@ -260,9 +260,6 @@ create table units (
   end)
 );
 create index on units (project_id, lot_sort, id);
-create index units_by_holder on units (project_id, hold, withheld, held_until, org_id)
-  where type not in ('parking', 'cellar');
-create index units_to_count on units (org_id, type, hold, withheld, held_until, project_id);
 create index on units using gin (lot_search gin_trgm_ops) with (gin_pending_list_limit = 256);
 create index on units (org_id, lot_sort, id);
 create index on units
