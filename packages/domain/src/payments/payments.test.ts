@@ -14,7 +14,8 @@ test('a sale’s calls add up to its price to the cent, whichever stages are rea
       for (const share of [...reached, 10_000, ...reached]) {
         const due = amountsToCall(total, sum(calls), [{ cumulativePercent: share / 100 }])
         calls.push(...due.map(({ amount }) => amount))
-        if (due.length > 0) expect(sum(calls) * 10_000).toBeLessThanOrEqual(total * share)
+        if (due.length === 0) continue
+        expect(sum(calls) * 10_000).toBeLessThanOrEqual(total * share)
       }
       expect(sum(calls)).toBe(total)
     }),

@@ -5,7 +5,10 @@ import { newId } from '../../platform/database/sql.ts'
 
 export async function setCallBack(tx: Tx, contactId: string, dueOn: Day | null): Promise<void> {
   const { db, actor } = tx
-  if (dueOn === null) return void (await ownCallBack(tx, contactId).execute())
+  if (dueOn === null) {
+    await ownCallBack(tx, contactId).execute()
+    return
+  }
   if (dueOn < today(tx)) refuseField('callBackOn', 'date_in_past')
   await db
     .insertInto('callBacks')
