@@ -42,7 +42,10 @@ export const paths = {
   purchase: links.purchase,
 }
 
-export type ProjectTab = 'units' | 'sales' | 'details'
+/** The sections of a project's Works tab. */
+export const worksTabs = ['works', 'payments', 'news', 'handovers', 'snags'] as const
+export type WorksTab = (typeof worksTabs)[number]
+export type ProjectTab = 'units' | 'sales' | WorksTab | 'details'
 
 export const saleTabs = ['documents', 'follow-up', 'discussion', 'history'] as const
 export type SaleTab = (typeof saleTabs)[number]

@@ -1,7 +1,9 @@
+import { isTeam } from '@crm/domain/accounts/roles'
 import { getProject, type Project } from '@crm/domain/stock/project-contract'
 import { t } from '@lingui/core/macro'
 import { useDeferredValue, useEffect, useState } from 'react'
-import { paths, type ProjectTab } from '../data/paths'
+import { useMe } from '../data/me'
+import { paths, type ProjectTab, worksTabs } from '../data/paths'
 import { useRead } from '../data/queries'
 import { UnitBatch } from '../features/prices/unit-batch'
 import { SalesList } from '../features/sales/sales-list'
@@ -12,6 +14,7 @@ import { ProjectUnits, UnitTools } from '../features/stock/project-units'
 import { ProjectStatusChip } from '../features/stock/status-chips'
 import { UnitPanel } from '../features/stock/unit-panel'
 import { useUnitSelection } from '../features/stock/unit-selection'
+import { ProjectWorks } from '../features/works/project-works'
 import { currentFormats } from '../platform/language'
 import type { Choice } from '../ui/menu'
 import { LoadedScreen, Screen } from '../ui/screen'
@@ -24,12 +27,16 @@ export default function ProjectScreen({ route: { params }, navigation }: ScreenP
   const { wide } = useTheme()
   const read = useRead(getProject, { params: { id: params.projectId } })
   const back = { label: t`Stock`, href: paths.stock }
+  const team = isTeam(useMe())
   const tabs: Choice<ProjectTab>[] = [
     { value: 'units', label: t`Units` },
     { value: 'sales', label: t`Sales` },
+    ...(team ? [{ value: 'works' as const, label: t`Works` }] : []),
     { value: 'details', label: t`Details` },
   ]
-  const tab = tabs.find(({ value }) => value === params.tab)?.value ?? 'units'
+  const section = team ? worksTabs.find((value) => value === params.tab) : undefined
+  const tab = section ? 'works' : (tabs.find(({ value }) => value === params.tab)?.value ?? 'units')
+  const openTab = (next: ProjectTab) => navigation.setParams({ tab: next, selected: undefined })
   const closePanel = () => navigation.setParams({ selected: undefined })
   const selection = useUnitSelection(tab === 'units' ? params.selected : undefined)
   // The panel comes first, and the units make room for it just after.
@@ -60,13 +67,14 @@ export default function ProjectScreen({ route: { params }, navigation }: ScreenP
           <Tabs
             tabs={tabs}
             value={tab}
-            onChange={(next) => navigation.setParams({ tab: next, selected: undefined })}
+            onChange={openTab}
             trailing={!wide && tab === 'units' && <UnitTools projectId={project.id} />}
           />
           {tab === 'units' && (
             <ProjectUnits project={project} batch={batch} {...selection} selectedId={markedId} />
           )}
           {tab === 'sales' && <SalesList projectId={project.id} />}
+          {section && <ProjectWorks project={project} tab={section} onChange={openTab} />}
           {tab === 'details' && (
             <Scroll>
               {!wide && <CountsCard project={project} />}

@@ -1,5 +1,6 @@
 import { createProject, editProject, type Project, projectFields } from '@crm/domain/stock/project-contract'
 import { t } from '@lingui/core/macro'
+import { useWatch } from 'react-hook-form'
 import { useRouteForm } from '../../../data/forms'
 import { paths } from '../../../data/paths'
 import { Card } from '../../../ui/card'
@@ -24,11 +25,12 @@ export function ProjectForm({
   const form = useRouteForm(project ? editProject : createProject, {
     resumable: true,
     params: project && { id: project.id },
-    defaultValues: project ?? { name: '', city: '', status: 'launched' },
+    defaultValues: project ? { ...project, deliveryReason: '' } : { name: '', city: '', status: 'launched' },
     schema: projectFields,
     onDone: onSaved,
   })
   const { control } = form
+  const quarter = useWatch({ control, name: 'deliveryQuarter' })
   const header = project
     ? {
         title: t`Edit project`,
@@ -50,6 +52,15 @@ export function ProjectForm({
             choices={quarterChoices(project?.deliveryQuarter)}
           />
         </Columns>
+        {project && quarter !== project.deliveryQuarter && (
+          <TextField
+            control={control}
+            name="deliveryReason"
+            kind="paragraph"
+            label={t`Why the delivery moves`}
+            hint={t`Buyers get the new date and this reason by e-mail. Both stay in the site news.`}
+          />
+        )}
         <ChoiceField
           control={control}
           name="status"
@@ -78,6 +89,16 @@ export function ProjectForm({
           />
         ))}
       </Card>
+      {project && (
+        <Card title={t`Works`} gap={16}>
+          <DayField
+            control={control}
+            name="worksAcceptedOn"
+            label={t`Works accepted on`}
+            hint={t`The buyers’ warranties run from this day.`}
+          />
+        </Card>
+      )}
     </FormScreen>
   )
 }
