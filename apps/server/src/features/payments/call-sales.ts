@@ -3,13 +3,14 @@ import { sum } from '@crm/domain/money'
 import { amountsToCall, calledAt } from '@crm/domain/payments/schedule'
 import type { SaleStep } from '@crm/domain/sales/step-names'
 import { sql, type SqlBool } from 'kysely'
-import { announceChange, type Reader, today, type Tx } from '../../access/actor.ts'
+import { type Reader, today, type Tx } from '../../access/actor.ts'
 import { insertMany } from '../../platform/database/many-rows.ts'
 import { newId } from '../../platform/database/sql.ts'
 import type { Row } from '../../platform/database/tables.ts'
 import type { SaleRecord } from '../sales/sale-record.ts'
 import { namesOfBuyers } from '../sales/summaries.ts'
 import { accountOfSale, DEEDED, deededSales, stagesOfSale } from './accounts.ts'
+import { announcePayments } from './announce-payments.ts'
 import { callLettersJob } from './call-letters.ts'
 import { voidCalls } from './void-calls.ts'
 
@@ -137,7 +138,7 @@ export async function callSales(
     entries.flatMap(({ payments }) => payments),
   )
   await tx.jobs.enqueue(tx, callLettersJob, {})
-  announceChange(tx, 'sales', { roles: 'team', projectId })
+  announcePayments(tx, projectId)
 }
 
 /** A sale that came already deeded has paid for the stages reached before it came, and a delivered one for all. */

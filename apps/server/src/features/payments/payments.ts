@@ -13,6 +13,7 @@ import type { Tables } from '../../platform/database/tables.ts'
 import { tellBuyers } from '../inbox/notify-readers.ts'
 import { getSaleRecord } from '../sales/sale-record.ts'
 import { accountOfSale, lockPayments } from './accounts.ts'
+import { announcePayments } from './announce-payments.ts'
 
 export const isReversed = sql<boolean>`exists (select from payments as later where reverses_id = payments.id)`
 
@@ -49,6 +50,7 @@ async function addEntry(
     .execute()
     .catch(refuseOn('payments_reversed_once', { code: 'payment_already_reversed' }))
   await tellBuyers(tx, entry.saleId, 'paymentRecorded')
+  announcePayments(tx, (await getSaleRecord(tx, entry.saleId)).projectId)
   return id
 }
 

@@ -19,6 +19,7 @@ import { Columns, Row } from '../../../ui/layout'
 import { Loaded } from '../../../ui/states'
 import { Text } from '../../../ui/text'
 import { PickFileButton } from '../../documents/pick-file-button'
+import { placeChoices } from '../labels'
 import { MissingBankAccount } from '../payments/bank-account'
 import { CallsPreview } from './calls-preview'
 
