@@ -32,7 +32,7 @@ export function ProjectWorks({ project, tab, onChange }: ProjectWorksProps) {
           value={tab}
           onChange={onChange}
           choices={[
-            { value: 'works', label: t`Schedule` },
+            { value: 'works', label: t`Stages` },
             { value: 'payments', label: t`Payments` },
             { value: 'news', label: t`News` },
             { value: 'handovers', label: t`Handovers` },

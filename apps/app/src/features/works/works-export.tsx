@@ -5,6 +5,7 @@ import Download from 'lucide-react-native/icons/download'
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet'
 import FileText from 'lucide-react-native/icons/file-text'
 import { useFile } from '../../data/actions'
+import type { RouteInput } from '../../data/transport'
 import { currentLanguage } from '../../platform/language'
 import { ActionMenu } from '../../ui/menu'
 
@@ -17,7 +18,7 @@ interface WorksExportProps {
 export function WorksExport({ route, params, query }: WorksExportProps) {
   const { save, pending } = useFile(route)
   const saveAs = (format: 'xlsx' | 'csv') => () =>
-    save({ params, query: { ...query, format, language: currentLanguage() } })
+    save({ params, query: { ...query, format, language: currentLanguage() } } as RouteInput<typeof route>)
   return (
     <ActionMenu
       named={{ label: t`Export`, icon: Download }}

@@ -84,7 +84,7 @@ export function ReachDialog({ projectId, stage, buildings, onClose }: ReachDialo
       </Columns>
       <Field
         label={t`Architect’s certificate`}
-        hint={t`Buyers get it with their call, for their bank.`}
+        hint={t`Buyers find it in their portal, for their bank.`}
         error={certificate.error}
       >
         <Row>
