@@ -26,7 +26,13 @@ export function PhotoStrip({ photoIds, large, onRemove }: PhotoStripProps) {
       {photoIds.map((id) => {
         const name = photoName(photoIds, id)
         return (
-          <View key={id} style={large || onRemove ? styles.large : styles.small}>
+          <View
+            key={id}
+            style={[
+              large || onRemove ? styles.large : styles.small,
+              large && photoIds.length === 1 && styles.alone,
+            ]}
+          >
             <Touchable aria-label={name} feedback="fade" style={styles.frame} onPress={() => show(id)}>
               <Photo id={id} fit="cover" />
             </Touchable>
@@ -46,6 +52,7 @@ export function PhotoStrip({ photoIds, large, onRemove }: PhotoStripProps) {
 const useStyles = makeStyles(({ colors }) => ({
   small: { width: 80 },
   large: { width: '48%', maxWidth: 232 },
+  alone: { width: '100%', maxWidth: 360 },
   frame: {
     aspectRatio: 4 / 3,
     overflow: 'hidden',

@@ -30,6 +30,9 @@ export function ProjectDetails({ project }: { project: Project }) {
           {project.plannedDeedOn !== null && (
             <Fact label={t`Planned deed date`}>{format.longDay(project.plannedDeedOn)}</Fact>
           )}
+          {project.worksAcceptedOn !== null && (
+            <Fact label={t`Works accepted on`}>{format.longDay(project.worksAcceptedOn)}</Fact>
+          )}
           {contractParties.map(
             (party) =>
               project[party] !== null && (

@@ -22,6 +22,8 @@ const CALL = {
 
 ${HEAD}
 
+Dear Sir or Madam,
+
 The works reached this stage on {{ letter.reachedOn }}: {{ letter.stage }}.{% if letter.certified %} The architect’s certificate is in your own space.{% endif %} Under your deed, {{ letter.percent }} of the price of {{ sale.netPrice }} is now called in all.
 
 | | Amount |
@@ -34,6 +36,10 @@ The works reached this stage on {{ letter.reachedOn }}: {{ letter.stage }}.{% if
 Please pay by bank transfer, with the reference {{ unit.lot }}-{{ letter.number }}. If you have a loan, pass this letter on to your bank.{% if letter.interest %} A late payment bears interest of {{ letter.interest }} a month.{% endif %}
 
 **The bank details are shown only in your own space, once you have signed in.** We never send them by e-mail or in a letter: if you receive any, call us before you pay.
+
+Yours faithfully,
+
+{{ organization.name }}
 `,
   },
   fr: {
@@ -41,6 +47,8 @@ Please pay by bank transfer, with the reference {{ unit.lot }}-{{ letter.number 
     body: withFrenchSpacing(`# {{ letter.name }}
 
 ${HEAD}
+
+Madame, Monsieur,
 
 Le {{ letter.reachedOn }}, les travaux ont atteint ce stade : {{ letter.stage }}.{% if letter.certified %} L’attestation de l’architecte est dans votre espace.{% endif %} Conformément à votre acte, le total appelé est porté à {{ letter.percent }} du prix de {{ sale.netPrice }}.
 
@@ -54,6 +62,10 @@ Le {{ letter.reachedOn }}, les travaux ont atteint ce stade : {{ letter.stage }}
 Merci de régler par virement, avec la référence {{ unit.lot }}-{{ letter.number }}. Si vous avez un prêt, transmettez cette lettre à votre banque.{% if letter.interest %} Tout retard porte intérêt à {{ letter.interest }} par mois.{% endif %}
 
 **Les coordonnées bancaires figurent uniquement dans votre espace, après connexion.** Nous ne les envoyons jamais par e-mail ni par courrier : si vous en recevez, appelez-nous avant de payer.
+
+Veuillez agréer, Madame, Monsieur, nos salutations distinguées.
+
+{{ organization.name }}
 `),
   },
 }

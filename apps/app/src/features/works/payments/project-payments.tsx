@@ -56,7 +56,7 @@ export function ProjectPayments({ project }: { project: Project }) {
         title: t`Nothing to show yet`,
         text: t`A sale appears here once its deed is recorded.`,
       }}
-      href={({ id }) => paths.sale(id, 'payments')}
+      href={({ id }) => `${paths.sale(id)}?tab=payments`}
       sorting={{ sort, order, onChange: (...next) => setSorting(next) }}
       row={(line) => <Item title={line.lot} detail={list(line.buyers)} trailing={<Standing line={line} />} />}
       columns={[
@@ -84,7 +84,10 @@ function Standing({ line }: { line: Line }) {
   return (
     <Stack gap={2} style={{ alignItems: 'flex-end' }}>
       <Text strong={key !== 'paid'}>{currentFormats().money(line[key])}</Text>
-      <Chip label={sumLabels()[key]} tone={({ late: 'red', due: 'amber', paid: 'green' } as const)[key]} />
+      <Chip
+        label={key === 'paid' ? t`Up to date` : sumLabels()[key]}
+        tone={({ late: 'red', due: 'amber', paid: 'green' } as const)[key]}
+      />
     </Stack>
   )
 }

@@ -3,6 +3,7 @@ import type { previewReach } from '@crm/domain/payments/schedule-contract'
 import type { Output } from '@crm/domain/route'
 import { plural, t } from '@lingui/core/macro'
 import { currentFormats } from '../../../platform/language'
+import { Divided } from '../../../ui/card'
 import { Chip } from '../../../ui/chip'
 import { FirstFew } from '../../../ui/first-few'
 import { Row, Stack } from '../../../ui/layout'
@@ -32,17 +33,21 @@ export function CallsPreview({ calls, sending }: Output<typeof previewReach> & {
         />
       )}
       <FirstFew items={[...unreachable, ...calls.filter(({ hasEmail }) => hasEmail)]} count={6}>
-        {({ saleId, lot, buyers, amount, hasEmail }) => (
-          <Row key={saleId} role="group" aria-label={lot} style={{ paddingVertical: 7 }}>
-            <Text strong style={{ minWidth: 40 }}>
-              {lot}
-            </Text>
-            <Row grow wrap style={{ rowGap: 0 }}>
-              <Text numberOfLines={1}>{list(buyers)}</Text>
-              {sending && !hasEmail && <Chip tone="amber" label={t`No e-mail`} />}
-            </Row>
-            <Text>{money(amount)}</Text>
-          </Row>
+        {(shown) => (
+          <Divided>
+            {shown.map(({ saleId, lot, buyers, amount, hasEmail }) => (
+              <Row key={saleId} role="group" aria-label={lot} style={{ paddingVertical: 7 }}>
+                <Text strong style={{ minWidth: 40 }}>
+                  {lot}
+                </Text>
+                <Row grow wrap style={{ rowGap: 0 }}>
+                  <Text numberOfLines={1}>{list(buyers)}</Text>
+                  {sending && !hasEmail && <Chip tone="amber" label={t`No e-mail`} />}
+                </Row>
+                <Text>{money(amount)}</Text>
+              </Row>
+            ))}
+          </Divided>
         )}
       </FirstFew>
     </Stack>

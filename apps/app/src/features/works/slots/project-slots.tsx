@@ -103,7 +103,7 @@ function SlotRow({
     <Item
       title={join([name, t`Lot ${lot}`])}
       detail={join([...terms, currentFormats().list(buyers)])}
-      href={paths.sale(saleId, 'handover')}
+      href={paths.sale(saleId)}
       trailing={<Chip tone="blue" label={t`Booked`} />}
     />
   )
