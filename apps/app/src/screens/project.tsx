@@ -5,7 +5,8 @@ import { useDeferredValue, useEffect, useState } from 'react'
 import { useMe } from '../data/me'
 import { paths, type ProjectTab, worksTabs } from '../data/paths'
 import { useRead } from '../data/queries'
-import { UnitBatch } from '../features/prices/unit-batch'
+import { PresalesCard } from '../features/presales/presales-card'
+import { type BatchPurpose, UnitBatch } from '../features/prices/unit-batch'
 import { SalesList } from '../features/sales/sales-list'
 import { CountsCard } from '../features/stock/counts'
 import { ProjectActions } from '../features/stock/project-actions'
@@ -44,9 +45,9 @@ export default function ProjectScreen({ route: { params }, navigation }: ScreenP
   const [batch] = useState(() => new UnitBatch())
   useEffect(() => batch.end, [batch, params.projectId])
 
-  function managePrices() {
+  function selectUnits(purpose: BatchPurpose) {
     navigation.setParams({ tab: undefined, selected: undefined })
-    batch.start()
+    batch.start(purpose)
   }
 
   return (
@@ -59,7 +60,7 @@ export default function ProjectScreen({ route: { params }, navigation }: ScreenP
           back={back}
           scroll={false}
           actions={
-            <ProjectActions project={project} unitsShown={tab === 'units'} onManagePrices={managePrices} />
+            <ProjectActions project={project} unitsShown={tab === 'units'} onSelectUnits={selectUnits} />
           }
           aside={selection.selectedId && <UnitPanel unitId={selection.selectedId} onClose={closePanel} />}
         >
@@ -73,12 +74,17 @@ export default function ProjectScreen({ route: { params }, navigation }: ScreenP
           {tab === 'units' && (
             <ProjectUnits project={project} batch={batch} {...selection} selectedId={markedId} />
           )}
-          {tab === 'sales' && <SalesList projectId={project.id} />}
+          {tab === 'sales' && (
+            <SalesList
+              projectId={project.id}
+              header={() => team && <PresalesCard projectId={project.id} />}
+            />
+          )}
           {section && <ProjectWorks project={project} tab={section} onChange={openTab} />}
           {tab === 'details' && (
             <Scroll>
               {!wide && <CountsCard project={project} />}
-              <ProjectDetails project={project} />
+              <ProjectDetails project={project} onAllot={() => selectUnits('allotment')} />
             </Scroll>
           )}
         </Screen>

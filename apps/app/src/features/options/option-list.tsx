@@ -11,6 +11,7 @@ import { Row, Stack } from '../../ui/layout'
 import { List } from '../../ui/list'
 import { SearchBox } from '../../ui/search-box'
 import { useTheme } from '../../ui/theme'
+import { WaitingClients } from '../waiting-list/waiting-clients'
 import { OptionChip } from './option-chip'
 import { QuotaNotice } from './quota-notice'
 
@@ -38,6 +39,7 @@ export function OptionList() {
       <QuotaNotice />
       <List
         list={list}
+        header={q === '' && <WaitingClients />}
         empty={{
           icon: Timer,
           title: running ? t`No running options` : t`No options yet`,

@@ -9,13 +9,13 @@ export function ReleaseOptionDialog({ option, onClose }: { option: Option; onClo
   const { id, lot } = option
   const contact = option.contactName ?? ''
   function done() {
-    toast.success(t`Lot ${lot} is available again`)
+    toast.success(t`Option released`)
     onClose()
   }
   return (
     <ConfirmDialog
       title={t`Release lot ${lot}?`}
-      text={t`The option for ${contact} ends now, and anyone can take the unit.`}
+      text={t`The option for ${contact} ends now. The unit goes to the next client in line, or back on sale.`}
       cancelLabel={t`Keep option`}
       confirm={{
         kind: 'danger',

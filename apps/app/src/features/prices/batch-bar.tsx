@@ -11,6 +11,7 @@ import { Button, IconButton } from '../../ui/button'
 import { Row, Stack } from '../../ui/layout'
 import { Text } from '../../ui/text'
 import { makeStyles, useTheme } from '../../ui/theme'
+import { AllotButtons } from '../partners/allot-buttons'
 import type { UnitSearch } from '../stock/unit-search'
 import { useEveryUnit } from '../stock/use-every-unit'
 import { BatchButtons } from './batch-buttons'
@@ -47,10 +48,12 @@ export const BatchBar = observer(function BatchBar({ projectId, search: { query 
           pending: !units,
           onPress: () => batch.tick(offered, true),
         }
-  const buttons = <BatchButtons units={count > MAX_UNITS_AT_ONCE ? [] : ticked} onDone={batch.end} />
+  const allots = batch.purpose === 'allotment'
+  const chosen = { units: count > MAX_UNITS_AT_ONCE ? [] : ticked, onDone: batch.end }
+  const buttons = allots ? <AllotButtons {...chosen} projectId={projectId} /> : <BatchButtons {...chosen} />
 
   return (
-    <Stack role="region" aria-label={t`Manage prices`} gap={4} style={styles.bar}>
+    <Stack role="region" aria-label={allots ? t`Allot units` : t`Manage prices`} gap={4} style={styles.bar}>
       <Row wrap={wide} gap={wide ? 8 : 0} style={styles.top}>
         <IconButton label={t`Stop selecting`} icon={X} onPress={batch.end} />
         <Stack grow aria-live="polite" style={styles.words}>

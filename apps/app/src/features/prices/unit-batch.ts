@@ -6,10 +6,13 @@ export function isUnheld({ status }: UnitSummary): boolean {
   return status === 'available' || status === 'withheld'
 }
 
+export type BatchPurpose = 'prices' | 'allotment'
+
 /** The units that an admin has ticked to change together. They stay ticked from one filter to the next. */
 export class UnitBatch {
   /** Null while a tap opens a unit. */
   ids: ReadonlySet<string> | null = null
+  purpose: BatchPurpose = 'prices'
 
   constructor() {
     makeAutoObservable(this, { ids: observableRef }, { autoBind: true })
@@ -19,7 +22,8 @@ export class UnitBatch {
     return this.ids ? { ids: this.ids, offered: isUnheld, onToggle: this.toggle } : undefined
   }
 
-  start(): void {
+  start(purpose: BatchPurpose): void {
+    this.purpose = purpose
     this.ids ??= new Set()
   }
 

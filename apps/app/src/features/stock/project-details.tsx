@@ -6,12 +6,13 @@ import { currentFormats } from '../../platform/language'
 import { Button } from '../../ui/button'
 import { Card, Divided, Fact } from '../../ui/card'
 import { Stack } from '../../ui/layout'
+import { ProjectPartners } from '../partners/project-partners'
 import { contractParties, projectStatusChoices } from './forms/project-choices'
 import { legalDetailLabel } from './labels'
 import { MissingDetails } from './missing-details'
 import { ProjectAnnexes } from './project-annexes'
 
-export function ProjectDetails({ project }: { project: Project }) {
+export function ProjectDetails({ project, onAllot }: { project: Project; onAllot: () => void }) {
   const format = currentFormats()
   const town = [project.postcode, project.city].filter(Boolean).join(' ')
   const edit = project.actions.includes('edit') && (
@@ -43,6 +44,7 @@ export function ProjectDetails({ project }: { project: Project }) {
           )}
         </Divided>
       </Card>
+      <ProjectPartners projectId={project.id} onAllot={onAllot} />
       <ProjectAnnexes project={project} />
     </Stack>
   )

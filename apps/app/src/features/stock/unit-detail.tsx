@@ -8,8 +8,11 @@ import { Divided, Fact } from '../../ui/card'
 import { Row, Stack } from '../../ui/layout'
 import { Text } from '../../ui/text'
 import { DiscountRequests } from '../discounts/discount-requests'
+import { AllotmentNotice } from '../partners/allotment-notice'
 import { PriceHistory } from '../prices/price-history'
 import { isUnheld } from '../prices/unit-batch'
+import { UnitQueue } from '../waiting-list/unit-queue'
+import { FittingContacts } from './fitting-contacts'
 import {
   buildingLabel,
   floorNumber,
@@ -25,6 +28,8 @@ import { UnitHolder } from './unit-holder'
 
 /** All there is to know of a unit, for its panel and for its screen. */
 export function UnitDetail({ unit, buttons }: { unit: Unit; buttons?: ReactNode }) {
+  const toOffer =
+    !isAnnex(unit.type) && unit.actions.some((action) => action === 'placeOption' || action === 'queue')
   return (
     <>
       {unit.planUrl !== null && (
@@ -35,8 +40,11 @@ export function UnitDetail({ unit, buttons }: { unit: Unit; buttons?: ReactNode 
         <Facts unit={unit} />
       </Stack>
       <UnitHolder unit={unit} />
+      {unit.allotment && <AllotmentNotice {...unit.allotment} />}
       {buttons && <Row wrap>{buttons}</Row>}
       <DiscountRequests unitId={unit.id} />
+      <UnitQueue unit={unit} />
+      {toOffer && <FittingContacts key={unit.id} unitId={unit.id} />}
       <PriceHistory events={unit.history} />
       <UnitHistory events={unit.history} />
     </>

@@ -2,6 +2,7 @@ import type { Option } from '@crm/domain/options/contract'
 import { getUnitSheet } from '@crm/domain/stock/price-contract'
 import type { Unit } from '@crm/domain/stock/unit-contract'
 import { t } from '@lingui/core/macro'
+import ListPlus from 'lucide-react-native/icons/list-plus'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Printer from 'lucide-react-native/icons/printer'
 import Trash from 'lucide-react-native/icons/trash-2'
@@ -16,6 +17,8 @@ import { ExtendOptionDialog } from '../options/extend-option-dialog'
 import { HandOverDialog } from '../options/hand-over-dialog'
 import { PlaceOptionDialog } from '../options/place-option-dialog'
 import { ReleaseOptionDialog } from '../options/release-option-dialog'
+import { JoinDialog } from '../waiting-list/join-dialog'
+import { useQueue } from '../waiting-list/use-queue'
 import { DeleteUnitDialog } from './delete-unit-dialog'
 
 /**
@@ -44,8 +47,14 @@ export function useUnitActions(unit: Unit, onDeleted: () => void) {
     onOption('extend', t`Extend`, ExtendOptionDialog),
     onOption('release', t`Release`, ReleaseOptionDialog),
   ]
-  const selling = actions.includes('placeOption') || actions.includes('reserve')
-  const buttons = offered
+  const queue = useQueue(unit).canJoin && {
+    label: t`Queue a client`,
+    onPress: () => setDialog(<JoinDialog unit={unit} onClose={close} />),
+  }
+  // It is the main action of whoever can do nothing else, and a rare one for the holder.
+  const onlyQueues = !offered.some(Boolean)
+  const selling = onlyQueues || actions.includes('placeOption') || actions.includes('reserve')
+  const buttons = (onlyQueues ? [queue] : offered)
     .filter((button) => button !== false)
     .map((button, index) => {
       const primary = selling && index === 0
@@ -70,6 +79,7 @@ export function useUnitActions(unit: Unit, onDeleted: () => void) {
           icon: Printer,
           onPress: () => sheet.open({ params: { id: unit.id }, query: { language: currentLanguage() } }),
         },
+        !onlyQueues && queue && { ...queue, writes: true, icon: ListPlus },
         handOver && { ...handOver, writes: true, icon: UserRoundPlus },
         actions.includes('edit') && { label: t`Edit`, icon: Pencil, href: paths.editUnit(unit.id) },
         actions.includes('delete') && {

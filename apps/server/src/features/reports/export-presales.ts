@@ -3,10 +3,11 @@ import { formats } from '@crm/domain/format'
 import { percentOf } from '@crm/domain/money'
 import type * as routes from '@crm/domain/reports/contract'
 import type { PresaleRisk } from '@crm/domain/reports/presales'
+import { againstThreshold } from '@crm/domain/reports/threshold'
 import type { Query } from '@crm/domain/route'
 import { type Context, languageOf } from '../../access/actor.ts'
 import type { Download } from '../../platform/files.ts'
-import { asPlainText, markdownTable } from '../../platform/pdf/markdown.ts'
+import { asPlainText, markdownColumns, markdownTable } from '../../platform/pdf/markdown.ts'
 import { renderPdf } from '../../platform/pdf/render-pdf.ts'
 import { safeName } from '../../platform/zip.ts'
 import { type Export, exportItems, type Wording } from '../exports/export-rows.ts'
@@ -32,6 +33,10 @@ const WORDING = {
   en: {
     value: 'Value of the project, with VAT',
     threshold: 'Lender’s threshold',
+    reached: 'The deeded and secured sales reach the threshold.',
+    endangered: 'The threshold is reached only with the sales at risk.',
+    short: 'The threshold is not reached.',
+    missing: 'Still to secure',
     headings: ['', 'Sales', 'Amount', 'Share'],
     endangering: ['Largest sales at risk', 'Why', 'Amount'],
     method: 'A sale is secured once its withdrawal period is over and its financing is in place.',
@@ -39,6 +44,10 @@ const WORDING = {
   fr: {
     value: 'Chiffre d’affaires TTC du programme',
     threshold: 'Seuil fixé par le prêteur',
+    reached: 'Les ventes actées et sécurisées atteignent le seuil.',
+    endangered: 'Le seuil n’est atteint qu’avec les ventes à risque.',
+    short: 'Le seuil n’est pas atteint.',
+    missing: 'Reste à sécuriser',
     headings: ['', 'Ventes', 'Montant', 'Part'],
     endangering: ['Principales ventes à risque', 'Motif', 'Montant'],
     method: 'Une vente est sécurisée quand son délai SRU est purgé et son financement obtenu.',
@@ -70,7 +79,7 @@ const sheet: Export<routes.Presales['sales'][number] & Pick<routes.Presales, 'on
   }
 
 function risksOf({ risks }: { risks: PresaleRisk[] }, language: Language): string {
-  return risks.map((risk) => RISKS[risk][language]).join(', ')
+  return risks.map((risk) => RISKS[risk][language]).join(' · ')
 }
 
 export async function exportPresales(
@@ -99,11 +108,22 @@ export async function exportPresales(
     .sort((a, b) => b.amount - a.amount)
     .slice(0, SALES_LISTED)
     .map((sale) => [sale.lots.split(', ', 1).join(), risksOf(sale, language), money(sale.amount)])
+  const outcome = againstThreshold(presales)
   const blocks = [
     `# ${sheet.name[language]} · ${longDay(on)}`,
     `## ${asPlainText(name)}`,
     `${wording.value} · ${money(value)}${threshold ? `\n${wording.threshold} · ${percent(threshold)}` : ''}`,
-    markdownTable(wording.headings, shares),
+    markdownColumns(
+      wording.headings.map((heading, rank) => ({
+        heading,
+        cell: (row: string[]) => row[rank] ?? '',
+        right: rank > 0,
+      })),
+      shares,
+    ),
+    outcome
+      ? `**${wording[outcome.verdict]}**${outcome.missing > 0 ? `\n${wording.missing} · ${money(outcome.missing)}` : ''}`
+      : '',
     atRisk.length > 0 ? markdownTable(wording.endangering, atRisk) : '',
     wording.method,
   ]

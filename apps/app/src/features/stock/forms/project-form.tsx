@@ -4,9 +4,10 @@ import { useWatch } from 'react-hook-form'
 import { useRouteForm } from '../../../data/forms'
 import { paths } from '../../../data/paths'
 import { Card } from '../../../ui/card'
-import { ChoiceField } from '../../../ui/form/choice-field'
+import { CheckField, ChoiceField } from '../../../ui/form/choice-field'
 import { DayField } from '../../../ui/form/day-field'
 import { FormScreen } from '../../../ui/form/form-screen'
+import { NumberField } from '../../../ui/form/number-field'
 import { SelectField } from '../../../ui/form/select-field'
 import { TextField } from '../../../ui/form/text-field'
 import { Columns } from '../../../ui/layout'
@@ -25,7 +26,9 @@ export function ProjectForm({
   const form = useRouteForm(project ? editProject : createProject, {
     resumable: true,
     params: project && { id: project.id },
-    defaultValues: project ? { ...project, deliveryReason: '' } : { name: '', city: '', status: 'launched' },
+    defaultValues: project
+      ? { ...project, deliveryReason: '' }
+      : { name: '', city: '', status: 'launched', hasWaitingList: true, presaleThreshold: null },
     schema: projectFields,
     onDone: onSaved,
   })
@@ -67,6 +70,22 @@ export function ProjectForm({
           label={t`Status`}
           hint={t`Partners do not see a draft.`}
           choices={projectStatusChoices()}
+        />
+      </Card>
+      <Card title={t`Sales`} gap={16}>
+        <CheckField
+          control={control}
+          name="hasWaitingList"
+          label={t`Waiting list`}
+          hint={t`Clients can queue for a held unit. Turning this off empties the project’s queues.`}
+        />
+        <NumberField
+          control={control}
+          name="presaleThreshold"
+          kind="integer"
+          suffix="%"
+          label={t`Lender’s threshold`}
+          hint={t`Optional. The share of the project’s value that the bank wants pre-sold.`}
         />
       </Card>
       <Card
