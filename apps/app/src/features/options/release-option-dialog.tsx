@@ -9,7 +9,7 @@ export function ReleaseOptionDialog({ option, onClose }: { option: Option; onClo
   const { id, lot } = option
   const contact = option.contactName ?? ''
   function done() {
-    toast.success(t`Option released`)
+    toast.success(t`Option ended on lot ${lot}`)
     onClose()
   }
   return (
