@@ -7,7 +7,7 @@ import { cache } from './cache'
 import { snapshotsFollowOwnWrite } from './offline/own-writes'
 import { session } from './session'
 import { isRefusal } from './transport'
-import { changeUnsent, type QueuedNote, unsent } from './unsent'
+import { changeUnsent, type QueuedNote, unsent, type WrittenKind } from './unsent'
 
 const RETRY_MS = 10_000
 const FINAL_REFUSALS = ['not_found', 'not_allowed', 'invalid_fields', 'idempotency_key_reused'] as const
@@ -15,8 +15,8 @@ const FINAL_REFUSALS = ['not_found', 'not_allowed', 'invalid_fields', 'idempoten
 let sending = false
 
 /** A note is kept on the device first. Its id goes with it, so that sending it twice adds it once. */
-export function queueNote(contact: Named, text: string): void {
-  const note = { id: newId(), contactId: contact.id, contactName: contact.name, text }
+export function queueNote(contact: Named, text: string, kind: WrittenKind): void {
+  const note = { id: newId(), contactId: contact.id, contactName: contact.name, text, kind }
   changeUnsent(({ notes }) => ({ notes: [...notes, note] }))
   sendQueued()
 }
@@ -49,11 +49,11 @@ async function sendInOrder(): Promise<void> {
   const author = session.user?.id
   const note = unsent().notes.find(({ refused }) => !refused)
   if (!note) return
-  const { id, contactId, text } = note
+  const { id, contactId, text, kind } = note
   try {
-    await api(addNote, { params: { id: contactId }, body: { id, text } })
-    // It stays on screen until the contact has been read again with it.
-    await cache.invalidateQueries({ queryKey: [getContact.path] })
+    await api(addNote, { params: { id: contactId }, body: { id, text, kind } })
+    // It stays on screen until the contact has been read again with it. A call or a visit also moves the stage and To do.
+    await cache.invalidateQueries(kind === 'note' ? { queryKey: [getContact.path] } : {})
     snapshotsFollowOwnWrite()
     dropNote(note)
   } catch (error) {

@@ -1,13 +1,17 @@
+import type { NoteKind } from '@crm/domain/prospects/stages'
 import { observable, reaction, runInAction } from 'mobx'
 import { preferences } from '../platform/preferences'
 import { forgetTypedValues } from './resumed-values'
 import { session } from './session'
+
+export type WrittenKind = Exclude<NoteKind, 'lead'>
 
 export interface QueuedNote {
   id: string
   contactId: string
   contactName: string
   text: string
+  kind?: WrittenKind
   /** The server turned it down, so it stays until its author has seen that. */
   refused?: true
 }
@@ -20,6 +24,8 @@ interface Unsent {
   deals: Record<string, unknown>
   /** Oldest first. */
   notes: QueuedNote[]
+  /** Where a new admin stands with the checklist. */
+  firstRun?: 'started' | 'over'
 }
 
 const NOTHING: Unsent = { drafts: {}, deals: {}, notes: [] }

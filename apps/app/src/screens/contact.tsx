@@ -4,6 +4,7 @@ import { paths } from '../data/paths'
 import { useRead } from '../data/queries'
 import { ContactActions } from '../features/contacts/contact-actions'
 import { ContactDetail } from '../features/contacts/contact-detail'
+import { StageChip } from '../features/prospects/stage-chip'
 import { Card } from '../ui/card'
 import { LoadedScreen, Screen, useGoBack } from '../ui/screen'
 import type { ScreenProps } from './params'
@@ -18,6 +19,7 @@ export default function ContactScreen({ route }: ScreenProps<'Contact'>) {
         <Screen
           narrow
           title={contact.name}
+          status={<StageChip contactId={contact.id} />}
           back={back}
           actions={<ContactActions contact={contact} onDeleted={goBack} />}
         >

@@ -1,25 +1,19 @@
-import { listOptions } from '@crm/domain/options/contract'
-import { listRegistrations } from '@crm/domain/registrations/contract'
-import { listSales } from '@crm/domain/sales/contract'
 import { t } from '@lingui/core/macro'
 import { paths } from '../../data/paths'
-import { useList } from '../../data/queries'
 import { Divided } from '../../ui/card'
+import { Chip } from '../../ui/chip'
 import { Item } from '../../ui/item'
 import { Stack } from '../../ui/layout'
 import { Text } from '../../ui/text'
 import { OptionChip } from '../options/option-chip'
 import { RegistrationChip } from '../registrations/registration-chip'
 import { StepChip } from '../sales/step-chip'
+import { useLiveDeals } from './use-live-deals'
 
-/** A contact's sales, options and registrations. With none, it takes no room. */
+/** A contact's deals that still stand. Those that ended are in the timeline. */
 export function ContactDeals({ contactId }: { contactId: string }) {
-  const query = { contactId }
-  const sales = useList(listSales, { query }).items ?? []
-  const options =
-    useList(listOptions, { query: { ...query, status: ['active', 'expired', 'released'] } }).items ?? []
-  const registrations = useList(listRegistrations, { query }).items ?? []
-  if (sales.length + options.length + registrations.length === 0) return null
+  const { sales, options, places, registrations } = useLiveDeals(contactId)
+  if (sales.length + options.length + places.length + registrations.length === 0) return null
 
   return (
     <Stack>
@@ -41,6 +35,15 @@ export function ContactDeals({ contactId }: { contactId: string }) {
             detail={projectName}
             href={paths.unit(unitId)}
             trailing={<OptionChip option={{ status, expiresAt }} />}
+          />
+        ))}
+        {places.map(({ id, unitId, lot, projectName, rank }) => (
+          <Item
+            key={id}
+            title={t`Waiting for lot ${lot}`}
+            detail={projectName}
+            href={paths.unit(unitId)}
+            trailing={<Chip tone="grey" label={t`No. ${rank} in line`} />}
           />
         ))}
         {registrations.map(({ id, partnerName, projectName, status, expiresAt }) => (

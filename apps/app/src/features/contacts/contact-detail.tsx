@@ -1,20 +1,37 @@
 import type { Contact } from '@crm/domain/contacts/contract'
 import { formatPhone } from '@crm/domain/contacts/phone'
 import { t } from '@lingui/core/macro'
+import { useOffline } from '../../platform/connectivity'
 import { currentFormats } from '../../platform/language'
 import { Divided, Fact } from '../../ui/card'
+import { Stack } from '../../ui/layout'
+import { Consents } from '../privacy/consents'
+import { CallBack } from '../prospects/call-back'
+import { Composer } from '../prospects/composer'
+import { FittingUnits } from '../prospects/fitting-units'
+import { LostNotice } from '../prospects/lost'
+import { Timeline } from '../prospects/timeline'
+import { Wishes } from '../prospects/wishes'
 import { RegisterClientButton } from '../registrations/register-client-button'
 import { ContactDeals } from './contact-deals'
-import { ContactNotes } from './contact-notes'
 import { maritalStatusLabel } from './labels'
 import { ReachButtons } from './reach-buttons'
 
 export function ContactDetail({ contact }: { contact: Contact }) {
+  const offline = useOffline()
   return (
     <>
-      <ReachButtons {...contact} />
+      <LostNotice contactId={contact.id} />
+      <Stack gap={4}>
+        <ReachButtons {...contact} />
+        <Consents contact={contact} />
+        <Stack>
+          <CallBack contactId={contact.id} />
+          <Wishes contact={contact} />
+        </Stack>
+      </Stack>
       <Divided>
-        {factsOf(contact).map(([label, value]) =>
+        {factsOf(contact, offline).map(([label, value]) =>
           value ? (
             <Fact key={label} label={label}>
               {value}
@@ -24,12 +41,14 @@ export function ContactDetail({ contact }: { contact: Contact }) {
       </Divided>
       <RegisterClientButton contact={contact} />
       <ContactDeals contactId={contact.id} />
-      <ContactNotes contact={contact} />
+      <FittingUnits contact={contact} />
+      <Composer contact={contact} />
+      <Timeline contact={contact} />
     </>
   )
 }
 
-function factsOf(contact: Contact): [label: string, value: string | null][] {
+function factsOf(contact: Contact, offline: boolean): [label: string, value: string | null][] {
   const format = currentFormats()
   const joined = (separator: string, ...parts: (string | null)[]) => parts.filter(Boolean).join(separator)
   return [
@@ -40,7 +59,8 @@ function factsOf(contact: Contact): [label: string, value: string | null][] {
     [t`Address`, joined(', ', contact.address, joined(' ', contact.postcode, contact.city))],
     [t`Born`, joined(', ', contact.birthDate && format.longDay(contact.birthDate), contact.birthPlace)],
     [t`Marital status`, contact.maritalStatus && maritalStatusLabel(contact.maritalStatus)],
-    [t`Budget`, contact.budget === null ? null : format.money(contact.budget)],
+    // Online, it is among the wishes.
+    [t`Budget`, offline && contact.budget !== null ? format.money(contact.budget) : null],
     [t`Source`, contact.source],
     [t`Owner`, contact.ownerName],
   ]

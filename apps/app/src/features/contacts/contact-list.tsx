@@ -1,5 +1,6 @@
 import { type ContactSort, type ContactSummary, listContacts } from '@crm/domain/contacts/contract'
 import { formatPhone } from '@crm/domain/contacts/phone'
+import { type ProspectStage, prospectStages } from '@crm/domain/prospects/stages'
 import type { SortOrder } from '@crm/domain/route'
 import { t } from '@lingui/core/macro'
 import Users from 'lucide-react-native/icons/users'
@@ -10,8 +11,10 @@ import { useFilters } from '../../data/filters'
 import { useMe } from '../../data/me'
 import { paths } from '../../data/paths'
 import { useList } from '../../data/queries'
+import { useOffline } from '../../platform/connectivity'
 import { currentFormats } from '../../platform/language'
 import { Avatar } from '../../ui/avatar'
+import { ChoiceFilter } from '../../ui/filters'
 import { Item } from '../../ui/item'
 import { Row, Stack } from '../../ui/layout'
 import { List } from '../../ui/list'
@@ -19,6 +22,7 @@ import { SearchBox } from '../../ui/search-box'
 import type { Column } from '../../ui/table'
 import { useTheme } from '../../ui/theme'
 import { OwnerToggle } from '../accounts/owner-toggle'
+import { stageLabel } from '../prospects/labels'
 import { howToReach } from './labels'
 
 interface ContactListProps {
@@ -32,6 +36,7 @@ interface ContactListProps {
 export interface ContactFilters {
   q: string
   owner: 'mine' | 'all'
+  stage?: ProspectStage
   sort: ContactSort
   order: SortOrder
 }
@@ -46,13 +51,16 @@ export const ContactList = observer(function ContactList({
   const team = useMe().role !== 'partner'
   const [filters, change] = useFilters<ContactFilters>({ q: '', owner: 'all', sort: 'name', order: 'asc' })
   useImperativeHandle(filtersRef, () => filters, [filters])
-  const list = useList(listContacts, { query: filters }, { windowed: true })
+  const offline = useOffline()
+  // The device does not keep stages.
+  const stage = offline ? undefined : filters.stage
+  const list = useList(listContacts, { query: { ...filters, stage } }, { windowed: true })
   const roomy = selectedId === undefined
 
   return (
     <>
-      <Row>
-        <Stack grow={!wide}>
+      <Row wrap>
+        <Stack grow={!wide} style={{ minWidth: 180 }}>
           <SearchBox
             label={wide ? t`Name, e-mail or phone` : t`Search`}
             width={280}
@@ -60,7 +68,18 @@ export const ContactList = observer(function ContactList({
             onChange={(q) => change({ q })}
           />
         </Stack>
-        <OwnerToggle value={filters.owner} onChange={(owner) => change({ owner })} />
+        <Row wrap>
+          <OwnerToggle value={filters.owner} onChange={(owner) => change({ owner })} />
+          {!offline && (
+            <ChoiceFilter
+              single
+              label={t({ message: 'Stage', context: 'prospect' })}
+              choices={prospectStages.map((value) => ({ value, label: stageLabel(value) }))}
+              values={stage ? [stage] : []}
+              onChange={([chosen]) => change({ stage: chosen })}
+            />
+          )}
+        </Row>
       </Row>
       <List<ContactSummary, ContactSort>
         list={list}
@@ -71,7 +90,8 @@ export const ContactList = observer(function ContactList({
           action: { label: t`Add your first contact`, kind: 'secondary', onPress: onAdd },
         }}
         onClearFilters={
-          (filters.q !== '' || filters.owner === 'mine') && (() => change({ q: '', owner: 'all' }))
+          (filters.q !== '' || filters.owner === 'mine' || stage !== undefined) &&
+          (() => change({ q: '', owner: 'all', stage: undefined }))
         }
         href={addressOf}
         onSelect={onSelect}

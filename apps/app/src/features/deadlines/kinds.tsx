@@ -29,6 +29,7 @@ import type { Glyph } from '../../ui/icon'
 import { LoanRefusalDialog } from '../follow-up/loan-refusal-dialog'
 import { NoticeDialog } from '../follow-up/notice-dialog'
 import { depositOutcome, draftDeed } from '../follow-up/record-day-dialog'
+import { CallDialog } from '../prospects/call-dialog'
 import { action, recordDay, recordStep, signing, type TaskAction } from './actions'
 import { withFollowUp, withSale } from './loaded-dialog'
 import {
@@ -139,6 +140,10 @@ export const kinds: Record<DeadlineKind, (count: number) => Kind> = {
   fundCall: () => ({ icon: Receipt, title: t`Fund call unpaid` }),
   handoverAppointment: () => ({ icon: CalendarClock, title: t`Handover appointment` }),
   snags: () => ({ icon: Wrench, title: t`Snags to fix` }),
-  callBack: () => ({ icon: Phone, title: t`Call back` }),
+  callBack: () => ({
+    icon: Phone,
+    title: t`Call back`,
+    action: action(t`Call`, (props) => <CallDialog {...props} />, SELLERS),
+  }),
   refund: () => ({ icon: Undo, title: t`Deposit to refund`, action: recordDay(depositOutcome()) }),
 }
