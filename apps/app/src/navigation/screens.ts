@@ -49,6 +49,9 @@ export const screens: Registry = {
   Sale: { path: 'sales/:saleId', component: onDemand(() => import('../screens/sale')) },
   Inbox: { path: 'inbox', component: onDemand(() => import('../screens/inbox')) },
   More: { path: 'more', component: onDemand(() => import('../screens/more')) },
+  Reports: { path: 'reports', component: onDemand(() => import('../screens/reports')) },
+  Commissions: { path: 'commissions', component: onDemand(() => import('../screens/commissions')) },
+  Integrations: { path: 'integrations', component: onDemand(() => import('../screens/integrations')) },
   Users: { path: 'users', component: onDemand(() => import('../screens/users')) },
   Templates: { path: 'templates', component: onDemand(() => import('../screens/templates')) },
   NewTemplate: { path: 'templates/new', component: onDemand(() => import('../screens/new-template')) },
@@ -75,7 +78,19 @@ export const tabs = {
   ContactsTab: ['Contacts', 'ImportContacts', 'Duplicates', 'Contact'],
   SalesTab: ['Sales', 'Sale'],
   InboxTab: ['Inbox'],
-  MoreTab: ['More', 'Users', 'Templates', 'NewTemplate', 'Template', 'Outbox', 'Audit', 'Settings'],
+  MoreTab: [
+    'More',
+    'Reports',
+    'Commissions',
+    'Integrations',
+    'Users',
+    'Templates',
+    'NewTemplate',
+    'Template',
+    'Outbox',
+    'Audit',
+    'Settings',
+  ],
 } as const satisfies Record<string, ScreenName[]>
 
 /** The screens that cover the tabs, or have none. */

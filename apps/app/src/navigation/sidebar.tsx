@@ -2,10 +2,11 @@ import { t } from '@lingui/core/macro'
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native'
 import Search from 'lucide-react-native/icons/search'
 import { memo } from 'react'
+import { ScrollView, View } from 'react-native'
 import { useMe } from '../data/me'
 import { paths } from '../data/paths'
-import { adminLinks } from '../features/accounts/admin-links'
 import { roleLabel } from '../features/accounts/labels'
+import { moreLinks } from '../features/accounts/more-links'
 import { isSearchKey, useShortcut } from '../platform/keyboard'
 import { Avatar } from '../ui/avatar'
 import { Badge } from '../ui/chip'
@@ -31,12 +32,11 @@ const Links = memo(function Links({ tab, screen, top }: { tab?: string; screen?:
   const styles = useStyles()
   const me = useMe()
   const entries: MenuEntry[] = useMenu(tabOf(screen) ?? tab).filter(({ href }) => href !== paths.more)
-
-  if (me.role === 'admin') {
-    entries.push(
-      ...adminLinks().map(({ screens, ...entry }) => ({ ...entry, current: screens.includes(screen ?? '') })),
-    )
-  }
+  const [figures, administration] = moreLinks(me.role).map((links) =>
+    links.map(({ screens, ...link }) => (
+      <Entry key={link.href} {...link} current={screens.includes(screen ?? '')} />
+    )),
+  )
 
   return (
     <Stack role="navigation" gap={12} style={[styles.sidebar, { paddingTop: top + 16 }]}>
@@ -47,11 +47,14 @@ const Links = memo(function Links({ tab, screen, top }: { tab?: string; screen?:
         </Text>
       </Row>
       <SearchLink />
-      <Stack grow gap={2}>
+      <ScrollView contentContainerStyle={styles.entries}>
         {entries.map((entry) => (
           <Entry key={entry.href} {...entry} />
         ))}
-      </Stack>
+        {figures}
+        {administration && <View style={styles.divider} />}
+        {administration}
+      </ScrollView>
       <Touchable href={paths.more} style={[styles.entry, styles.account]}>
         <Avatar name={me.name} />
         <Stack grow>
@@ -111,6 +114,9 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.border,
   },
   brand: { paddingHorizontal: 8, paddingVertical: 4 },
+  // The padding leaves room for the focus ring.
+  entries: { gap: 2, padding: 2 },
+  divider: { height: 1, margin: 8, backgroundColor: colors.border },
   entry: {
     minHeight: 36,
     flexDirection: 'row',

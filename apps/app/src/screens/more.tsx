@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import { useMe } from '../data/me'
 import { session } from '../data/session'
 import { AccountSettings } from '../features/accounts/account-settings'
-import { adminLinks } from '../features/accounts/admin-links'
+import { moreLinks } from '../features/accounts/more-links'
 import { SignOutButton } from '../features/accounts/sign-out-button'
 import { DemoClock } from '../features/demo/demo-clock'
 import { Card, Divided } from '../ui/card'
@@ -22,15 +22,22 @@ export default function MoreScreen() {
       <Card style={{ paddingVertical: 4 }}>
         <AccountSettings />
       </Card>
-      {role === 'admin' && !wide && (
-        <Card style={{ paddingVertical: 4 }}>
-          <Divided>
-            {adminLinks().map(({ label, icon, href }) => (
-              <Item key={href} title={label} leading={<Icon glyph={icon} />} trailing={chevron} href={href} />
-            ))}
-          </Divided>
-        </Card>
-      )}
+      {!wide &&
+        moreLinks(role).map((links) => (
+          <Card key={links[0]?.href} style={{ paddingVertical: 4 }}>
+            <Divided>
+              {links.map(({ label, icon, href }) => (
+                <Item
+                  key={href}
+                  title={label}
+                  leading={<Icon glyph={icon} />}
+                  trailing={chevron}
+                  href={href}
+                />
+              ))}
+            </Divided>
+          </Card>
+        ))}
       {session.server?.demo && <DemoClock />}
       <Row>
         <SignOutButton grow={!wide} />

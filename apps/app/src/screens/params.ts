@@ -30,6 +30,9 @@ export type ScreenParams = {
   Sale: { saleId: string; tab?: SaleTab }
   Inbox: undefined
   More: undefined
+  Reports: undefined
+  Commissions: undefined
+  Integrations: undefined
   Users: undefined
   Templates: undefined
   NewTemplate: undefined

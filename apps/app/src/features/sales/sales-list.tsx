@@ -126,7 +126,7 @@ export const SalesList = observer(function SalesList({
   )
 })
 
-function SaleRow({ sale }: { sale: SaleSummary }) {
+export function SaleRow({ sale }: { sale: SaleSummary }) {
   const late = lateness(sale.stepDueOn)
   const trailing = (
     <Stack gap={2} style={{ alignItems: 'flex-end' }}>
