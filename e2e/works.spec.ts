@@ -32,6 +32,7 @@ test('an admin sets a lawful schedule, calls one building, and withdraws the sta
   await deed(org, project, { building: 'A' }, { email: null, phone: '06 39 98 12 34' })
   await deed(org, project, { building: 'B' })
   await signIn(page, org.admin)
+  await page.addInitScript(() => Object.defineProperty(navigator, 'pdfViewerEnabled', { value: false }))
   await page.goto(`/projects/${project.id}`)
   await page.getByRole('tab', { name: 'Works' }).click()
   await button(page, 'Start from the usual schedule').click()
@@ -146,6 +147,7 @@ test('staff offer slots, see who booked one, and take another back', async ({ pa
 
   const { freeSlots } = await org.admin.get(`/sales/${sale.id}/handover`)
   await org.admin.post(`/sales/${sale.id}/handover-slot`, { slotId: freeSlots[0].id })
+  await page.reload()
   await expect(link(page, /^09:00 · Lot A1/)).toContainText('Garnier')
   await button(page, 'Remove 14:30').click()
   await expect(page.getByRole('button', { name: /^Remove/ })).toHaveCount(0)

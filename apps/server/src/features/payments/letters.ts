@@ -24,7 +24,7 @@ ${HEAD}
 
 Dear Sir or Madam,
 
-The works reached this stage on {{ letter.reachedOn }}: {{ letter.stage }}.{% if letter.certified %} The architect’s certificate is in your own space.{% endif %} Under your deed, {{ letter.percent }} of the price of {{ sale.netPrice }} is now called in all.
+The works reached this stage on {{ letter.reachedOn }}: {{ letter.stage }}.{% if letter.certified %} The architect’s certificate is in your own space.{% endif %} Under your deed, this brings the total called to {{ letter.percent }} of the price of {{ sale.netPrice }}.
 
 | | Amount |
 | --- | ---: |
@@ -33,7 +33,7 @@ The works reached this stage on {{ letter.reachedOn }}: {{ letter.stage }}.{% if
 {% elsif letter.arrears %}| Still due on earlier calls | {{ letter.arrears }} |
 {% endif %}| **To pay {% if letter.dueOn %}by {{ letter.dueOn }}{% else %}with the keys{% endif %}** | {{ letter.due }} |
 
-Please pay by bank transfer, with the reference {{ unit.lot }}-{{ letter.number }}. If you have a loan, pass this letter on to your bank.{% if letter.interest %} A late payment bears interest of {{ letter.interest }} a month.{% endif %}
+Please pay by bank transfer, with the reference {{ unit.lot }}-{{ letter.number }}. If you have a loan, pass this letter on to your bank.{% if letter.arrears %} Earlier calls keep their own due dates.{% endif %}{% if letter.interest %} A late payment bears interest of {{ letter.interest }} a month.{% endif %}
 
 **The bank details are shown only in your own space, once you have signed in.** We never send them by e-mail or in a letter: if you receive any, call us before you pay.
 
@@ -59,7 +59,7 @@ Le {{ letter.reachedOn }}, les travaux ont atteint ce stade : {{ letter.stage }}
 {% elsif letter.arrears %}| Reste dû sur les appels précédents | {{ letter.arrears }} |
 {% endif %}| **À régler {% if letter.dueOn %}au plus tard le {{ letter.dueOn }}{% else %}à la remise des clés{% endif %}** | {{ letter.due }} |
 
-Merci de régler par virement, avec la référence {{ unit.lot }}-{{ letter.number }}. Si vous avez un prêt, transmettez cette lettre à votre banque.{% if letter.interest %} Tout retard porte intérêt à {{ letter.interest }} par mois.{% endif %}
+Merci de régler par virement, avec la référence {{ unit.lot }}-{{ letter.number }}. Si vous avez un prêt, transmettez cette lettre à votre banque.{% if letter.arrears %} Les appels précédents conservent leur échéance.{% endif %}{% if letter.interest %} Tout retard porte intérêt à {{ letter.interest }} par mois.{% endif %}
 
 **Les coordonnées bancaires figurent uniquement dans votre espace, après connexion.** Nous ne les envoyons jamais par e-mail ni par courrier : si vous en recevez, appelez-nous avant de payer.
 
