@@ -45,6 +45,7 @@ test('the buyer reads what is written for them and nothing else, and their answe
   const { staff, sale, buyer } = await approvedSale(org, client)
   const portal = await openPage(buyer)
   await portal.goto('/')
+  await portal.getByRole('button', { name: /^Messages/ }).click()
   await signIn(page, staff)
   await page.goto(`/sales/${sale.id}?tab=discussion`)
   for (const [text, audience] of [
@@ -132,4 +133,33 @@ test('a request’s link leads to the purchase even after its invitation was use
   await signIn(page, buyer)
   await page.goto(address)
   await expect(page).toHaveURL(`/portal?saleId=${sale.id}`)
+})
+
+test('an admin takes the usual list of papers and edits it, and approval asks the buyer for them', async ({
+  page,
+  org,
+  client,
+  openPage,
+}) => {
+  const project = await org.addProject()
+  await signIn(page, org.admin)
+  await page.goto(`/projects/${project.id}?tab=details`)
+  await button(page, 'Use the usual list').click()
+  await button(page, 'Edit the list').click()
+  await field(page, 'Paper 2').fill('Energy bill')
+  await button(page, 'Remove paper 3').click()
+  await button(page, 'Save').click()
+  await expect(shown(page, 'Energy bill')).toBeVisible()
+
+  const terms = reservation(await org.addUnit(project), await addContact(org.admin))
+  const { id } = await org.admin.post('/sales', terms)
+  const sale = await org.admin.post(`/sales/${id}/steps`, { to: 'approved' })
+  const portal = await openPage(await joinWith(client, sale.buyers[0].invitationCode))
+  await portal.goto('/')
+  await portal.getByRole('button', { name: /^Send 2 papers/ }).click()
+  await button(portal, 'See the papers').click()
+  await pickFile(portal, button(portal, 'Send Energy bill'), 'bill.png', png())
+  await expect(shown(portal, 'Being checked')).toBeVisible()
+  await portal.goBack()
+  await expect(shown(portal, 'To send: Proof of identity · Hélène Lefèvre')).toBeVisible()
 })

@@ -2,6 +2,7 @@
  * `org` is a new organization with `admin`, `addUser`, `addProject` and `addUnit`; its users are API clients.
  * `signIn(page, user)` signs a browser in, and `openPage(user?)` gives a second browser at the same width.
  * `clock.advance({ days })` moves the server's time, and `clock.runExpiryJob()` runs the sweep.
+ * The server sends no mail, except under `test.use({ withMail: true })`.
  * `client()` calls the API signed out, `wide` is true at a desk, and any uncaught page error or breach of the security policy fails the test.
  */
 import { fork } from 'node:child_process'
@@ -24,10 +25,11 @@ export async function signIn(page, { email }) {
 const installed = process.env.SETUP_LINK && new URL(process.env.SETUP_LINK)
 
 export const test = base.extend({
+  withMail: [false, { scope: 'worker', option: true }],
   serverUrl: [
-    async ({ browserName: _ }, provide) => {
+    async ({ withMail }, provide) => {
       if (installed) return provide(installed.origin)
-      const server = fork(new URL('server.ts', import.meta.url), { execArgv: [] })
+      const server = fork(new URL('server.ts', import.meta.url), withMail ? ['--mail'] : [], { execArgv: [] })
       const [url] = await once(server, 'message')
       await provide(url)
       server.disconnect()

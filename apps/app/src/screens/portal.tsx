@@ -1,24 +1,29 @@
-import { listSales } from '@crm/domain/sales/contract'
+import { getSale, listSales, type Sale } from '@crm/domain/sales/contract'
+import { isAnnex } from '@crm/domain/stock/units'
 import { t } from '@lingui/core/macro'
+import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import House from 'lucide-react-native/icons/house'
 import { useState } from 'react'
 import { KeyboardAvoidingView, ScrollView } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 import { useMe } from '../data/me'
 import { paths } from '../data/paths'
-import { useList } from '../data/queries'
+import { useList, useRead } from '../data/queries'
 import { AccountSettings } from '../features/accounts/account-settings'
 import { LanguageToggle } from '../features/accounts/language-toggle'
 import { SignOutButton } from '../features/accounts/sign-out-button'
 import { InboxButton } from '../features/inbox/inbox-button'
 import { Purchase } from '../features/portal/purchase'
+import { useShownSection } from '../features/portal/section-links'
+import { sectionOf } from '../features/portal/sections'
 import { useLanguage } from '../platform/language'
+import { IconButton } from '../ui/button'
 import { Dialog } from '../ui/dialog'
 import { Toggle } from '../ui/filters'
 import { Row, Stack } from '../ui/layout'
 import { ListState } from '../ui/list-state'
 import { ActionMenu } from '../ui/menu'
-import { useTitle } from '../ui/screen'
+import { useGoBack, useTitle } from '../ui/screen'
 import { Text } from '../ui/text'
 import { makeStyles } from '../ui/theme'
 import type { ScreenProps } from './params'
@@ -35,7 +40,10 @@ export default function PortalScreen({ route, navigation }: ScreenProps<'Portal'
     sales.find(({ id }) => id === route.params?.saleId) ??
     sales.find(({ step }) => step !== 'cancelled') ??
     sales[0]
-  const title = shown?.step === 'cancelled' ? t`Your reservation` : t`Your new home`
+  const sale = useRead(getSale, { params: { id: shown?.id ?? '' } }, { enabled: shown !== undefined }).data
+  const section = useShownSection()
+  const goBack = useGoBack(shown ? paths.purchase(shown.id) : paths.portal)
+  const title = section ? sectionOf(section).title : titleOf(sale)
   useTitle(title)
   const empty = {
     icon: House,
@@ -46,11 +54,20 @@ export default function PortalScreen({ route, navigation }: ScreenProps<'Portal'
   return (
     <SafeAreaView style={styles.page}>
       <KeyboardAvoidingView behavior="padding" style={styles.page}>
-        <ScrollView role="main" keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          role="main"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, section && styles.narrow]}
+        >
           <Row>
+            {section && (
+              <Stack style={styles.back}>
+                <IconButton label={t`Back`} icon={ChevronLeft} onPress={goBack} />
+              </Stack>
+            )}
             <Stack grow>
-              <Text color="muted">{organization.name}</Text>
-              <Text heading={1} size="title">
+              {!section && <Text color="muted">{organization.name}</Text>}
+              <Text heading={1} size={section ? 'large' : 'title'}>
                 {title}
               </Text>
             </Stack>
@@ -62,7 +79,7 @@ export default function PortalScreen({ route, navigation }: ScreenProps<'Portal'
               ]}
             />
           </Row>
-          {shown && sales.length > 1 && (
+          {shown && !section && sales.length > 1 && (
             <Toggle
               label={t`Purchase`}
               choices={sales.map(({ id, lot, projectName, step }) => ({
@@ -73,11 +90,17 @@ export default function PortalScreen({ route, navigation }: ScreenProps<'Portal'
               onChange={(saleId) => navigation.setParams({ saleId })}
             />
           )}
-          {shown ? <Purchase key={shown.id} saleId={shown.id} /> : <ListState list={list} empty={empty} />}
-          <Row spread wrap>
-            <LanguageToggle />
-            <SignOutButton />
-          </Row>
+          {shown ? (
+            <Purchase key={shown.id} saleId={shown.id} section={section} />
+          ) : (
+            <ListState list={list} empty={empty} />
+          )}
+          {!section && (
+            <Row spread wrap>
+              <LanguageToggle />
+              <SignOutButton />
+            </Row>
+          )}
           {accountOpen && (
             <Dialog title={t`My account`} onClose={() => setAccountOpen(false)}>
               <AccountSettings />
@@ -89,14 +112,21 @@ export default function PortalScreen({ route, navigation }: ScreenProps<'Portal'
   )
 }
 
+function titleOf(sale: Sale | undefined): string {
+  if (sale?.step === 'cancelled') return t`Your reservation`
+  return sale?.lines.some(({ type }) => !isAnnex(type)) ? t`Your new home` : t`Your purchase`
+}
+
 const useStyles = makeStyles(({ colors, gutter, wide }) => ({
   page: { flex: 1, backgroundColor: colors.page },
   content: {
     width: '100%',
-    maxWidth: 640,
+    maxWidth: wide ? 1040 : 640,
     alignSelf: 'center',
     padding: gutter,
     paddingTop: wide ? 40 : 16,
     gap: 12,
   },
+  narrow: { maxWidth: 640 },
+  back: { marginLeft: -12, marginRight: -4 },
 }))

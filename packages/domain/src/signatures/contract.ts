@@ -31,6 +31,7 @@ const signing = z.object({
   actions: z.array(z.enum(['countersign', 'cancel'])),
 })
 export type Signing = z.output<typeof signing>
+export type Signer = Signing['signers'][number]
 
 export const getSigning = defineRoute({
   method: 'GET',

@@ -15,9 +15,11 @@ import { Icon } from '../../ui/icon'
 import { Item } from '../../ui/item'
 import { Row } from '../../ui/layout'
 import { lateness } from '../sales/due'
+import { useSigning } from '../signing/use-signing'
 import { audienceLabel } from './labels'
 import { OpenRequestDialog } from './open-request-dialog'
 import { ReviewDialog } from './review-dialog'
+import { useChanges } from './use-changes'
 
 export function DocumentRow({ sale, document }: { sale: Sale; document: SaleDocument }) {
   return document.status === 'requested' ? (
@@ -50,11 +52,12 @@ function FileRow({ document }: { document: SaleDocument }) {
   const { role } = useMe()
   const file = useFile(getDocumentFile)
   const [reviewing, setReviewing] = useState(false)
-  const { id, name, version, kind, superseded, refusalReason } = document
+  const { id, name, version, kind, superseded, refusalReason, signedOn } = document
+  const day = shortDay(signedOn ?? dayOfMoment(document.fileAt ?? document.createdAt))
   const input = { params: { id } }
   const facts = [
-    kind !== 'upload' && (version > 1 || superseded) ? t`Version ${version}` : '',
-    shortDay(dayOfMoment(document.fileAt ?? document.createdAt)),
+    kind !== 'upload' && role !== 'client' && (version > 1 || superseded) ? t`Version ${version}` : '',
+    signedOn ? t`Signed by all on ${day}` : day,
     refusalReason ?? (role === 'client' ? '' : audienceLabel(document.audience)),
   ]
   return (
@@ -81,13 +84,18 @@ function FileRow({ document }: { document: SaleDocument }) {
 }
 
 function FileChip({
-  document: { superseded, refusalReason, draft, dueOn, accepted },
+  document: { id, saleId, superseded, refusalReason, signedOn, draft, dueOn, accepted },
 }: {
   document: SaleDocument
 }) {
+  const { changesOf } = useChanges(saleId)
+  const { open } = useSigning(saleId)
   if (refusalReason !== null)
     return <Chip tone="red" label={t({ message: 'Refused', context: 'document' })} />
   if (superseded) return <Chip tone="grey" label={t`Replaced`} />
+  if (signedOn) return <Chip tone="green" label={t({ message: 'Signed', context: 'document' })} />
+  if (changesOf(id).length > 0) return <Chip tone="amber" label={t`Out of date`} />
+  if (open?.documentId === id) return <Chip tone="blue" label={t`Being signed`} />
   if (draft) return <Chip tone="amber" label={t({ message: 'Draft', context: 'contract' })} />
   if (accepted) return <Chip tone="green" label={t`Accepted`} />
   return dueOn === null ? null : <Chip tone="blue" label={t`Being checked`} />

@@ -10,13 +10,16 @@ import { toast } from '../../platform/toast'
 import { ChoiceField } from '../../ui/form/choice-field'
 import { FormDialog } from '../../ui/form/form'
 import { Item } from '../../ui/item'
+import { Notice } from '../../ui/notice'
 import { Pending } from '../../ui/states'
 import { EditContactButton } from '../contacts/edit-contact-button'
-import { audienceChoices } from './labels'
+import { useSigning } from '../signing/use-signing'
+import { audienceChoices, restartWarning } from './labels'
 
 export function GenerateDialog({ sale, onClose }: { sale: Sale; onClose: () => void }) {
   const { role } = useMe()
   const templates = useList(listTemplates, { query: { projectId: sale.projectId } }, { whole: true })
+  const signing = useSigning(sale.id).open
   const form = useRouteForm(generateDocument, {
     params: { id: sale.id },
     defaultValues: { templateId: '', audience: 'team' },
@@ -53,6 +56,7 @@ export function GenerateDialog({ sale, onClose }: { sale: Sale; onClose: () => v
       ) : (
         <Pending {...templates} rows={2} />
       )}
+      {chosen?.kind === 'contract' && signing && <Notice tone="amber" text={restartWarning()} />}
       {chosen?.kind === 'notice' && (
         <ChoiceField
           control={form.control}

@@ -2,6 +2,7 @@ import type { Role } from '@crm/domain/accounts/roles'
 import type { Audience } from '@crm/domain/documents/contract'
 import { audiencesOf, reaches } from '@crm/domain/documents/policy'
 import type { Sale } from '@crm/domain/sales/contract'
+import type { Papers } from '@crm/domain/stock/project-contract'
 import { t } from '@lingui/core/macro'
 import type { Choice } from '../../ui/menu'
 
@@ -19,4 +20,16 @@ export function audienceChoices(role: Role, { partner }: Pick<Sale, 'partner'>):
   return audiencesOf[role]
     .filter((audience) => partner || !reaches(audience, 'partner'))
     .map((value) => ({ value, label: audienceLabel(value) }))
+}
+
+export function restartWarning(): string {
+  return t`This document is being signed online. The signatures given so far will no longer count, and each buyer will be asked to sign the new version.`
+}
+
+export function askedOfChoices(): Choice<Papers[number]['of']>[] {
+  return [
+    { value: 'sale', label: t`Once for the sale` },
+    { value: 'eachBuyer', label: t`For each buyer` },
+    { value: 'loan', label: t`Only with a loan` },
+  ]
 }

@@ -1,49 +1,52 @@
-import { listDocuments } from '@crm/domain/documents/contract'
 import type { Sale } from '@crm/domain/sales/contract'
 import { t } from '@lingui/core/macro'
 import { useState } from 'react'
-import { useMe } from '../../data/me'
-import { useList } from '../../data/queries'
 import { Button } from '../../ui/button'
 import { Divided } from '../../ui/card'
 import { Row, Stack } from '../../ui/layout'
 import { Pending } from '../../ui/states'
-import { ContractNotice } from './contract-notice'
+import { Text } from '../../ui/text'
+import { AmendmentNotice } from './amendment-notice'
 import { DocumentRow } from './document-row'
 import { GenerateDialog } from './generate-dialog'
+import { OutOfDateNotice } from './out-of-date-notice'
 import { RequestDialog } from './request-dialog'
 import { UploadButton } from './upload-button'
+import { useDocuments } from './use-documents'
 
 export function SaleDocuments({ sale }: { sale: Sale }) {
-  const buyer = useMe().role === 'client'
-  const list = useList(listDocuments, { params: { id: sale.id } }, { whole: true })
+  const { all, current, ...reading } = useDocuments(sale.id)
   const [open, setOpen] = useState<'generate' | 'request'>()
   const close = () => setOpen(undefined)
   const [withEarlier, setWithEarlier] = useState(false)
-  if (!list.items || list.outdated) return <Pending {...list} rows={1} />
-
-  // A buyer's open requests stand at the top of the portal.
-  const all = list.items.filter(({ status }) => !buyer || status !== 'requested')
-  const current = all.filter(({ superseded }) => !superseded)
-  const canGenerate = sale.actions.includes('generateDocument')
-  const contract = current.find(({ kind }) => kind === 'contract')
+  if (!all || !current) return <Pending {...reading} rows={1} />
 
   return (
     <Stack gap={8}>
+      {current.length === 0 && (
+        <Text color="muted" style={{ paddingTop: 12 }}>
+          {sale.imported
+            ? t`This sale was imported without its contract. Upload the signed copy to keep it here.`
+            : t`No documents yet`}
+        </Text>
+      )}
       <Divided>
         {(withEarlier ? all : current).map((document) => (
           <DocumentRow key={document.id} sale={sale} document={document} />
         ))}
       </Divided>
-      {contract && <ContractNotice sale={sale} contract={contract} />}
+      {current.map((document) => (
+        <OutOfDateNotice key={document.id} sale={sale} document={document} />
+      ))}
+      <AmendmentNotice sale={sale} />
       <Row wrap>
-        {canGenerate && <Button writes label={t`Generate`} onPress={() => setOpen('generate')} />}
+        {sale.actions.includes('generateDocument') && (
+          <Button writes label={t`Generate`} onPress={() => setOpen('generate')} />
+        )}
         {sale.actions.includes('requestFile') && (
           <Button writes label={t`Request from buyer`} onPress={() => setOpen('request')} />
         )}
-        {sale.actions.includes('uploadDocument') && (
-          <UploadButton sale={sale} label={buyer ? t`Send a document` : t`Upload`} />
-        )}
+        {sale.actions.includes('uploadDocument') && <UploadButton sale={sale} label={t`Upload`} />}
         {current.length < all.length && (
           <Button
             kind="quiet"

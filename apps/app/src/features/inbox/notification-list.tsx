@@ -5,12 +5,14 @@ import { showFailure, useWrite } from '../../data/actions'
 import { dayAndTime } from '../../data/dates'
 import { useMe } from '../../data/me'
 import { useList } from '../../data/queries'
+import { session } from '../../data/session'
 import { useLanguage } from '../../platform/language'
 import { Chip } from '../../ui/chip'
 import { Row, Stack } from '../../ui/layout'
 import { useFollowLink } from '../../ui/links'
 import { List } from '../../ui/list'
 import { Text } from '../../ui/text'
+import { DemoMailbox } from '../demo/demo-mail'
 import { targetOf } from './targets'
 
 export function NotificationList() {
@@ -26,30 +28,33 @@ export function NotificationList() {
   }
 
   return (
-    <List
-      list={list}
-      empty={{
-        icon: Inbox,
-        title: t`Nothing new`,
-        text:
-          role === 'client'
-            ? t`Steps, documents and messages of your purchase appear here.`
-            : t`Options, reservations and steps on your projects appear here.`,
-      }}
-      href={(notification) => targetOf(notification, role)}
-      onSelect={open}
-      row={({ text, at, read }) => (
-        <Row style={{ paddingVertical: 10 }}>
-          <Stack grow>
-            <Text strong={!read}>{text}</Text>
-            <Text size="small" color="muted">
-              {dayAndTime(at)}
-            </Text>
-          </Stack>
-          {!read && <Chip tone="green" label={t`New`} />}
-        </Row>
-      )}
-    />
+    <>
+      {session.server?.demo && <DemoMailbox />}
+      <List
+        list={list}
+        empty={{
+          icon: Inbox,
+          title: t`Nothing new`,
+          text:
+            role === 'client'
+              ? t`Steps, documents and messages of your purchase appear here.`
+              : t`Options, reservations and steps on your projects appear here.`,
+        }}
+        href={(notification) => targetOf(notification, role)}
+        onSelect={open}
+        row={({ text, at, read }) => (
+          <Row style={{ paddingVertical: 10 }}>
+            <Stack grow>
+              <Text strong={!read}>{text}</Text>
+              <Text size="small" color="muted">
+                {dayAndTime(at)}
+              </Text>
+            </Stack>
+            {!read && <Chip tone="green" label={t`New`} />}
+          </Row>
+        )}
+      />
+    </>
   )
 }
 

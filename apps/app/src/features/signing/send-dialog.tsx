@@ -1,9 +1,7 @@
-import { listDocuments } from '@crm/domain/documents/contract'
 import type { Sale } from '@crm/domain/sales/contract'
 import { sendForSigning, type Signing } from '@crm/domain/signatures/contract'
 import { t } from '@lingui/core/macro'
 import { useWrite } from '../../data/actions'
-import { useList } from '../../data/queries'
 import { session } from '../../data/session'
 import { toast } from '../../platform/toast'
 import { Avatar } from '../../ui/avatar'
@@ -16,7 +14,8 @@ import { Notice } from '../../ui/notice'
 import { Text } from '../../ui/text'
 import { useTheme } from '../../ui/theme'
 import { EditContactButton } from '../contacts/edit-contact-button'
-import { ContractNotice } from '../documents/contract-notice'
+import { OutOfDateNotice } from '../documents/out-of-date-notice'
+import { useDocuments } from '../documents/use-documents'
 import { MissingDetails } from '../stock/missing-details'
 import { ReadDocument } from './read-document'
 import { DeclinedNotice } from './signers'
@@ -33,8 +32,7 @@ interface Props {
 export function SendDialog({ sale, document, declined, onPaper, onClose }: Props) {
   const { wide } = useTheme()
   const send = useWrite(sendForSigning)
-  const documents = useList(listDocuments, { params: { id: sale.id } }, { whole: true }).items
-  const printed = documents?.find(({ id }) => id === document.id)
+  const printed = useDocuments(sale.id).current?.find(({ id }) => id === document.id)
   const hasMail = Boolean(session.server?.sendsMail || session.server?.demo)
   const obstacle = obstacleTo(sale, document, hasMail)
 
@@ -68,7 +66,7 @@ export function SendDialog({ sale, document, declined, onPaper, onClose }: Props
     <Dialog title={t`Get it signed`} footer={footer} onClose={onClose}>
       {declined && <DeclinedNotice signing={declined} />}
       <ReadDocument {...document} />
-      {printed && <ContractNotice sale={sale} contract={printed} />}
+      {printed && <OutOfDateNotice sale={sale} document={printed} />}
       {document.draft && <MissingDetails projectId={sale.projectId} missing={sale.missingLegalDetails} />}
       {obstacle !== null && <Notice tone="grey" text={obstacle} />}
       {hasMail && !document.draft && (

@@ -46,3 +46,11 @@ export function DeclinedNotice({ signing, children }: { signing: Signing; childr
     </Notice>
   )
 }
+
+/** For a buyer who has signed. */
+export function whatFollowsSigning(signing: Signing): string {
+  const names = awaitedNames(signing)
+  return names
+    ? t`We are now waiting for ${names} to sign. The seller signs last.`
+    : t`The seller signs next. You will then find the signed copy in your documents.`
+}

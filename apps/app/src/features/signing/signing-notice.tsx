@@ -1,8 +1,6 @@
-import { isTeam } from '@crm/domain/accounts/roles'
 import type { Sale } from '@crm/domain/sales/contract'
 import { t } from '@lingui/core/macro'
 import { useState } from 'react'
-import { useMe } from '../../data/me'
 import { Button } from '../../ui/button'
 import { Row } from '../../ui/layout'
 import { Notice } from '../../ui/notice'
@@ -12,7 +10,7 @@ import { useSigning } from './use-signing'
 
 /** Tells the team where an online signing stands. It shows nothing unless one is open or was declined. */
 export function SigningNotice({ sale }: { sale: Sale }) {
-  const { open, declined } = useSigning(sale.id, { enabled: isTeam(useMe()) })
+  const { open, declined } = useSigning(sale.id)
   const [acting, setActing] = useState(false)
   const names = open && awaitedNames(open)
   const button = (label: string) => (

@@ -6,6 +6,7 @@ import { currentFormats } from '../../platform/language'
 import { Button } from '../../ui/button'
 import { Card, Divided, Fact } from '../../ui/card'
 import { Stack } from '../../ui/layout'
+import { ProjectPapers } from '../documents/project-papers'
 import { ProjectPartners } from '../partners/project-partners'
 import { contractParties, projectStatusChoices } from './forms/project-choices'
 import { legalDetailLabel } from './labels'
@@ -46,6 +47,7 @@ export function ProjectDetails({ project, onAllot }: { project: Project; onAllot
       </Card>
       <ProjectPartners projectId={project.id} onAllot={onAllot} />
       <ProjectAnnexes project={project} />
+      <ProjectPapers project={project} />
     </Stack>
   )
 }
