@@ -51,13 +51,13 @@ test('spouses sign online in turn, an admin countersigns, and the portal holds t
   for (const name of ['Hélène Lefèvre', 'Marc Lefèvre']) {
     await consent(portal).click()
     await button(portal, 'Send me the code').click()
-    await expect(dialog(portal)).toContainText(`We sent it to ${buyer.email}`)
+    await expect(dialog(portal)).toContainText(`We sent a code to ${buyer.email}`)
     await field(portal, '6-digit code').fill('12345')
-    await button(portal, `Sign as ${name}`).click()
+    await button(portal, 'Sign the document').click()
     await expect(dialog(portal).getByRole('alert')).toContainText('This code is wrong')
     await expect(portal.getByText('Your demo mail')).toHaveCount(0)
     await field(portal, '6-digit code').fill(await codeOf(name))
-    await button(portal, `Sign as ${name}`).click()
+    await button(portal, 'Sign the document').click()
   }
   await button(portal, 'Back to my purchase').click()
 

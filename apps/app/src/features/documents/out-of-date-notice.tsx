@@ -57,7 +57,8 @@ function GenerateAgain({
   const [generate, write] = [useWrite(generateDocument), useWrite(writeLetter)]
   const { open, loaded } = useSigning(sale.id)
   const [asking, setAsking] = useState(false)
-  const { templateId, purpose } = document
+  const { templateId } = document
+  const purpose = writeLetter.body.shape.purpose.safeParse(document.purpose).data
   const params = { id: sale.id }
   if (!templateId && !purpose) return null
 
@@ -67,7 +68,7 @@ function GenerateAgain({
   }
   function run() {
     if (templateId) generate.run({ params, body: { templateId, audience: document.audience } }, done)
-    else if (purpose && purpose !== 'noticeProof')
+    else if (purpose)
       write.run({ params, body: { purpose, contactId: addresseeOf(document, changes, sale) } }, done)
   }
   const button = { label, writes: true, pending: generate.pending || write.pending }

@@ -27,12 +27,12 @@ export function CodeDialog({ signer, onBack }: { signer: Signer; onBack: () => v
 
   return (
     <FormDialog
-      title={t`Type your code`}
+      title={t`Sign as ${name}`}
       form={{ ...form, unsaved: false }}
-      submit={{ label: t`Sign as ${name}` }}
+      submit={{ label: t`Sign the document` }}
       onClose={onBack}
     >
-      <Text>{t`We sent it to ${email}. It works for 15 minutes.`}</Text>
+      <Text>{t`We sent a code to ${email}. It works for 15 minutes.`}</Text>
       <Input
         autoFocus
         label={t`6-digit code`}

@@ -13,7 +13,19 @@ const CHANGES = `| --- | --- | --- |
 {% for change in letter.changes -%}
 | {{ change.term }} | {{ change.from }} | {{ change.to }} |
 {% endfor %}`
+const LOTS = `| --- | --- | --- | --- | --- |
+{% for u in units -%}
+| {{ u.lot }} | {{ u.type }} | {% if u.surfaceM2 != "0" %}{{ u.surfaceM2 }} m²{% endif %} | {% if u.floor %}{{ u.floor }}{% endif %} | {{ u.vatRate }} |
+{% endfor %}`
 const SIGNATURES = '{% for b in buyers %}\n> {{ b.name }}\n{% endfor %}'
+
+/** Empty rows rule the lines on which each buyer copies the sentence. */
+const roomToWrite = (caption: string) => `{% for b in buyers %}
+| {{ b.name }} |
+| --- |
+${'| &#160; |\n'.repeat(5)}
+> ${caption}
+{% endfor %}`
 
 const en: Letters = {
   withdrawalNotice: {
@@ -27,11 +39,15 @@ ${ADDRESSEE}
 
 ## ${PLACE}
 
+Dear {{ buyer.name }},
+
 Please find enclosed the reservation contract that you signed on {{ letter.signedOn }}, with its annexes and any amendment.
 
 Under article L271-1 of the French construction code, you may withdraw from it within **ten days**, without giving a reason and at no cost. They run from the day after this letter is first presented to you. If the last one is a Saturday, a Sunday or a public holiday, they run on to the next working day.
 
 To withdraw, send ${SELLER} a registered letter with acknowledgement of receipt before they end. Any deposit will then be returned to you within 21 days. Each buyer is notified separately, and the withdrawal of one ends the contract for all.
+
+Yours sincerely,
 
 > ${SELLER}
 `,
@@ -46,11 +62,11 @@ Under article L313-42 of the French consumer code, each buyer copies this senten
 
 *I will pay the price without any loan. I know that if I take one all the same, I cannot rely on the protection that the consumer code gives to borrowers, and so not on its loan condition.*
 
-${SIGNATURES}`,
+${roomToWrite('Place, date and signature')}`,
   },
   amendment: {
     name: 'Amendment',
-    body: `# {{ letter.name }}
+    body: `# {{ letter.name }} to the reservation contract
 
 ${PLACE} · {{ document.date }}
 
@@ -64,11 +80,10 @@ The parties agree to change the reservation contract that was signed on {{ lette
 | | Until now | From now on |
 ${CHANGES}
 
-The price is {{ sale.netPrice }} with VAT, of which {{ sale.vat }} is VAT. The deposit is {{ sale.deposit }}. The reserved lots are:
+The price is {{ sale.netPrice }} with VAT, of which {{ sale.vat }} is VAT.{% if sale.hasDeposit %} The deposit is {{ sale.deposit }}.{% endif %}
 
-{% for u in units -%}
-- Lot {{ u.lot }}: {{ u.type }}{% if u.surfaceM2 != "0" %}, {{ u.surfaceM2 }} m²{% endif %}{% if u.floor %}, floor: {{ u.floor }}{% endif %}, VAT at {{ u.vatRate }}
-{% endfor %}
+| Reserved lot | Type | Surface | Floor | VAT |
+${LOTS}
 
 Every other term stands.{% if document.frenchLaw %} This amendment will be notified to each buyer who is a consumer, and opens a new withdrawal period of ten days.{% endif %}
 
@@ -114,11 +129,11 @@ En application de l’article L313-42 du code de la consommation, chaque réserv
 
 *Je paierai le prix sans l’aide d’aucun prêt. Je reconnais avoir été informé(e) que, si je recours néanmoins à un prêt, je ne pourrai pas me prévaloir des dispositions du code de la consommation relatives au crédit immobilier.*
 
-${SIGNATURES}`),
+${roomToWrite('Lieu, date et signature')}`),
   },
   amendment: {
     name: 'Avenant',
-    body: withFrenchSpacing(`# {{ letter.name }}
+    body: withFrenchSpacing(`# {{ letter.name }} au contrat de réservation
 
 ${PLACE} · {{ document.date }}
 
@@ -132,11 +147,10 @@ Les parties conviennent de modifier comme suit le contrat de réservation signé
 | | Jusqu’ici | Désormais |
 ${CHANGES}
 
-Le prix est de {{ sale.netPrice }} TTC, dont {{ sale.vat }} de TVA. Le dépôt de garantie est de {{ sale.deposit }}. Les biens réservés sont :
+Le prix est de {{ sale.netPrice }} TTC, dont {{ sale.vat }} de TVA.{% if sale.hasDeposit %} Le dépôt de garantie est de {{ sale.deposit }}.{% endif %}
 
-{% for u in units -%}
-- Lot {{ u.lot }} : {{ u.type }}{% if u.surfaceM2 != "0" %}, {{ u.surfaceM2 }} m²{% endif %}{% if u.floor %}, étage : {{ u.floor }}{% endif %}, TVA à {{ u.vatRate }}
-{% endfor %}
+| Lot réservé | Type | Surface | Étage | TVA |
+${LOTS}
 
 Les autres clauses demeurent inchangées.{% if document.frenchLaw %} Cet avenant sera notifié à chaque réservataire non professionnel, et lui ouvre un nouveau délai de rétractation de dix jours.{% endif %}
 
