@@ -12,6 +12,7 @@ import { changeStep } from '../sales/change-step.ts'
 import { evidenceOf, evidenceWords } from './evidence.ts'
 import { lockOpenSigning, lockUnsigned, readOpenSigning } from './locks.ts'
 import { signersOf } from './queries.ts'
+import { voidOpenSigning } from './send-for-signing.ts'
 
 /** Makes the one PDF of the document and its evidence, and seals it. */
 export async function prepareSealedCopy(
@@ -66,6 +67,7 @@ export async function recordSignedCopy(
   on: Day,
 ): Promise<string> {
   const { sale, document } = await lockUnsigned(tx, documentId)
+  await voidOpenSigning(tx, sale.id)
   const copy = await addSignedCopy(tx, document, await recordFileOfSale(tx, sale.id, file), on)
   if (sale.signedOn) {
     if (on < sale.signedOn || on > today(tx))

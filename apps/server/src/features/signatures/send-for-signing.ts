@@ -28,8 +28,16 @@ export async function restartSigning(tx: Tx, documentId: string): Promise<void> 
     .executeTakeFirstOrThrow()
   const sale = await getSaleRecord(tx, saleId)
   const document = await unsignedDocument(tx, sale)
-  if (document?.id !== documentId || !(await voidOpenSigning(tx, saleId))) return
-  if (!(await obstacleTo(tx, sale, document))) await openSigning(tx, sale, document)
+  if (document?.id !== documentId) return
+  // A contract's signing that a recorded signature overtook must not send out an amendment.
+  const earlier = await tx.db
+    .selectFrom('signings')
+    .innerJoin('documents', 'documents.id', 'signings.documentId')
+    .select('signings.id')
+    .where(({ and }) => and({ 'signings.saleId': saleId, 'signings.status': 'open', kind: document.kind }))
+    .executeTakeFirst()
+  await voidOpenSigning(tx, saleId)
+  if (earlier && !(await obstacleTo(tx, sale, document))) await openSigning(tx, sale, document)
 }
 
 export async function cancelSigning(tx: Tx, id: string): Promise<void> {
@@ -79,12 +87,10 @@ async function openSigning(tx: Tx, sale: SaleRecord, document: Row<'documents'>)
   return id
 }
 
-async function voidOpenSigning({ db }: Tx, saleId: string): Promise<boolean> {
-  const voided = await db
+export async function voidOpenSigning({ db }: Tx, saleId: string): Promise<void> {
+  await db
     .updateTable('signings')
     .set({ status: 'void' })
     .where(({ and }) => and({ saleId, status: 'open' }))
-    .returning('id')
     .execute()
-  return voided.length > 0
 }

@@ -199,3 +199,18 @@ test('a draft cannot be sent, nor anything without mail, but a paper signature i
   expect(copy).toMatchObject({ kind: 'contract', version: 2, signedOn: '2027-01-08' })
   expect(await admin.get(`/sales/${sale.id}`)).toMatchObject({ step: 'signed', stepOn: '2027-01-08' })
 })
+
+test('a signing that paper overtook does not send the next amendment by itself', async () => {
+  const { admin, path, state, send } = await outForSigning()
+  async function amend(discount) {
+    await admin.post(`${path}/changes`, { discount })
+    await admin.post(`${path}/letters`, { purpose: 'amendment' })
+    return (await state()).signing.status
+  }
+  const { stepOn } = await admin.post(`${path}/steps`, { to: 'signed' })
+  expect(await amend(1000_00)).toBe('void')
+
+  const scan = file('Scan.pdf', await pdfSaying('Signed in ink'))
+  await admin.post(`/documents/${(await send()).documentId}/signed-copy?on=${stepOn}`, scan)
+  expect(await amend(2000_00)).toBe('void')
+})
