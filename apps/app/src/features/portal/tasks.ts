@@ -41,7 +41,7 @@ type Words = Omit<Task, 'key'> | undefined
 
 /** What the buyer has to do, most urgent first. */
 export function tasksOf(facts: Facts): Task[] {
-  const { sale, deadlines, files, signing } = facts
+  const { sale, deadlines, files } = facts
   const dated = deadlines
     .filter(({ kind }, index) => deadlines.findIndex((first) => first.kind === kind) === index)
     .flatMap((deadline) => {
@@ -56,8 +56,7 @@ export function tasksOf(facts: Facts): Task[] {
     text: t`The contract and the notary need each buyer’s civil status and address.`,
     action: { label: t`Open my file`, open: 'file' },
   }
-  // The contract prints them, so they come first until it is sent.
-  return sale.step === 'approved' && !signing ? [details, ...dated] : [...dated, details]
+  return [...dated, details]
 }
 
 export function byDay(dueOn: Day): Pick<Task, 'when' | 'late'> {
@@ -68,14 +67,14 @@ export function byDay(dueOn: Day): Pick<Task, 'when' | 'late'> {
 
 function wordsOf({ kind, dueOn, amount }: Deadline, facts: Facts): Words {
   const { longDay, money } = currentFormats()
-  const [day, deposit, hour] = [longDay(dueOn), money(amount ?? 0), facts.appointmentTime]
+  const [day, sum, hour] = [longDay(dueOn), money(amount ?? 0), facts.appointmentTime]
   const tellUs = { label: t`Write to the sales team`, open: 'messages' } as const
   const waiver = facts.documents.find(({ purpose }) => purpose === 'cashWaiver')
   const words: Partial<Record<DeadlineKind, Words>> = {
     signature: signatureWords(facts),
     paper: paperWords(facts),
     deposit: {
-      title: t`Pay your deposit of ${deposit}`,
+      title: t`Pay your deposit of ${sum}`,
       text: t`It counts towards the price. Before any transfer, check the bank details with your contact by phone.`,
       action: tellUs,
     },
@@ -109,6 +108,17 @@ function wordsOf({ kind, dueOn, amount }: Deadline, facts: Facts): Words {
       when: hour ? t`${day} at ${hour}` : day,
       late: false,
       text: t`Bring your proof of identity. The notary tells you beforehand what to pay that day.`,
+    },
+    fundCall: {
+      title: t`Pay ${sum} for the works`,
+      text: t`The letter is in your documents. Before any transfer, check the bank details with your contact by phone.`,
+      action: { label: t`Open my documents`, open: 'documents' },
+    },
+    handoverAppointment: {
+      title: t`Come and get your keys`,
+      when: day,
+      late: false,
+      text: t`Bring your proof of identity.`,
     },
   }
   return words[kind]
