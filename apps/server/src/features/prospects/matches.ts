@@ -6,9 +6,12 @@ import { type Expression, sql, type SqlBool } from 'kysely'
 import type { Reader } from '../../access/actor.ts'
 import { visibleContacts, visibleProjects, visibleUnits } from '../../access/scopes.ts'
 import { paginate } from '../../platform/database/paginate.ts'
+import { isAnyOf } from '../../platform/database/sql.ts'
 import { contactOrder, filteredContacts, summarize, SUMMARY } from '../contacts/queries.ts'
 import { isStillLooking } from '../contacts/stage.ts'
 import { filteredUnits, unitOrder, unitSummaries } from '../stock/find-units.ts'
+
+const MAX_MATCHES_COUNTED = 200
 
 const wishedProjects = sql`array(select project_id from wished_projects where contact_id = contacts.id)`
 const wishedTypes = sql`coalesce((select types from prospects where contact_id = contacts.id), '{}')`
@@ -29,7 +32,7 @@ function fits(
 
 export async function findFittingUnits(reader: Reader, contactId: string, query: PageQuery) {
   const contact = await visibleContacts(reader)
-    .select(['budget', sql`${wishedProjects}::text[]`.as('projects'), wishedTypes.as('types')])
+    .select(['budget', sql<string[]>`${wishedProjects}::text[]`.as('projects'), wishedTypes.as('types')])
     .where('id', '=', contactId)
     .executeTakeFirst()
   const { budget, projects, types } = contact ?? notFound()
@@ -39,6 +42,8 @@ export async function findFittingUnits(reader: Reader, contactId: string, query:
     maxPrice: budget ?? undefined,
   })
     .where('projectId', 'in', visibleProjects(reader).select('id').where('status', '<>', 'draft'))
+    // Like `maxPrice`, it repeats a part of the rule where an index can use it.
+    .$if(projects.length > 0, (units) => units.where(isAnyOf('projectId', projects)))
     .where(
       fits(
         { projectId: sql`project_id`, type: sql`type`, price: priceWithAnnexes },
@@ -47,6 +52,7 @@ export async function findFittingUnits(reader: Reader, contactId: string, query:
     )
   return paginate(reader, unitSummaries(reader, found), query, {
     ...unitOrder({ sort: 'price', order: 'desc' }),
+    countUpTo: MAX_MATCHES_COUNTED,
     present: (unit): UnitSummary => unit,
   })
 }
@@ -69,6 +75,7 @@ export async function findFittingContacts(reader: Reader, unitId: string, query:
     )
   return paginate(reader, found, query, {
     ...contactOrder({ sort: 'createdAt', order: 'desc' }),
+    countUpTo: MAX_MATCHES_COUNTED,
     present: summarize,
   })
 }

@@ -15,6 +15,8 @@ interface Listing<Row, Item, DB, Table extends keyof DB> extends Order {
   counted?: SelectQueryBuilder<DB, Table, object>
   /** For a filter, such as a text search, whose matches may all lie at the far end of the sort's index. */
   scattered?: boolean
+  /** For a filter that costs much on each row. */
+  countUpTo?: number
 }
 
 /** One page of a query. The cursor holds the last row's sort keys, so a deep page costs what the first does. */
@@ -22,7 +24,7 @@ export async function paginate<DB, Table extends keyof DB, Row, Item, Plain, Mai
   { db }: { db: Db },
   query: SelectQueryBuilder<DB, Table, Row>,
   { limit, cursor }: PageQuery,
-  { by, order, present, counted, scattered }: Listing<Row, Item, Plain, Main>,
+  { by, order, present, counted, scattered, countUpTo = MAX_TOTAL }: Listing<Row, Item, Plain, Main>,
 ): Promise<Page<Item>> {
   const keys = by.map((key) => (typeof key === 'string' ? sql.ref(key) : key))
   const window = {
@@ -31,13 +33,13 @@ export async function paginate<DB, Table extends keyof DB, Row, Item, Plain, Mai
     limit: limit + 1,
     after: cursor ? decodeCursor(cursor, keys.length) : undefined,
   }
-  const all = ((counted ?? query) as typeof query).clearSelect().limit(sql.lit(MAX_TOTAL + 1))
+  const all = ((counted ?? query) as typeof query).clearSelect().limit(sql.lit(countUpTo + 1))
 
   async function select() {
     const matches = scattered ? await pickAmongMatches(db, all, window) : undefined
     if (matches?.total === 0) return { total: 0, rows: [] }
     const inPage =
-      matches && matches.total <= MAX_TOTAL
+      matches && matches.total <= countUpTo
         ? sql<SqlBool>`${keys.at(-1)} = any(${matches.ids})`
         : isAfter(window)
     const rows = await query
@@ -59,8 +61,8 @@ export async function paginate<DB, Table extends keyof DB, Row, Item, Plain, Mai
   for (const row of shown) row.sortKeys = undefined
   return {
     items: shown.map(present),
-    total: Math.min(total, MAX_TOTAL),
-    totalCapped: total > MAX_TOTAL,
+    total: Math.min(total, countUpTo),
+    totalCapped: total > countUpTo,
     nextCursor,
   }
 }
