@@ -85,9 +85,14 @@ test('a long list keeps only the pages around the reader, and misses no contact 
   await page.goto('/contacts')
 
   const rows = page.getByRole('link', { name: /Client\d+/ })
+  const reading = new Set()
+  page.on('request', (request) => reading.add(request))
+  for (const end of ['requestfinished', 'requestfailed']) page.on(end, (request) => reading.delete(request))
   async function scrollTo(name: string, step: number) {
     const seen = new Set<string>()
     while (!seen.has(name)) {
+      // A page that no longer meets its neighbour is mended by reading them again.
+      while (reading.size > 0) await page.waitForTimeout(250)
       for (const text of await rows.allInnerTexts()) seen.add(/Client\d+b?/.exec(text)[0])
       await page.mouse.wheel(0, step)
       await page.evaluate(

@@ -147,7 +147,6 @@ test('staff offer slots, see who booked one, and take another back', async ({ pa
 
   const { freeSlots } = await org.admin.get(`/sales/${sale.id}/handover`)
   await org.admin.post(`/sales/${sale.id}/handover-slot`, { slotId: freeSlots[0].id })
-  await page.reload()
   await expect(link(page, /^09:00 · Lot A1/)).toContainText('Garnier')
   await button(page, 'Remove 14:30').click()
   await expect(page.getByRole('button', { name: /^Remove/ })).toHaveCount(0)

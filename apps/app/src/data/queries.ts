@@ -44,6 +44,8 @@ function reading<R extends Route>(route: R, input: RouteInput<R>, visit?: string
   return { queryKey: [route.path, input, visit], queryFn: () => readOrRecall(route, input) }
 }
 
+const JOIN = { cancelRefetch: false }
+
 type ItemOf<R extends Route> = RouteResult<R> extends Page<infer Item> ? Item : never
 
 /**
@@ -63,6 +65,7 @@ export function useList<R extends Route>(
     hasNextPage,
     hasPreviousPage,
     isFetching,
+    isRefetching,
     isPlaceholderData,
     fetchNextPage,
     fetchPreviousPage,
@@ -83,15 +86,21 @@ export function useList<R extends Route>(
 
     enabled,
   })
-  const canLoadMore = hasNextPage && !isFetching
-  const wantsMore = whole && canLoadMore && !error
+  const wantsMore = whole && hasNextPage && !isFetching && !error
   useEffect(() => {
     if (wantsMore) void fetchNextPage()
   }, [wantsMore, fetchNextPage, data])
   const items = useMemo(() => data && rowsOf(data), [data])
 
+  // The list asks only once at each end, so a read that is under way is waited for, not taken as the answer.
+  async function loadMore() {
+    if (isRefetching) await refetch(JOIN)
+    await fetchNextPage(JOIN)
+  }
+
   async function loadEarlier() {
-    const { data: joined } = await fetchPreviousPage()
+    if (isRefetching) await refetch(JOIN)
+    const { data: joined } = await fetchPreviousPage(JOIN)
     if (joined && !firstPagesMeet(joined)) await refetch()
   }
 
@@ -104,8 +113,8 @@ export function useList<R extends Route>(
     outdated: isPlaceholderData,
     hasMore: Boolean(data?.pages.at(-1)?.nextCursor),
     hasEarlier: hasPreviousPage,
-    loadMore: () => void (canLoadMore && fetchNextPage()),
-    loadEarlier: () => void (hasPreviousPage && !isFetching && loadEarlier()),
+    loadMore: () => void (hasNextPage && loadMore()),
+    loadEarlier: () => void (hasPreviousPage && loadEarlier()),
     sliding: windowed && data?.pages.length === PAGES_IN_WINDOW,
     ...failure(error, refetch),
   }

@@ -82,9 +82,7 @@ async function receiveLead(tx: Tx, lead: Body<typeof routes.postLead> & { source
     projectIds: [...new Set([wished.projectIds, projectId ?? []].flat())],
     lostReason: null,
   })
-  await addNotes(asOwner, [
-    { contactId, kind: 'lead', text: [person.source, message].filter(Boolean).join('\n') },
-  ])
+  await addNotes(asOwner, [{ contactId, kind: 'lead', text: message ?? person.source }])
   for (const channel of consents)
     await recordConsent(tx, contactId, { channel, givenOn: today(tx), source: person.source })
   await setCallBack(asOwner, contactId, today(tx))

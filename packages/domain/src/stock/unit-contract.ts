@@ -59,6 +59,8 @@ export const unitSummary = z.object({
   status: z.enum(unitStatuses),
   /** Optioned by a reservation that awaits approval. A partner is told of their own only. */
   reservationPending: z.boolean(),
+  /** Kept for some partners. Other partners do not see it. */
+  allotted: z.boolean(),
   homeId: id.nullable(),
   planUrl: z.string().nullable(),
   updatedAt: instant,

@@ -4,6 +4,16 @@ import { ActionMenu } from '../../ui/menu'
 import { type ExportFilters, type ExportRoute, useExportActions } from './use-export-actions'
 
 /** For a list with no ⋯ menu. One that has a menu puts `useExportActions` in it. */
-export function ExportButton<R extends ExportRoute>({ route, query }: { route: R; query: ExportFilters<R> }) {
-  return <ActionMenu named={{ label: t`Export`, icon: Download }} {...useExportActions(route, query)} />
+export function ExportButton<R extends ExportRoute>({
+  route,
+  query,
+  params,
+}: {
+  route: R
+  query?: ExportFilters<R>
+  params?: { id: string }
+}) {
+  return (
+    <ActionMenu named={{ label: t`Export`, icon: Download }} {...useExportActions(route, query, params)} />
+  )
 }

@@ -40,7 +40,7 @@ export function stepBackTo(to: Milestone): StepChange {
 }
 
 export function cancellation({ step }: Sale): StepChange {
-  const effect = t`The unit becomes available again. This cannot be undone.`
+  const effect = t`The unit becomes available again, or goes to its waiting list. This cannot be undone.`
   if (step === 'submitted')
     return {
       to: 'cancelled',

@@ -93,3 +93,7 @@ export function perM2Label(unit: { type?: UnitType; price: number; surfaceM2: nu
 export function buildingLabel(building: string): string {
   return building.length <= 3 ? t`Building ${building}` : building
 }
+
+export function unitStandingLabel({ status, allotted }: UnitSummary): string {
+  return allotted && status === 'available' ? t`Allotted` : unitStatusLabel(status)
+}

@@ -2,10 +2,10 @@ import type { ProjectStatus } from '@crm/domain/stock/project-contract'
 import type { UnitSummary } from '@crm/domain/stock/unit-contract'
 import { t } from '@lingui/core/macro'
 import { Chip } from '../../ui/chip'
-import { unitStatusLabel, unitStatusTone } from './labels'
+import { unitStandingLabel, unitStatusTone } from './labels'
 
-export function UnitStatusChip({ unit: { status } }: { unit: UnitSummary }) {
-  return <Chip label={unitStatusLabel(status)} tone={unitStatusTone[status]} />
+export function UnitStatusChip({ unit }: { unit: UnitSummary }) {
+  return <Chip label={unitStandingLabel(unit)} tone={unitStatusTone[unit.status]} />
 }
 
 /** A launched project is the usual case, and gets no chip. */

@@ -7,7 +7,7 @@ import { Text } from '../../ui/text'
 import { makeStyles, radius, useTheme } from '../../ui/theme'
 import { asCheckbox, TickMark, type TickState } from '../../ui/ticks'
 import { Touchable } from '../../ui/touchable'
-import { typeAndSurface, unitPriceLabel, unitStatusLabel, unitStatusTone } from './labels'
+import { typeAndSurface, unitPriceLabel, unitStandingLabel, unitStatusTone } from './labels'
 import { readUnitAhead, type UnitSelection } from './unit-selection'
 
 interface UnitTileProps extends Pick<UnitSelection, 'onSelect'> {
@@ -49,7 +49,7 @@ export const UnitTile = memo(function UnitTile({
           {unit.lot}
         </Text>
         <Text size="small" color={tone}>
-          {unitStatusLabel(unit.status)}
+          {unitStandingLabel(unit)}
         </Text>
       </View>
       <Text size="small" color={tone}>

@@ -16,10 +16,10 @@ import { ChoiceFilter } from '../../ui/filters'
 import { Row } from '../../ui/layout'
 import { ListState } from '../../ui/list-state'
 import { Text } from '../../ui/text'
+import { ExportButton } from '../exports/export-button'
 import { snagStatusLabel, tradeChoices, tradeLabel } from '../snags/labels'
 import { SnagRow } from '../snags/snag-row'
 import { Column } from './column'
-import { WorksExport } from './works-export'
 
 export function ProjectSnags({ project }: { project: Project }) {
   const [trades, setTrades] = useState<Trade[]>([])
@@ -52,7 +52,7 @@ export function ProjectSnags({ project }: { project: Project }) {
             />
             <Text color="muted">{plural(count, { one: '# snag', other: '# snags' })}</Text>
           </Row>
-          <WorksExport route={exportSnags} query={query} />
+          <ExportButton route={exportSnags} query={query} />
         </Row>
       )}
       {snags.length === 0 && (

@@ -54,7 +54,7 @@ export async function allotUnits(
 ): Promise<void> {
   const { db, actor } = tx
   const { orgId } = actor
-  const selected = await lockSelection(tx, unitIds)
+  const selected = await lockSelection(tx, unitIds, { heldToo: partnerIds.length === 0 })
   refuseAnnexesWithoutTheirHome(selected)
   if (until < today(tx)) refuseField('until', 'date_in_past')
   const ids = (await lockUnitRows(tx, unitIds)).map(({ id }) => id)

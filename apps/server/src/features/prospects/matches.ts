@@ -41,7 +41,7 @@ export async function findFittingUnits(reader: Reader, contactId: string, query:
     type: [...homeTypes],
     maxPrice: budget ?? undefined,
   })
-    .where('projectId', 'in', visibleProjects(reader).select('id').where('status', '<>', 'draft'))
+    .where('projectId', 'not in', visibleProjects(reader).select('id').where('status', '=', 'draft'))
     // Like `maxPrice`, it repeats a part of the rule where an index can use it.
     .$if(projects.length > 0, (units) => units.where(isAnyOf('projectId', projects)))
     .where(

@@ -142,7 +142,8 @@ async function conversionOf(reader: Reader, asked: Asked): Promise<routes.SalesR
     select count(*) as contacts, count(level) as options,
       count(*) filter (where level > 1) as reservations, count(*) filter (where level > 2) as deeds
     from ${added} as added
-    left join (select contact_id, max(level) as level from (${optioned} union all ${sold}) as deals group by 1) as best on contact_id = id`.execute(
+    left join (select contact_id, max(level) as level from (${optioned} union all ${sold}) as deals group by 1) as best on contact_id = id
+    where ${projectId ? sql`level is not null or id in (select contact_id from wished_projects where project_id = ${projectId} union all select contact_id from registrations where project_id = ${projectId})` : sql`true`}`.execute(
     reader.db,
   )
   return rows[0] ?? notFound()

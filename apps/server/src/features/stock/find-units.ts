@@ -9,6 +9,7 @@ import { visibleProjects, visibleUnits } from '../../access/scopes.ts'
 import { unitStatus } from '../../access/statuses.ts'
 import { type Order, paginate, sorted } from '../../platform/database/paginate.ts'
 import { contains, isAnyOf, isoTime, rankIn } from '../../platform/database/sql.ts'
+import { isAllotted } from './allotment.ts'
 
 const sortKeys: Record<UnitSort, (string | Expression<unknown>)[]> = {
   lot: ['units.lotSort'],
@@ -77,6 +78,7 @@ export function unitSummaries(reader: Reader, units = visibleUnits(reader)) {
     .select(SUMMARY)
     .select([
       unitStatus(now).as('status'),
+      isAllotted(now).as('allotted'),
       sql<boolean>`coalesce(units.hold = 'pending' and ${saleInView}, false)`.as('reservationPending'),
     ])
 }

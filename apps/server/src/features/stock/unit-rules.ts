@@ -45,12 +45,12 @@ export async function refuseIfHasHistory({ db }: Tx, id: string): Promise<void> 
   if (unit) refuse({ code: 'unit_has_history' })
 }
 
-/** Locks the units that an admin has selected, none of which may be held. */
-export async function lockSelection(tx: Tx, ids: string[]): Promise<Unit[]> {
+/** Locks the units that an admin has selected, and refuses any that is held. */
+export async function lockSelection(tx: Tx, ids: string[], { heldToo = false } = {}): Promise<Unit[]> {
   const selected = new Set(ids)
   const units = (await lockVisibleUnits(tx, ids)).filter(({ id }) => selected.has(id))
   const held = units.filter((unit) => isHeld(unit, tx.now))
-  return held.length > 0 ? refuse({ code: 'units_held', lots: firstLots(held) }) : units
+  return held.length > 0 && !heldToo ? refuse({ code: 'units_held', lots: firstLots(held) }) : units
 }
 
 export function firstLots(units: Unit[]): string[] {

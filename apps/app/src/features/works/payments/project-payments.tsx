@@ -12,7 +12,7 @@ import { Item } from '../../../ui/item'
 import { Row, Stack } from '../../../ui/layout'
 import { List } from '../../../ui/list'
 import { Text } from '../../../ui/text'
-import { WorksExport } from '../works-export'
+import { ExportButton } from '../../exports/export-button'
 import { BankAccount } from './bank-account'
 import { sumLabels, Totals } from './totals'
 
@@ -42,7 +42,7 @@ export function ProjectPayments({ project }: { project: Project }) {
       {data.sales.length > 0 && (
         <Row spread>
           <Text heading={2}>{t`Sales`}</Text>
-          <WorksExport route={exportProjectPayments} params={params} />
+          <ExportButton route={exportProjectPayments} params={params} />
         </Row>
       )}
     </>
