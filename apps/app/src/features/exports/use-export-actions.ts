@@ -27,10 +27,10 @@ export function useExportActions<R extends ExportRoute>(
   query?: ExportFilters<R>,
   params?: { id: string },
 ) {
-  const { save, pending } = useFile(route)
+  const { save, pending } = useFile<ExportRoute>(route)
   const saveAs = (format: 'xlsx' | 'csv') => () => {
     const filters = query instanceof Function ? query() : query
-    save({ params, query: { ...filters, format, language: currentLanguage() } } as RouteInput<R>)
+    save({ params, query: { ...filters, format, language: currentLanguage() } } as RouteInput<ExportRoute>)
   }
   const actions: MenuAction[] = [
     { label: t`Export to Excel`, icon: FileSpreadsheet, onPress: saveAs('xlsx') },
