@@ -111,6 +111,7 @@ describe('a small history', () => {
     expect(await report(`${Q1}&projectId=${other.id}`)).toMatchObject({
       reservations: figure(0, 0, 0),
       averagePricePerM2: null,
+      conversion: { contacts: 0 },
     })
   })
 
