@@ -1,5 +1,6 @@
 import type { NoteKind } from '@crm/domain/prospects/stages'
 import { observable, reaction, runInAction } from 'mobx'
+import { keptFiles } from '../platform/kept-files'
 import { preferences } from '../platform/preferences'
 import { forgetTypedValues } from './resumed-values'
 import { session } from './session'
@@ -49,6 +50,7 @@ export function changeUnsent(change: (before: Unsent) => Partial<Unsent>): void 
 
 export function discardUnsent(userId: string): void {
   preferences.remove(keyOf(userId))
+  void keptFiles.forget(userId)
   forgetTypedValues()
 }
 

@@ -8,6 +8,7 @@ import { observer } from 'mobx-react-lite'
 import { useState } from 'react'
 import { MeContext } from '../data/me'
 import { session } from '../data/session'
+import { useSendingVisits } from '../data/visits/use-sending'
 import { UnderOfflineBanner } from '../features/offline/offline-banner'
 import { useLanguage } from '../platform/language'
 import { chooseServer, serverAddress } from '../platform/server-address'
@@ -27,6 +28,7 @@ export const Navigation = observer(function Navigation() {
   const root = useNavigationContainerRef()
   const [ready, setReady] = useState(false)
   useLanguage()
+  useSendingVisits(user)
   if (status === 'starting') return null
   const base = dark ? DarkTheme : DefaultTheme
   const needsServer = serverAddress() === ''
@@ -58,7 +60,7 @@ export const Navigation = observer(function Navigation() {
               {user && user.role !== 'client' && (
                 <>
                   <Stack.Screen name="Home" component={Home} />
-                  {stackScreen('Reserve')}
+                  {(['Reserve', 'Handover'] as const).map(stackScreen)}
                 </>
               )}
               {(['SetUp', 'Invitation', 'ResetPassword'] as const).map(stackScreen)}

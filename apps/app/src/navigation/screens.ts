@@ -19,6 +19,7 @@ export const screens: Registry = {
   Portal: { path: 'portal', component: onDemand(() => import('../screens/portal')) },
   PortalInbox: { path: 'portal/inbox', component: onDemand(() => import('../screens/inbox')) },
   Reserve: { path: 'units/:unitId/reserve', component: onDemand(() => import('../screens/reserve')) },
+  Handover: { path: 'sales/:saleId/handover', component: onDemand(() => import('../screens/handover')) },
   Stock: { path: 'stock', component: onDemand(() => import('../screens/stock')) },
   Search: { path: 'search', component: onDemand(() => import('../screens/search')) },
   StockSearch: { path: 'stock/search', component: onDemand(() => import('../screens/stock-search')) },
@@ -104,6 +105,7 @@ export const fullScreens = [
   'Portal',
   'PortalInbox',
   'Reserve',
+  'Handover',
 ] as const satisfies ScreenName[]
 
 export function tabOf(screen: string | undefined): string | undefined {

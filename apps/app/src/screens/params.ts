@@ -12,6 +12,7 @@ export type ScreenParams = {
   Portal: { saleId?: string } | undefined
   PortalInbox: undefined
   Reserve: { unitId: string; saleId?: string }
+  Handover: { saleId: string }
   Stock: undefined
   Search: undefined
   StockSearch: { selected?: string } | undefined

@@ -3,6 +3,8 @@ import { t } from '@lingui/core/macro'
 import type { Choice } from '../../ui/menu'
 import type { Tone } from '../../ui/theme'
 
+export const PHOTOS_OF_A_SNAG = 6
+
 export function tradeLabel(trade: Trade): string {
   return {
     painting: t`Painting`,

@@ -16,6 +16,7 @@ import { MenuItem } from '../../ui/menu'
 import { Notice } from '../../ui/notice'
 import { Popover } from '../../ui/popover'
 import { Text } from '../../ui/text'
+import { PhotoStrip } from '../attachments/photo-strip'
 import { snagStatusLabel, snagStatusTone, tradeChoices, tradeLabel } from './labels'
 
 /** `withLot` is for a list that spans sales. */
@@ -41,6 +42,7 @@ export function SnagRow({ snag, withLot }: { snag: Snag; withLot?: boolean }) {
         </Stack>
         <Chip label={snagStatusLabel(status)} tone={snagStatusTone[status]} />
       </Row>
+      <PhotoStrip photoIds={snag.photoIds} />
       {comment !== null && <Notice tone="grey" text={comment} />}
       {(team || moves.length > 0) && (
         <Row wrap spread>

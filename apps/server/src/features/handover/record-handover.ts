@@ -1,6 +1,6 @@
 import { refuse } from '@crm/domain/errors'
 import type * as routes from '@crm/domain/handover/contract'
-import { calledAt } from '@crm/domain/payments/schedule'
+import { unsettledAt } from '@crm/domain/handover/settlement'
 import type { Body } from '@crm/domain/route'
 import type { Context, Reader, Tx } from '../../access/actor.ts'
 import { addRecord } from '../documents/add-document.ts'
@@ -18,16 +18,13 @@ import { addSnag } from './snags.ts'
 
 export type Visit = Body<typeof routes.recordHandover>
 
-/** A buyer who disputes conformity may place this much in escrow. Construction code, R261-14. */
-const ESCROW_PERCENT = 5
-
 export async function prepareReport(context: Context, saleId: string, visit: Visit) {
   const sale = await saleToHandOver(context, saleId, visit)
   const facts = await factsOfSale(context, sale)
   return produceDocument(
     context,
     facts,
-    handoverReport(languageOfBuyers(facts), visit, escrowedOf(context, sale, visit)),
+    handoverReport(languageOfBuyers(facts), visit, unsettledOf(context, sale, visit)),
   )
 }
 
@@ -41,7 +38,7 @@ export async function recordHandover(
   await lockPayments(tx, (await getSaleRecord(tx, saleId)).projectId)
   const sale = await saleToHandOver(tx, saleId, visit)
   await changeStep(tx, saleId, { to: 'delivered', on })
-  await noteOnSale(tx, saleId, { escrowed: escrowedOf(tx, sale, visit) })
+  await noteOnSale(tx, saleId, { escrowed: unsettledOf(tx, sale, visit).escrowed })
   await callSales(tx, sale.projectId, { saleId })
   if (settlement === 'paid' && balance > 0) await recordPayment(tx, saleId, { amount: balance, paidOn: on })
   for (const snag of visit.snags) await addSnag(tx, sale, snag, on)
@@ -55,14 +52,6 @@ async function saleToHandOver(reader: Reader, id: string, { balance }: Visit): P
   return balance === (await balanceOf(reader, id)) ? sale : refuse({ code: 'sale_changed' })
 }
 
-function escrowedOf(
-  { actor }: Reader,
-  { price, discount }: SaleRecord,
-  { settlement, balance }: Visit,
-): number {
-  if (settlement !== 'escrow') return 0
-  const netPrice = price - discount
-  return actor.org.legalRules === 'france'
-    ? Math.min(balance, netPrice - calledAt(netPrice, 100 - ESCROW_PERCENT))
-    : balance
+function unsettledOf({ actor }: Reader, { price, discount }: SaleRecord, visit: Visit) {
+  return unsettledAt(visit, price - discount, actor.org.legalRules)
 }

@@ -1,5 +1,6 @@
 import type { Language } from '@crm/domain/fields'
 import { formats } from '@crm/domain/format'
+import type { Unsettled } from '@crm/domain/handover/settlement'
 import type { Source } from '../documents/produce-document.ts'
 import { withFrenchSpacing } from '../documents/specimens/french.ts'
 import type { Visit } from './record-handover.ts'
@@ -45,7 +46,7 @@ const WORDS = {
   },
 }
 
-export function handoverReport(language: Language, visit: Visit, escrowed: number): Source {
+export function handoverReport(language: Language, visit: Visit, { escrowed, owed }: Unsettled): Source {
   const [words, { money, longDay }] = [WORDS[language], formats[language]]
   const listOf = (item: string, list: string) =>
     `{% for each in ${list} %}{{ each.${item} }}{% unless forloop.last %}, {% endunless %}{% endfor %}`
@@ -56,7 +57,6 @@ export function handoverReport(language: Language, visit: Visit, escrowed: numbe
 | --- | ---: |
 {% for each in letter.${list} %}| {{ each.name }} | {{ each.${value} }} |
 {% endfor %}{% endif %}`
-  const owed = visit.settlement === 'paid' ? 0 : visit.balance - escrowed
   const unsettled = [
     escrowed > 0 && `${words.escrow} · ${money(escrowed)}`,
     owed > 0 && `${words.owed} · ${money(owed)}`,

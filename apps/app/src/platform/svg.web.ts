@@ -1,0 +1,1 @@
+export { Path, Svg } from './icon-shapes.web'
