@@ -12,6 +12,7 @@ beforeEach(() => {
     tapListeners: new Set(),
     link: null,
     photo: null,
+    files: new Map(),
   }
 })
 
@@ -84,20 +85,42 @@ jest.mock('expo-image-picker', () => ({
   launchCameraAsync: async () => ({ assets: [{ uri: 'file:///photo' }] }),
 }))
 
-jest.mock('expo-file-system', () => ({
-  Paths: {},
-  Directory: class {},
-  File: class extends Blob {
-    constructor() {
-      super([globalThis.device.photo])
-    }
-  },
-}))
+jest.mock('expo-file-system', () => {
+  const { files } = globalThis.device
+  const uriOf = (parts) => parts.map((part) => part.uri ?? part).join('/')
+  return {
+    Paths: { cache: 'cache', document: 'document' },
+    Directory: class {
+      constructor(...parts) {
+        this.uri = uriOf(parts)
+        this.exists = true
+      }
+      create() {}
+      delete() {
+        for (const uri of files.keys()) if (uri.startsWith(`${this.uri}/`)) files.delete(uri)
+      }
+    },
+    File: class extends Blob {
+      constructor(...parts) {
+        const uri = uriOf(parts)
+        super([uri === 'file:///photo' ? globalThis.device.photo : files.get(uri)])
+        this.uri = uri
+        this.exists = files.has(uri)
+      }
+      write(content) {
+        files.set(this.uri, content)
+      }
+    },
+  }
+})
 
 require('react-native-gesture-handler/jestSetup')
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'))
 jest.mock('@react-native-community/datetimepicker', () => () => null)
-jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }))
+jest.mock('expo-crypto', () => ({
+  getRandomBytes: require('node:crypto').randomBytes,
+  randomUUID: require('node:crypto').randomUUID,
+}))
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }))
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }))
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default)

@@ -83,6 +83,15 @@ export async function type(label, text) {
   await testing.fireEvent.changeText((await testing.screen.findAllByLabelText(label, {}, WAIT)).at(-1), text)
 }
 
+export async function draw(label, points) {
+  const pad = (await testing.screen.findAllByLabelText(label, {}, WAIT)).at(-1).parent
+  await testing.act(() => {
+    for (const [locationX, locationY] of points)
+      pad.props.onResponderMove({ nativeEvent: { locationX, locationY } })
+    pad.props.onResponderRelease()
+  })
+}
+
 export async function tapNotification(content) {
   const { device } = globalThis
   device.tapped = { notification: { request: { content } } }

@@ -21,11 +21,21 @@ export type Visit = Body<typeof routes.recordHandover>
 export async function prepareReport(context: Context, saleId: string, visit: Visit) {
   const sale = await saleToHandOver(context, saleId, visit)
   const facts = await factsOfSale(context, sale)
-  return produceDocument(
-    context,
-    facts,
-    handoverReport(languageOfBuyers(facts), visit, unsettledOf(context, sale, visit)),
+  const report = handoverReport(
+    languageOfBuyers(facts),
+    await printable(visit),
+    unsettledOf(context, sale, visit),
   )
+  return produceDocument(context, facts, report)
+}
+
+/** A visit may arrive long after its buyer has signed and left, so an emoji in a snag must not turn it down. */
+async function printable(visit: Visit): Promise<Visit> {
+  const { unprintableIn } = await import('../../platform/pdf/fonts.ts')
+  const print = (typed: string) =>
+    unprintableIn(typed).reduce((text, character) => text.replaceAll(character, '?'), typed)
+  const snags = visit.snags.map((snag) => ({ ...snag, room: print(snag.room), text: print(snag.text) }))
+  return { ...visit, snags }
 }
 
 export async function recordHandover(

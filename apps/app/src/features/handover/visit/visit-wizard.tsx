@@ -74,7 +74,7 @@ function stepsOf(visit: Visit) {
 
 /** Follows the payments until the buyer signs. A higher balance has to be answered again. */
 function useLatestBalance({ saleId, balance, signature }: Visit): void {
-  const latest = useRead(getHandover, { params: { id: saleId } }).data?.balance ?? balance
+  const latest = useRead(getHandover, { params: { id: saleId } }, { fresh: true }).data?.balance ?? balance
   const behind = latest !== balance && signature.length === 0
   useEffect(() => {
     if (!behind) return
