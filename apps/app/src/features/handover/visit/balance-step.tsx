@@ -45,7 +45,7 @@ export function BalanceStep({ visit }: { visit: Visit }) {
               {...words}
               role="radio"
               checked={value === visit.settlement}
-              onChange={() => amend(visit, { settlement: value })}
+              onChange={() => amend(visit, () => ({ settlement: value }))}
             />
           ))}
         </Stack>

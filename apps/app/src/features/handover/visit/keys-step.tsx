@@ -27,14 +27,16 @@ export function KeysStep({ visit }: { visit: Visit }) {
               label={name}
               value={count}
               max={MOST.ofAKey}
-              onChange={(next) => amend(visit, { keys: replacing(keys, { name, count: next }) })}
+              onChange={(next) =>
+                amend(visit, (before) => ({ keys: replacing(before.keys, { name, count: next }) }))
+              }
             />
           ))}
         </Divided>
         {keys.length < MOST.keys && (
           <AddAnother
             label={t`Another key`}
-            onAdd={(name) => amend(visit, { keys: adding(keys, { name, count: 1 }) })}
+            onAdd={(name) => amend(visit, (before) => ({ keys: adding(before.keys, { name, count: 1 }) }))}
           />
         )}
       </Card>
@@ -48,7 +50,9 @@ export function KeysStep({ visit }: { visit: Visit }) {
                 autoComplete="off"
                 maxLength={MOST.digits}
                 value={reading}
-                onChangeText={(next) => amend(visit, { meters: replacing(meters, { name, reading: next }) })}
+                onChangeText={(next) =>
+                  amend(visit, (before) => ({ meters: replacing(before.meters, { name, reading: next }) }))
+                }
               />
             </Stack>
           ))}
@@ -56,7 +60,9 @@ export function KeysStep({ visit }: { visit: Visit }) {
         {meters.length < MOST.meters && (
           <AddAnother
             label={t`Another meter`}
-            onAdd={(name) => amend(visit, { meters: adding(meters, { name, reading: '' }) })}
+            onAdd={(name) =>
+              amend(visit, (before) => ({ meters: adding(before.meters, { name, reading: '' }) }))
+            }
           />
         )}
       </Card>

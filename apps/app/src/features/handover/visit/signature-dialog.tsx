@@ -9,7 +9,7 @@ import { DrawingPad } from '../../../ui/drawing-pad'
 import { Field } from '../../../ui/form/field'
 import { Input } from '../../../ui/form/input'
 import { Stack } from '../../../ui/layout'
-import { amend, faultOf } from './values'
+import { faultOf } from './values'
 
 const POINTS_OF_A_STROKE = 1000
 
@@ -43,7 +43,7 @@ export function SignatureDialog({ visit, onClose }: { visit: Visit; onClose: () 
           />
         </Field>
       </Stack>
-      <Button label={t`Clear`} onPress={() => amend(visit, {})} />
+      <Button label={t`Clear`} onPress={() => changeVisit(saleId, () => ({ signature: [] }))} />
       <Button
         kind="primary"
         grow

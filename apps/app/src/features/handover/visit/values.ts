@@ -29,8 +29,8 @@ export function blankVisit(sale: Sale, balance: number): Visit {
 }
 
 /** A signature stands for what was read, so it goes with any change to that. */
-export function amend({ saleId }: Visit, change: Partial<Visit>): void {
-  changeVisit(saleId, () => ({ ...change, signature: [] }))
+export function amend({ saleId }: Visit, change: (before: Visit) => Partial<Visit>): void {
+  changeVisit(saleId, (before) => ({ ...change(before), signature: [] }))
 }
 
 /** Checks with the route's own schema, since the server will only speak once the buyer has left. */

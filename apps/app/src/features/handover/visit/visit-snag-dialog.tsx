@@ -8,7 +8,7 @@ import { newId } from '../../../platform/ids'
 import { keptFiles } from '../../../platform/kept-files'
 import { toast } from '../../../platform/toast'
 import { Button } from '../../../ui/button'
-import { Dialog } from '../../../ui/dialog'
+import { ConfirmDialog, Dialog } from '../../../ui/dialog'
 import { Toggle } from '../../../ui/filters'
 import { Field } from '../../../ui/form/field'
 import { Input } from '../../../ui/form/input'
@@ -21,22 +21,25 @@ import { amend, faultOf } from './values'
 export function VisitSnagDialog({ visit, snag }: { visit: Visit; snag: VisitSnag }) {
   const { wide } = useTheme()
   const [checked, setChecked] = useState(false)
+  const [deleting, setDeleting] = useState(false)
   const [keeping, setKeeping] = useState(false)
-  const { saleId, snags } = visit
+  const { saleId } = visit
   const { id, room, text, trade, photoIds } = snag
-  const isNew = !snags.some((each) => each.id === id)
+  const isNew = !visit.snags.some((each) => each.id === id)
+  const blank = isNew && text.trim() === '' && photoIds.length === 0
   const faults = { room: faultOf(newSnag.shape.room, room), text: faultOf(newSnag.shape.text, text) }
 
   const type = (change: Partial<VisitSnag>) =>
     changeVisit(saleId, ({ typing }) => ({ typing: typing && { ...typing, ...change } }))
-  const remove = () => amend(visit, { typing: undefined, snags: snags.filter((each) => each.id !== id) })
+  const finish = (change: (snags: VisitSnag[]) => VisitSnag[]) =>
+    amend(visit, ({ snags }) => ({ typing: undefined, snags: change(snags) }))
+  const remove = () => finish((snags) => snags.filter((each) => each.id !== id))
 
   function save() {
     setChecked(true)
     if (faults.room || faults.text || keeping) return
     const saved = { ...snag, room: room.trim(), text: text.trim() }
-    const all = isNew ? [...snags, saved] : snags.map((each) => (each.id === id ? saved : each))
-    amend(visit, { typing: undefined, snags: all })
+    finish((snags) => (isNew ? [...snags, saved] : snags.map((each) => (each.id === id ? saved : each))))
   }
 
   async function addPhoto(file: PickedFile) {
@@ -51,11 +54,10 @@ export function VisitSnagDialog({ visit, snag }: { visit: Visit; snag: VisitSnag
 
   const footer = (
     <>
-      <Button label={t`Delete`} onPress={remove} />
+      <Button label={t`Delete`} onPress={blank ? remove : () => setDeleting(true)} />
       <Button kind="primary" grow={!wide} label={t`Save`} onPress={save} />
     </>
   )
-  const blank = isNew && text.trim() === '' && photoIds.length === 0
   return (
     <Dialog title={t`Snag`} footer={footer} onClose={blank ? remove : save}>
       <Input
@@ -94,6 +96,14 @@ export function VisitSnagDialog({ visit, snag }: { visit: Visit; snag: VisitSnag
           onChange={(next) => type({ trade: next })}
         />
       </Field>
+      {deleting && (
+        <ConfirmDialog
+          title={t`Delete this snag?`}
+          text={`${room} · ${text}`}
+          confirm={{ kind: 'danger', label: t`Delete`, onPress: remove }}
+          onClose={() => setDeleting(false)}
+        />
+      )}
     </Dialog>
   )
 }
