@@ -12,6 +12,7 @@ const WORDS = {
       `On {{ letter.on }}, ${seller} handed over to ${buyers} these lots, after a visit together: ${lots}.`,
     headings: {
       balance: 'Balance of the price',
+      inventory: 'Keys and meters',
       keys: 'Keys | Number',
       meters: 'Meter | Reading',
       snags: 'Snags',
@@ -31,6 +32,7 @@ const WORDS = {
       `Le {{ letter.on }}, après une visite contradictoire, ${seller} a livré à ${buyers} les lots suivants : ${lots}.`,
     headings: {
       balance: 'Solde du prix',
+      inventory: 'Clés et compteurs',
       keys: 'Clés | Nombre',
       meters: 'Compteur | Relevé',
       snags: 'Réserves',
@@ -71,6 +73,8 @@ ${words.opening('{{ project.sellingCompany | default: organization.name }}', lis
 ## ${words.headings.balance}
 
 ${unsettled.filter(Boolean).join('\n') || words.paid}
+
+## ${words.headings.inventory}
 
 ${table('keys', 'count')}
 ${table('meters', 'reading')}
