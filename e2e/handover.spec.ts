@@ -79,7 +79,7 @@ test('three buyers go from the first stage to their keys, with every snag closed
     await button(portal, 'See how to pay').click()
     await expect(shown(portal, 'FR76 3000 6000 0112 3456 7890 189')).toBeVisible()
     await expect(shown(portal, /^These bank details changed on/)).toBeVisible()
-    expect(await downloadedText(portal, button(portal, /^Download Call no/))).toContain('€90,000')
+    expect(await downloadedText(portal, button(portal, 'Statement (PDF)'))).toContain('€90,000')
     await portal.goBack()
     await button(portal, /^Site news/).click()
     await expect(shown(portal, 'The slab is poured')).toBeVisible()

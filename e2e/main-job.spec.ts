@@ -6,6 +6,7 @@ import {
   dialog,
   downloadedText,
   field,
+  fromMenu,
   link,
   openTab,
   pickFile,
@@ -105,8 +106,10 @@ test('a home is sold from the set-up link to the keys, through the screens alone
 
   await test.step('staff take the sale to the keys', async () => {
     await seller.reload()
-    for (const step of ['Record signature', 'Record loan offer', 'Record deed', 'Record handover'])
+    for (const step of ['Record signature', 'Record loan offer', 'Record deed'])
       await recordStep(seller, step)
+    await fromMenu(seller, 'Record a handover done on paper')
+    await button(dialog(seller), 'Record handover').click()
     await expect(dialog(seller)).toBeHidden()
     await seller.goto('/stock')
     await expect(seller.getByRole('group', { name: '1 Sold' })).toBeVisible()

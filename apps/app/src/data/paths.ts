@@ -28,6 +28,7 @@ export const paths = {
   sales: '/sales',
   options: '/sales?tab=options',
   sale: (id: string, tab?: SaleTab) => `/sales/${id}${tab ? `?tab=${tab}` : ''}`,
+  handover: (saleId: string) => `/sales/${saleId}/handover`,
   inbox: '/inbox',
   more: '/more',
   reports: '/reports',
@@ -50,6 +51,6 @@ export const worksTabs = ['works', 'payments', 'news', 'handovers', 'snags'] as 
 export type WorksTab = (typeof worksTabs)[number]
 export type ProjectTab = 'units' | 'sales' | WorksTab | 'details'
 
-export const saleTabs = ['documents', 'follow-up', 'discussion', 'history'] as const
+export const saleTabs = ['documents', 'payments', 'follow-up', 'discussion', 'history'] as const
 export type SaleTab = (typeof saleTabs)[number]
 export type DealsTab = 'sales' | 'options' | 'registrations'

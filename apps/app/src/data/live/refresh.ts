@@ -10,13 +10,21 @@ const DEALS = [
   '/discount-requests',
   '/units/',
   '/search',
+  '/snags',
+  '/stages',
 ]
 
 /** The routes that show each subject, by the start of their path. */
 const ROUTES: Record<Subject, string[]> = {
   stock: ['/projects', '/units', '/me/quota', ...DEALS],
   contacts: ['/contacts', ...DEALS],
-  sales: ['/me/quota', ...DEALS],
+  sales: [
+    '/me/quota',
+    '/projects/:id/news',
+    '/projects/:id/payment',
+    '/projects/:id/handover-slots',
+    ...DEALS,
+  ],
   inbox: ['/notifications'],
   settings: ['/users', '/templates', '/outbox', '/projects/:id/team'],
   audit: ['/audit'],

@@ -39,6 +39,7 @@ import {
   OptionEndDialog,
   PapersDialog,
 } from './task-dialogs'
+import { FundCallDialog, HandoverDialog, SnagsDialog } from './works-dialogs'
 
 interface Kind {
   icon: Glyph
@@ -53,6 +54,7 @@ interface Kind {
 const papers = withSale((props) => <PapersDialog {...props} />)
 const approval = withSale((props) => <ApprovalDialog {...props} />)
 const correction = withSale((props) => <CorrectionDialog {...props} />)
+const handover = withSale((props) => <HandoverDialog {...props} />)
 const notice = withFollowUp((props) => <NoticeDialog {...props} contactId={props.task.subjectId ?? ''} />)
 const refusal = withFollowUp((props) => <LoanRefusalDialog {...props} />)
 const appointment = () => recordDay({ field: 'deedAppointmentOn' }, t`Schedule`)
@@ -136,10 +138,22 @@ export const kinds: Record<DeadlineKind, (count: number) => Kind> = {
   draftDeed: () => ({ icon: ScrollText, title: t`Draft deed to notify`, action: recordDay(draftDeed()) }),
   deed: () => ({ icon: CalendarPlus, title: t`Deed to schedule`, action: appointment() }),
   deedAppointment: () => ({ icon: CalendarClock, title: t`Deed to sign`, action: recordStep('notaryDeed') }),
-  delivery: () => ({ icon: KeyRound, title: t`Keys to hand over`, action: recordStep('delivered') }),
-  fundCall: () => ({ icon: Receipt, title: t`Fund call unpaid` }),
-  handoverAppointment: () => ({ icon: CalendarClock, title: t`Handover appointment` }),
-  snags: () => ({ icon: Wrench, title: t`Snags to fix` }),
+  fundCall: () => ({
+    icon: Receipt,
+    title: t`Fund call unpaid`,
+    action: action(t`Record`, (props) => <FundCallDialog {...props} />),
+  }),
+  delivery: () => ({ icon: KeyRound, title: t`Keys to hand over`, action: action(t`Start`, handover) }),
+  handoverAppointment: () => ({
+    icon: CalendarClock,
+    title: t`Handover appointment`,
+    action: action(t`Start`, handover),
+  }),
+  snags: () => ({
+    icon: Wrench,
+    title: t`Snags to fix`,
+    action: action(t`Open`, (props) => <SnagsDialog {...props} />),
+  }),
   callBack: () => ({
     icon: Phone,
     title: t`Call back`,

@@ -7,6 +7,7 @@ import { useList } from '../../data/queries'
 import { Card } from '../../ui/card'
 import { CountToggle } from '../../ui/count-toggle'
 import { useTheme } from '../../ui/theme'
+import { KeptVisits } from '../handover/kept-visits'
 import { TaskList, tasksOf } from './task-list'
 
 type Period = 'late' | 'today' | 'week'
@@ -46,10 +47,13 @@ export function ToDo(scope: { owner: 'mine' | 'all'; projectId?: string }) {
     week: t`Nothing is due in the next seven days.`,
   }[period]
   return (
-    <Card {...frame()} action={wide && periods}>
-      {!wide && periods}
-      <TaskList withDeal list={lists[period]} empty={empty} />
-    </Card>
+    <>
+      <KeptVisits />
+      <Card {...frame()} action={wide && periods}>
+        {!wide && periods}
+        <TaskList withDeal list={lists[period]} empty={empty} />
+      </Card>
+    </>
   )
 }
 

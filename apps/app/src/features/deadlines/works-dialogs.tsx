@@ -29,7 +29,7 @@ export function HandoverDialog({ sale, onClose }: { sale: Sale; onClose: () => v
 
 export function SnagsDialog({ task: { targetId, lot }, onClose }: TaskDialogProps) {
   return (
-    <Dialog title={t`Lot ${lot}`} onClose={onClose}>
+    <Dialog title={[t`Snags`, lot].join(' · ')} onClose={onClose}>
       <SnagsOfSale saleId={targetId} />
     </Dialog>
   )

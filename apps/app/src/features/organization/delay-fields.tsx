@@ -38,7 +38,10 @@ export function DelayFields({ control }: { control: Control<FormValues<typeof ed
           {delay('loanApplication', afterSignature)}
           {delay('loanOffer', t`After the signature. Signed sales keep their date.`)}
         </Columns>
-        {french ? delay('withdrawalNotice', afterSignature) : delay('refund', t`After the cancellation.`)}
+        <Columns>
+          {french ? delay('withdrawalNotice', afterSignature) : delay('refund', t`After the cancellation.`)}
+          {delay('snags', t`After it is reported.`)}
+        </Columns>
       </Card>
       <Card title={t`Reminders`} gap={16}>
         <Columns>

@@ -36,7 +36,7 @@ function Overview({ sale }: { sale: Sale }) {
       </Stack>
       <Stack gap={gap} style={wide && { width: 400 }}>
         <MainDocuments sale={sale} />
-        <SectionMenu saleId={sale.id} />
+        <SectionMenu sale={sale} />
         <Card style={{ paddingVertical: 4 }}>
           <Item
             title={sale.userName}

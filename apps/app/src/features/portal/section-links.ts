@@ -2,7 +2,16 @@ import { StackActions, useNavigation, useRoute } from '@react-navigation/native'
 import { paths } from '../../data/paths'
 
 /** The pages under the portal's overview, in the order of its menu. */
-export const sectionNames = ['messages', 'documents', 'file', 'purchase'] as const
+export const sectionNames = [
+  'messages',
+  'payments',
+  'news',
+  'handover',
+  'snags',
+  'documents',
+  'file',
+  'purchase',
+] as const
 export type SectionName = (typeof sectionNames)[number]
 
 export const sectionPath = (saleId: string, section: SectionName) =>

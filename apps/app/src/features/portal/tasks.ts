@@ -109,17 +109,6 @@ function wordsOf({ kind, dueOn, amount }: Deadline, facts: Facts): Words {
       late: false,
       text: t`Bring your proof of identity. The notary tells you beforehand what to pay that day.`,
     },
-    fundCall: {
-      title: t`Pay ${sum} for the works`,
-      text: t`The letter is in your documents. Before any transfer, check the bank details with your contact by phone.`,
-      action: { label: t`Open my documents`, open: 'documents' },
-    },
-    handoverAppointment: {
-      title: t`Come and get your keys`,
-      when: day,
-      late: false,
-      text: t`Bring your proof of identity.`,
-    },
   }
   return words[kind]
 }

@@ -16,6 +16,7 @@ import { BuyerSigningDialog } from '../signing/buyer-signing-dialog'
 import { useSigning } from '../signing/use-signing'
 import { TaskRow } from './task-row'
 import { tasksOf } from './tasks'
+import { useWorksTasks } from './use-works-tasks'
 
 /** The most urgent task is opened out, and a tap opens another. */
 export function ToDo({ sale }: { sale: Sale }) {
@@ -59,10 +60,11 @@ function useTasks(sale: Sale) {
   const files = useRead(getBuyerFiles, { params })
   const signing = useSigning(sale.id)
   const appointmentTime = useRead(getFollowUp, { params }).data?.deedAppointmentTime
-  const failed = [deadlines, documents, files, signing].filter(({ failure }) => failure)
+  const works = useWorksTasks(sale)
+  const failed = [deadlines, documents, files, signing, ...works.reads].filter(({ failure }) => failure)
   // Until all of it is known, “Nothing to do” could be untrue.
   const tasks =
-    deadlines.items && documents.current && files.data && signing.loaded
+    deadlines.items && documents.current && files.data && signing.loaded && works.tasks
       ? tasksOf({
           sale,
           french,
@@ -71,7 +73,7 @@ function useTasks(sale: Sale) {
           documents: documents.current,
           files: files.data.buyers,
           signing: signing.open,
-        })
+        }).concat(works.tasks)
       : undefined
   return { tasks, failure: failed[0]?.failure ?? null, retry: () => failed.forEach(({ retry }) => retry?.()) }
 }

@@ -30,10 +30,14 @@ export function useSaleActions(sale: Sale) {
     label: t`Correct reservation`,
     href: paths.correctSale(sale.unitId, sale.id),
   }
-  const main = (sale.needsCorrection && correct) || advance
+  // It can begin offline.
+  const visit = can('advance') &&
+    nextStep === 'delivered' && { label: t`Start the handover`, href: paths.handover(sale.id), writes: false }
+  const main = (sale.needsCorrection && correct) || visit || advance
   const rare = [
     correct !== main && correct,
-    advance !== main && advance,
+    advance !== main &&
+      advance && { ...advance, ...(visit && { label: t`Record a handover done on paper` }) },
     can('sendBack') && { label: t`Send back for correction`, onPress: () => setOpen('sendBack') },
     can('change') && { label: t`Change the sale`, onPress: () => setOpen('change') },
     can('advance') &&

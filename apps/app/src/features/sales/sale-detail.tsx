@@ -14,8 +14,13 @@ import { makeStyles, useTheme } from '../../ui/theme'
 import { SaleToDo } from '../deadlines/to-do'
 import { SaleDocuments } from '../documents/sale-documents'
 import { FollowUpTab } from '../follow-up/follow-up-tab'
+import { HandoverCards } from '../handover/handover-cards'
+import { KeptVisits } from '../handover/kept-visits'
 import { Discussion } from '../messages/discussion'
+import { PaymentsTab } from '../payments/payments-tab'
 import { SigningNotice } from '../signing/signing-notice'
+import { SaleSnags } from '../snags/sale-snags'
+import { isDeeded } from './deeded'
 import { comingStepLabel, stepLabel } from './labels'
 import { PriceSummary } from './price-summary'
 import { SaleHistory } from './sale-history'
@@ -37,11 +42,14 @@ export function SaleDetail({
   const team = isTeam(useMe())
   const labels = {
     documents: t`Documents`,
+    payments: t`Payments`,
     'follow-up': t`Follow-up`,
     discussion: t`Discussion`,
     history: t`History`,
   }
-  const tabs = saleTabs.filter((each) => team || each !== 'follow-up')
+  const works = team && isDeeded(sale)
+  const offered: Partial<Record<SaleTab, boolean>> = { payments: works, 'follow-up': team }
+  const tabs = saleTabs.filter((each) => offered[each] ?? true)
   const tab = tabs.find((each) => each === asked) ?? 'documents'
   // On a phone, the tab that a notification leads to must be in view.
   const [tabsFirst] = useState(!wide && asked !== undefined)
@@ -50,6 +58,7 @@ export function SaleDetail({
   return (
     <>
       <SaleNotices sale={sale} />
+      <KeptVisits saleId={sale.id} />
       <SigningNotice sale={sale} />
       <Card>
         <ProgressTrack
@@ -67,13 +76,16 @@ export function SaleDetail({
               onChange={onTab}
             />
             {tab === 'documents' && <SaleDocuments sale={sale} />}
+            {tab === 'payments' && <PaymentsTab sale={sale} />}
             {tab === 'follow-up' && <FollowUpTab sale={sale} />}
             {tab === 'discussion' && <Discussion sale={sale} />}
             {tab === 'history' && <SaleHistory sale={sale} />}
           </Card>
           {tabsFirst && toDo}
+          {works && <SaleSnags sale={sale} />}
         </Stack>
         <Stack style={styles.side}>
+          {works && <HandoverCards sale={sale} />}
           <Card
             title={t`Price`}
             gap={0}
