@@ -16,6 +16,8 @@ const STAGES = [
 
 const group = (scope, name) => scope.getByRole('group', { name, exact: true })
 const radio = (scope, name) => scope.getByRole('radio', { name })
+const untilInstalled = (page) =>
+  page.waitForFunction(() => navigator.serviceWorker.controller, null, { timeout: 35_000 })
 
 /** A €300,000 home, with a €15,000 deposit received. */
 async function deed({ admin, addUnit }, client, project) {
@@ -127,7 +129,7 @@ test('three buyers go from the first stage to their keys, with every snag closed
   })
 
   await test.step('the visit goes on with no signal and through reloads, and is sent afterwards', async () => {
-    await page.waitForFunction(() => navigator.serviceWorker.controller)
+    await untilInstalled(page)
     await link(page, 'Start the handover').click()
     await radio(page, 'Paid today').click()
     await network.cut()
@@ -205,7 +207,7 @@ test('three buyers go from the first stage to their keys, with every snag closed
 async function visitUpToTheSignature(page, admin, { id }) {
   await signIn(page, admin)
   await page.goto(`/sales/${id}/handover`)
-  await page.waitForFunction(() => navigator.serviceWorker.controller)
+  await untilInstalled(page)
   await radio(page, 'Paid today').click()
   await tapAll(page, 'Next: keys and meters', 'Letterbox, one more', 'Next: snags', 'Hall')
   await field(page, 'What is wrong').fill('A scratch')
