@@ -9,7 +9,7 @@ import { Button } from '../ui/button'
 import { Screen } from '../ui/screen'
 
 export default function InboxScreen() {
-  const back = useMe().role === 'client' ? { label: t`Your new home`, href: paths.portal } : undefined
+  const back = useMe().role === 'client' ? { label: t`Your purchase`, href: paths.portal } : undefined
   const readAll = useWrite(readAllNotifications)
   const action = useUnreadCount() > 0 && (
     <Button

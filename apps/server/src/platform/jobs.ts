@@ -39,10 +39,13 @@ export async function openJobs(engine: Engine, jobs: Job[], monitor: Monitor) {
 
   async function startWorking(newWork: () => Work): Promise<void> {
     for (const job of jobs) {
-      await boss.work<object>(
+      let workerId = ''
+      workerId = await boss.work<object>(
         job.name,
-        { burstWhenBatchFull: true, localConcurrency: job.concurrency ?? 1 },
+        { localConcurrency: job.concurrency ?? 1 },
         async (batch) => {
+          // Jobs are taken one at a time, so that they fail alone. Unless woken, pg-boss would pause after each.
+          boss.notifyWorker(workerId)
           try {
             for (const { data } of batch) await job.run(newWork(), data)
           } catch (error) {

@@ -90,3 +90,16 @@ describe.skipIf(postgresUrl)('the embedded database', () => {
     await expect(open({ DATA_DIR })).rejects.toThrow('holds a database of PostgreSQL 17')
   })
 })
+
+// With the queue's pause between jobs, these would take longer than a test may run.
+test('a backlog of jobs is worked off without a pause', async () => {
+  const ran = []
+  const job = { name: 'backlog', run: async () => void ran.push(1) }
+  const runtime = await open(await freshEnvironment(), [job])
+  onTestFinished(() => runtime.close())
+  await transact(runtime.newWork(), async (tx) => {
+    for (let count = 0; count < 40; count++) await tx.jobs.enqueue(tx, job, {})
+  })
+  await runtime.startJobs()
+  await expect.poll(() => ran.length, { timeout: 55_000 }).toBe(40)
+})

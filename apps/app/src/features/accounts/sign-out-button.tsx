@@ -32,8 +32,8 @@ export function SignOutButton({ grow }: { grow?: boolean }) {
         <ConfirmDialog
           title={t`Sign out?`}
           text={plural(count, {
-            one: '# note or message has not been sent, and will be lost.',
-            other: '# notes or messages have not been sent, and will be lost.',
+            one: '# note, message or handover report has not been sent, and will be lost.',
+            other: '# notes, messages or handover reports have not been sent, and will be lost.',
           })}
           cancelLabel={t`Stay signed in`}
           confirm={{
