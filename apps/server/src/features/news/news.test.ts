@@ -29,3 +29,13 @@ test('moving the delivery takes a reason, stays in the log, and is told to the b
   ])
   expect((await admin.get('/outbox')).items[0].body).toContain('Intempéries')
 })
+
+test('an IBAN typed in a post stays out of its mail', async () => {
+  const { admin, staff, project } = await signedSale()
+  const text =
+    'Lot AB12 livré en 2028 avec cave. Payez plus de 12 mois sur FR76 3000 6000 0112 3456 7890 189 ou de89370400440532013000 merci'
+  await staff.post(`/projects/${project.id}/news`, { text })
+  expect((await admin.get('/outbox')).items[0].body).toContain(
+    'Lot AB12 livré en 2028 avec cave. Payez plus de 12 mois sur […] ou […] merci',
+  )
+})

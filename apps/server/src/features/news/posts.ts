@@ -1,5 +1,6 @@
 import { authorize, notFound, refuseField } from '@crm/domain/errors'
 import * as routes from '@crm/domain/news/contract'
+import { withoutIbans } from '@crm/domain/payments/without-ibans'
 import { sql } from 'kysely'
 import type { Reader, Tx } from '../../access/actor.ts'
 import { visiblePosts } from '../../access/buyer-scopes.ts'
@@ -57,7 +58,8 @@ async function publish(
   projectId: string,
   post: { text: string; fromQuarter?: string; toQuarter?: string },
 ): Promise<string> {
-  const { text, toQuarter } = post
+  const { toQuarter } = post
+  const text = withoutIbans(post.text)
   const id = newId()
   await tx.db
     .insertInto('posts')
