@@ -10,8 +10,14 @@ const CAPS: Record<WorksMilestone, number> = {
   handover: 100,
 }
 
-/** The most that may have been called at a stage. One between two milestones has the next one's cap, short of the keys. */
+/**
+ * The most that may have been called at a stage. One that is no milestone has the cap of the law's next one,
+ * short of the keys, whether or not the schedule lists it: leaving a milestone out lifts no cap.
+ */
 export function fundCallCap(stages: readonly { milestone: WorksMilestone | null }[], index: number): number {
-  const next = stages.slice(index).find(({ milestone }) => milestone)?.milestone ?? 'completion'
-  return stages[index]?.milestone ? CAPS[next] : Math.min(CAPS[next], CAPS.completion)
+  const own = stages[index]?.milestone
+  if (own) return CAPS[own]
+  const passed = stages.slice(0, index).findLast(({ milestone }) => milestone)?.milestone
+  if (!passed) return CAPS.foundations
+  return passed === 'foundations' ? CAPS.watertight : CAPS.completion
 }

@@ -62,7 +62,7 @@ export const setSchedule = defineRoute({
       .max(30),
   }),
   output: schedule,
-  errors: ['schedule_invalid', 'fund_call_over_legal_cap', 'interest_over_legal_cap'],
+  errors: ['schedule_invalid', 'fund_call_over_legal_cap', 'interest_over_legal_cap', 'text_not_printable'],
 })
 
 const place = z.object({ building: optional(text(40)) })

@@ -39,6 +39,9 @@ export function PaymentsTab({ sale }: { sale: Sale }) {
           text={t`Fund calls need a payment schedule, which is set in the project’s Works tab.`}
         />
       )}
+      {sale.deposit > 0 && statement.deposit === 0 && totals.paid < totals.price && (
+        <Notice tone="amber" text={t`The deposit counts here once it is marked received, in Follow-up.`} />
+      )}
       <StatementEntries statement={statement} />
       {recording && <PaymentDialog saleId={sale.id} due={totals.due} onClose={() => setRecording(false)} />}
     </Stack>

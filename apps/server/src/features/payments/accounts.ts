@@ -19,7 +19,7 @@ export const callAsJson = sql`json_build_object(
 export const accountOfSale = sql<SaleAccount>`json_build_object(
   'price', sales.price - sales.discount,
   'deposit', case when deposit_received_on is null or deposit_refunded_on is not null then 0 else deposit end,
-  'escrowed', escrowed,
+  'escrowed', case when step = 'delivered' then escrowed else 0 end,
   'deliveredOn', case when step = 'delivered' then step_on end,
   'calls', array(select ${callAsJson} from fund_calls where sale_id = sales.id and not voided order by number),
   'payments', array(

@@ -46,8 +46,9 @@ async function writeLetter(context: Context, id: string): Promise<void> {
   const facts = await factsOfSale(context, await getSaleRecord(context, saleId))
   const language = languageOfBuyers(facts)
   const { calls } = await getStatement(context, saleId)
-  const due = sum(calls.filter(({ number }) => number <= call.number).map((each) => each.due))
-  const produced = await produceDocument(context, facts, callLetter(language, { ...call, due }))
+  const due = calls.find((each) => each.id === id)?.due ?? 0
+  const arrears = sum(calls.filter(({ number }) => number < call.number).map((each) => each.due))
+  const produced = await produceDocument(context, facts, callLetter(language, { ...call, due, arrears }))
 
   await transact(context, async (tx) => {
     if (!(await pendingCall(tx, id).forNoKeyUpdate('fundCalls').executeTakeFirst())) return

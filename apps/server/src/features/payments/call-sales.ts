@@ -154,6 +154,8 @@ function wasPaidBeforeImport(
 
 /** A deed is called for the stages already reached, and one that is undone has its calls voided. */
 export async function followStep(tx: Tx, { id: saleId, projectId, step }: SaleRecord): Promise<void> {
+  // Only the keys call without a stage being reached, so this undoes a handover's call.
+  if (step === 'notaryDeed') await voidCalls(tx, { saleId, reachId: null })
   if (DEEDED.some((deeded) => deeded === step)) return callSales(tx, projectId, { saleId })
   await voidCalls(tx, { saleId })
   await tx.db.deleteFrom('saleStages').where('saleId', '=', saleId).execute()

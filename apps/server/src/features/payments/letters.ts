@@ -30,10 +30,9 @@ The works reached this stage on {{ letter.reachedOn }}: {{ letter.stage }}.{% if
 | --- | ---: |
 | This call | {{ letter.amount }} |
 {% if letter.credit %}| Deposit and payments set against it | – {{ letter.credit }} |
-{% elsif letter.arrears %}| Still due on earlier calls | {{ letter.arrears }} |
 {% endif %}| **To pay {% if letter.dueOn %}by {{ letter.dueOn }}{% else %}with the keys{% endif %}** | {{ letter.due }} |
 
-Please pay by bank transfer, with the reference {{ unit.lot }}-{{ letter.number }}. If you have a loan, pass this letter on to your bank.{% if letter.arrears %} Earlier calls keep their own due dates.{% endif %}{% if letter.interest %} A late payment bears interest of {{ letter.interest }} a month.{% endif %}
+Please pay by bank transfer, with the reference {{ unit.lot }}-{{ letter.number }}. If you have a loan, pass this letter on to your bank.{% if letter.arrears %} This does not include {{ letter.arrears }} still due on earlier calls, which keep their own due dates.{% endif %}{% if letter.interest %} A late payment bears interest of {{ letter.interest }} a month.{% endif %}
 
 **The bank details are shown only in your own space, once you have signed in.** We never send them by e-mail or in a letter: if you receive any, call us before you pay.
 
@@ -56,10 +55,9 @@ Le {{ letter.reachedOn }}, les travaux ont atteint ce stade : {{ letter.stage }}
 | --- | ---: |
 | Présent appel | {{ letter.amount }} |
 {% if letter.credit %}| Dépôt de garantie et versements imputés | – {{ letter.credit }} |
-{% elsif letter.arrears %}| Reste dû sur les appels précédents | {{ letter.arrears }} |
 {% endif %}| **À régler {% if letter.dueOn %}au plus tard le {{ letter.dueOn }}{% else %}à la remise des clés{% endif %}** | {{ letter.due }} |
 
-Merci de régler par virement, avec la référence {{ unit.lot }}-{{ letter.number }}. Si vous avez un prêt, transmettez cette lettre à votre banque.{% if letter.arrears %} Les appels précédents conservent leur échéance.{% endif %}{% if letter.interest %} Tout retard porte intérêt à {{ letter.interest }} par mois.{% endif %}
+Merci de régler par virement, avec la référence {{ unit.lot }}-{{ letter.number }}. Si vous avez un prêt, transmettez cette lettre à votre banque.{% if letter.arrears %} Ce montant ne comprend pas {{ letter.arrears }} restant dus sur les appels précédents, qui conservent leur échéance.{% endif %}{% if letter.interest %} Tout retard porte intérêt à {{ letter.interest }} par mois.{% endif %}
 
 **Les coordonnées bancaires figurent uniquement dans votre espace, après connexion.** Nous ne les envoyons jamais par e-mail ni par courrier : si vous en recevez, appelez-nous avant de payer.
 
@@ -71,11 +69,16 @@ Veuillez agréer, Madame, Monsieur, nos salutations distinguées.
 }
 
 type Call = Row<'fundCalls'> &
-  Pick<Row<'reaches'>, 'reachedOn' | 'certificateId'> & { due: number; lateInterestPercent: number | null }
+  Pick<Row<'reaches'>, 'reachedOn' | 'certificateId'> & {
+    due: number
+    arrears: number
+    lateInterestPercent: number | null
+  }
 
+/** A letter asks for its own call alone, so a bank that pays every letter pays nothing twice. */
 export function callLetter(language: Language, call: Call): Source {
   const { money, longDay, percent } = formats[language]
-  const { number, amount, due } = call
+  const { number, amount, due, arrears } = call
   const name = `${CALL[language].name} ${number}`
   const letter = {
     name,
@@ -86,7 +89,7 @@ export function callLetter(language: Language, call: Call): Source {
     percent: percent(call.cumulativePercent),
     amount: money(amount),
     credit: due < amount && money(amount - due),
-    arrears: due > amount && money(due - amount),
+    arrears: arrears > 0 && money(arrears),
     due: money(due),
     dueOn: call.dueOn && longDay(call.dueOn),
     interest: call.lateInterestPercent && percent(call.lateInterestPercent),

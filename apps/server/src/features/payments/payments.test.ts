@@ -22,10 +22,12 @@ test.each([
     { code: 'fund_call_over_legal_cap', maxPercent: 35, article: 'R261-14' },
   ],
   [
-    [stage(40), stage(70, 'watertight'), stage(95, 'completion'), stage(98), stage(100, 'handover')],
+    [stage(30), stage(70, 'watertight'), stage(95, 'completion'), stage(98), stage(100, 'handover')],
     { stage: '98', maxPercent: 95 },
   ],
-  [[stage(100)], { maxPercent: 95 }],
+  [[stage(95), stage(100, 'handover')], { stage: '95', maxPercent: 35 }],
+  [[stage(60), stage(70, 'watertight'), stage(100, 'handover')], { stage: '60', maxPercent: 35 }],
+  [[stage(35, 'foundations'), stage(90), stage(100, 'handover')], { stage: '90', maxPercent: 70 }],
   [[stage(30), stage(30), stage(100, 'handover')], { reason: 'notRising' }],
   [[stage(30, 'watertight'), stage(35, 'foundations')], { reason: 'milestoneOrder' }],
   [[stage(35, 'foundations')], { reason: 'incomplete' }],
@@ -89,6 +91,16 @@ test('a later deed is called for the stages reached, and each sale keeps the sch
   expect(await amountsOf(early)).toEqual([116_666_66, 116_666_67, 100_000_00])
   await moveSale(admin, late, 'signed')
   expect(await amountsOf(late)).toEqual([])
+})
+
+test('two letters sent together ask for nothing twice', async () => {
+  const { deed, reach } = await buildingSite()
+  for (const index of [0, 1]) await reach(index)
+  const { id, buyer } = await deed()
+  await writeLetters()
+  const { items } = await buyer.get(`/sales/${id}/fund-calls`)
+  const [text] = await pagesOf(await buyer.get(`/documents/${items[1].documentId}/file`))
+  expect(text).toMatch(/21 janvier 2027 105 000 €.*ne comprend pas 90 000 €/)
 })
 
 test('a stage marked by mistake is withdrawn, last first, and its calls stay as void', async () => {

@@ -1,5 +1,5 @@
 import { notFound, refuse } from '@crm/domain/errors'
-import { FUND_CALL_ARTICLE, MAX_LATE_INTEREST } from '@crm/domain/french-law/fund-calls'
+import { FUND_CALL_ARTICLE, fundCallCap, MAX_LATE_INTEREST } from '@crm/domain/french-law/fund-calls'
 import { scheduleProblem, type StageTerms } from '@crm/domain/payments/schedule'
 import type * as routes from '@crm/domain/payments/schedule-contract'
 import type { Body } from '@crm/domain/route'
@@ -46,14 +46,18 @@ export async function setSchedule(
   if (problem) refuse(problem)
   if (actor.org.legalRules === 'france' && (terms.lateInterestPercent ?? 0) > MAX_LATE_INTEREST)
     refuse({ code: 'interest_over_legal_cap', maxPercent: MAX_LATE_INTEREST, article: FUND_CALL_ARTICLE })
+  await checkNamesArePrintable(stages)
 
+  const deededShares = await highestDeededShares(tx, projectId)
   const unmatched = new Set(before.stages)
   await db.updateTable('stages').set({ current: false }).where('projectId', '=', projectId).execute()
-  for (const { id, ...stage } of stages) {
-    // A stage keeps its milestone for ever, or sales that have it could be called before its works are done.
+  for (const [index, { id, ...stage }] of stages.entries()) {
+    const cap = actor.org.legalRules === 'france' ? fundCallCap(stages, index) : 100
+    // A stage keeps its milestone and its cap, or sales that have it could be called before its works are done.
     const known = [...unmatched].find(
       (old) =>
         old.milestone === stage.milestone &&
+        (old.milestone !== null || (deededShares.get(old.id) ?? 0) <= cap) &&
         (old.milestone ?? (id ? old.id === id : old.name === stage.name)),
     )
     if (known) unmatched.delete(known)
@@ -76,6 +80,23 @@ export async function setSchedule(
   )
   await callSales(tx, projectId)
   return projectId
+}
+
+/** Sales keep these names, so one that cannot be printed would hold up their letters and statements for good. */
+async function checkNamesArePrintable(stages: StageTerms[]): Promise<void> {
+  const { unprintableIn } = await import('../../platform/pdf/fonts.ts')
+  const characters = unprintableIn(stages.map(({ name }) => name).join(''))
+  if (characters.length > 0) refuse({ code: 'text_not_printable', characters })
+}
+
+async function highestDeededShares(reader: Reader, projectId: string): Promise<Map<string, number>> {
+  const shares = await visibleStages(reader)
+    .innerJoin('saleStages', 'saleStages.stageId', 'stages.id')
+    .select(({ fn }) => ['stages.id', fn.max('saleStages.cumulativePercent').as('share')])
+    .where('projectId', '=', projectId)
+    .groupBy('stages.id')
+    .execute()
+  return new Map(shares.map(({ id, share }) => [id, share]))
 }
 
 export async function getReach(reader: Reader, id: string): Promise<routes.Reach> {

@@ -6,7 +6,10 @@ import { tellBuyers } from '../inbox/notify-readers.ts'
 import { isReversed, reversePayment } from './payments.ts'
 
 /** The calls stay on the statement, marked void, and whoever had the letter is told. */
-export async function voidCalls(tx: Tx, of: { saleId: string } | { reachId: string }): Promise<void> {
+export async function voidCalls(
+  tx: Tx,
+  of: { saleId: string; reachId?: null } | { reachId: string },
+): Promise<void> {
   const calls = await tx.db
     .updateTable('fundCalls')
     .set({ voided: true, letterPending: false })
