@@ -68,6 +68,7 @@ export const errorStatus = {
   discount_needs_approval: 422,
   deposit_over_net_price: 422,
   deposit_over_legal_cap: 422,
+  deposit_already_received: 422,
   loan_over_net_price: 422,
   contract_already_signed: 422,
   step_not_allowed: 422,

@@ -155,6 +155,8 @@ export function problemText(problem: Problem): string {
       return t`The discount cannot be more than the price (${max}).`
     case 'discount_needs_approval':
       return t`A discount above 10% (${max}) needs admin approval.`
+    case 'deposit_already_received':
+      return t`This deposit was received. Erase that date in Follow-up first, and record it again once the difference is settled.`
     case 'deposit_over_net_price':
       return t`The deposit cannot be more than the net price (${max}).`
     case 'deposit_over_legal_cap': {

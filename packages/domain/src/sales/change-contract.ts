@@ -22,6 +22,8 @@ const errors = [
   'discount_needs_approval',
   'loan_over_net_price',
   'deposit_over_net_price',
+  'deposit_over_legal_cap',
+  'deposit_already_received',
 ] as const
 
 export const previewSaleChange = defineRoute({

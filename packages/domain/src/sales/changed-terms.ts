@@ -3,7 +3,7 @@ import { refuse } from '../errors.ts'
 import { addVat, splitVat, sum } from '../money.ts'
 import { DEFAULT_VAT_RATE } from '../stock/units.ts'
 import type { Financing } from './steps.ts'
-import { type Terms, termsProblems } from './terms.ts'
+import { type Circumstances, depositProblem, type Terms, termsProblems } from './terms.ts'
 
 type Priced = { price: number; vatRate: number }
 type SaleTerms = Terms & { financing: Financing }
@@ -43,11 +43,22 @@ export function changedTerms(
     loanAmount: financing === 'loan' ? loanAmount : null,
     plannedDeedOn: change.plannedDeedOn ?? sale.plannedDeedOn,
   }
-  // The deposit's legal cap is checked when a contract or an amendment is produced.
+  // A legal cap that falls beneath the deposit is checked when a contract or an amendment is produced.
   const [problem] = termsProblems(terms, {
     legalRules: 'none',
     today: terms.plannedDeedOn === sale.plannedDeedOn ? sale.plannedDeedOn : around.today,
     discountApproved: around.isAdmin || (discount <= keptDiscount && price >= keptPrice),
   })
   return problem ? refuse(problem) : terms
+}
+
+/** Refunds and statements count a received deposit at its amount, so that amount must be the money in hand. */
+export function checkChangedDeposit(
+  sale: { deposit: number; depositReceivedOn: Day | null; signedOn: Day | null },
+  terms: Terms,
+  { legalRules, today }: Pick<Circumstances, 'legalRules' | 'today'>,
+): void {
+  const problem = terms.deposit > sale.deposit && depositProblem(terms, legalRules, sale.signedOn ?? today)
+  if (problem) refuse(problem)
+  if (terms.deposit !== sale.deposit && sale.depositReceivedOn) refuse({ code: 'deposit_already_received' })
 }

@@ -103,7 +103,7 @@ export const countersign = defineRoute({
     'Sign for the seller once every buyer has. It seals the PDF with its evidence, and a contract’s sale becomes signed',
   access: ADMINS,
   output: signing,
-  errors: ['signing_closed', 'text_not_printable'],
+  errors: ['signing_closed', 'contract_out_of_date', 'text_not_printable'],
 })
 
 export const uploadSignedCopy = defineRoute({

@@ -44,12 +44,12 @@ export function ChangeDialog({
       >
         <PriceSummary lines={lines} price={price} discount={discount} />
       </Card>
-      <DepositWarning {...change} />
+      {!form.failure && <DepositWarning {...change} />}
     </FormDialog>
   )
 }
 
-/** The change is accepted with such a deposit, but no contract or amendment would be. */
+/** A change that lowers the cap beneath the deposit is accepted, but no contract or amendment would be. */
 function DepositWarning({ sale, after: { price, discount }, values }: SaleChange) {
   const { legalRules } = useMe().organization
   const plannedDeedOn = day.safeParse(values.plannedDeedOn).data ?? sale.plannedDeedOn

@@ -54,8 +54,10 @@ test('each buyer has their own notice, proof and last day, and one withdrawal en
   expect([first.endsOn, second.endsOn]).toEqual(['2028-12-26', '2028-12-27'])
   const { proofId } = await staff.post(`/withdrawal-notices/${first.id}/proof`, file('ar.png', png()))
   expect(await staff.get(`/documents/${proofId}/file`)).toEqual(Buffer.from(png()))
-  const corrected = await staff.post(`${path}/withdrawal-notices`, noticeTo(contact, '2028-12-14'))
+  const corrected = await staff.post(`${path}/withdrawal-notices`, noticeTo(contact, '2028-12-15'))
   expect(corrected.proofId).toBe(proofId)
+  const beforeSignature = staff.post(`${path}/withdrawal-notices`, noticeTo(contact, '2028-12-14'))
+  await expect(beforeSignature).rejects.toThrow('date_too_early')
 
   await record({ depositReceivedOn: '2028-12-15' })
   clock.advance({ days: 15 })
@@ -159,7 +161,7 @@ test('a notice is out of date only when a value that it printed has changed', as
 })
 
 test('the notary’s zip holds a summary and every current paper, under safe names', async () => {
-  const { admin, staff, buyer, unit, path } = await signedSale()
+  const { admin, staff, buyer, unit, path } = await signedSale({}, { discount: 5000_00 })
   await admin.post(`/units/${unit.id}/plan`, file('plan.png', png()))
   const request = await staff.post(`${path}/requests`, { name: '../Identité', dueOn: '2027-02-01' })
   await buyer.post(`/documents/${request.id}/file`, file('IMG_1.png', png(7)))
@@ -172,6 +174,6 @@ test('the notary’s zip holds a summary and every current paper, under safe nam
   ])
   expect(Buffer.from(files['Documents/02 ..-Identité.png'])).toEqual(Buffer.from(png(7)))
   expect((await pagesOf(files['Synthèse.pdf']))[0]).toMatch(
-    /Marc Lefèvre.*Strasbourg.*Contrat signé 6 janvier 2027/,
+    /Marc Lefèvre.*Strasbourg.*Remise 5\s000.*Montant du prêt 200\s000.*Contrat signé 6 janvier 2027/,
   )
 })

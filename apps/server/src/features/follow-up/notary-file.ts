@@ -32,6 +32,10 @@ export async function notaryFile(context: Context, saleId: string): Promise<Down
     .innerJoin('files', 'files.id', 'documents.fileId')
     .select(['files.id', 'files.orgId', 'files.name', 'documents.name as title'])
     .where(({ and }) => and({ saleId, superseded: false }))
+    // The papers of a buyer who has left are not the notary's business.
+    .where((eb) =>
+      eb.or([eb('documents.contactId', 'is', null), isAnyOf('documents.contactId', sale.buyerContactIds)]),
+    )
     .orderBy('documents.id')
     .execute()
   const plans = await visibleUnits(context)

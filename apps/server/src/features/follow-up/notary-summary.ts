@@ -7,10 +7,12 @@ import type { SaleRecord } from '../sales/sale-record.ts'
 const LABELS = {
   en: {
     headings: ['Buyers', 'Lots', 'Terms and dates'],
+    discount: 'Discount',
     netPrice: 'Price with VAT',
     vat: 'Of which VAT',
     deposit: 'Deposit',
     financing: 'Financing',
+    loanAmount: 'Loan amount',
     signedOn: 'Contract signed',
     amendedOn: 'Last amendment signed',
     depositReceivedOn: 'Deposit received',
@@ -24,10 +26,12 @@ const LABELS = {
   },
   fr: {
     headings: ['Acquéreurs', 'Lots', 'Conditions et dates'],
+    discount: 'Remise',
     netPrice: 'Prix TTC',
     vat: 'Dont TVA',
     deposit: 'Dépôt de garantie',
     financing: 'Financement',
+    loanAmount: 'Montant du prêt',
     signedOn: 'Contrat signé',
     amendedOn: 'Dernier avenant signé',
     depositReceivedOn: 'Dépôt reçu',
@@ -41,6 +45,7 @@ const LABELS = {
   },
 }
 
+const TERMS = ['discount', 'netPrice', 'vat', 'deposit', 'financing', 'loanAmount'] as const
 const DAYS = [
   'signedOn',
   'amendedOn',
@@ -73,6 +78,7 @@ export function summaryOf(
   { withdrawals }: FollowUp,
 ): Source {
   const [labels, { longDay }] = [LABELS[language], formats[language]]
+  const terms = TERMS.filter((field) => (field !== 'discount' && field !== 'loanAmount') || sale[field])
   const days = [
     ...DAYS.map((field) => ({ label: labels[field], day: sale[field] })),
     ...withdrawals.map((buyer) => ({
@@ -96,7 +102,7 @@ export function summaryOf(
 
 | ${labels.headings[2]} | |
 | --- | ---: |
-${(['netPrice', 'vat', 'deposit', 'financing'] as const).map((field) => `| ${labels[field]} | {{ sale.${field} }} |`).join('\n')}
+${terms.map((field) => `| ${labels[field]} | {{ sale.${field} }} |`).join('\n')}
 {% for row in letter.days -%}
 | {{ row.label }} | {{ row.day }} |
 {% endfor %}`

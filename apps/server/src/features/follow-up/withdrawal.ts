@@ -29,6 +29,9 @@ export async function recordNotice(
   const { sale } = await lockSale(tx, saleId)
   buyerWhoMayWithdraw(tx, sale, contactId)
   if (presentedOn > today(tx)) refuseField('presentedOn', 'date_in_future')
+  // Only the notice of what was signed starts the period, so an earlier day would end it too soon.
+  if (presentedOn < (sale.amendedOn ?? sale.signedOn ?? sale.stepOn))
+    refuseField('presentedOn', 'date_too_early')
 
   const { project, buyers } = addressedTo(await factsOfSale(tx, sale), contactId)
   const endsOn = withdrawalEndsOn(

@@ -3,7 +3,7 @@ import { loanConditionFrom } from '@crm/domain/follow-up/check-records'
 import { sum } from '@crm/domain/money'
 import type { Body } from '@crm/domain/route'
 import type * as routes from '@crm/domain/sales/change-contract'
-import { atVatRate, changedTerms } from '@crm/domain/sales/changed-terms'
+import { atVatRate, changedTerms, checkChangedDeposit } from '@crm/domain/sales/changed-terms'
 import { actionsOnSale } from '@crm/domain/sales/policy'
 import { type Reader, today, type Tx } from '../../access/actor.ts'
 import { visibleUnits } from '../../access/scopes.ts'
@@ -63,7 +63,7 @@ export async function changeSale(tx: Tx, id: string, change: Change): Promise<st
     tx,
     newcomers.map((buyer) => buyer.id),
   )
-  if (newcomers.length > 0 || terms.financing !== sale.financing)
+  if (newcomers.length + leavers.length > 0 || terms.financing !== sale.financing)
     await requestPapers(tx, { ...sale, ...terms }, buyers)
   const lotsOf = (units: { lot: string }[]) => units.map(({ lot }) => lot).sort()
   await audit(
@@ -84,7 +84,7 @@ export async function previewSaleChange(reader: Reader, id: string, change: Chan
 async function planChange(reader: Reader, sale: SaleRecord, change: Change) {
   if (!actionsOnSale(reader.actor, sale).includes('change')) refuse({ code: 'step_not_allowed' })
   checkVersion(sale, change.version)
-  const { vatRate, buyerContactIds = sale.buyerContactIds } = change
+  const { vatRate = await grantedVatRate(reader, sale), buyerContactIds = sale.buyerContactIds } = change
   const lots = (await lotsAfter(reader, sale, change)).map((lot) => ({ ...lot, ...atVatRate(lot, vatRate) }))
   if (lots.some(({ option }) => option?.contactId && !buyerContactIds.includes(option.contactId)))
     refuse({ code: 'option_contact_not_buyer' })
@@ -93,9 +93,21 @@ async function planChange(reader: Reader, sale: SaleRecord, change: Change) {
     { ...change, price: sum(lots.map((lot) => lot.price)) },
     { today: today(reader), isAdmin: reader.actor.role === 'admin' },
   )
+  checkChangedDeposit(sale, terms, { legalRules: reader.actor.org.legalRules, today: today(reader) })
   if (change.expectedPrice !== undefined && change.expectedPrice !== terms.price)
     refuse({ code: 'sale_changed' })
   return { lots, terms, buyers: await loadBuyers(reader, buyerContactIds, sale) }
+}
+
+/** A rate that the buyers were given in place of their unit's own applies to the lots that they take later. */
+async function grantedVatRate({ db }: Reader, { unitId, lines }: SaleRecord): Promise<number | undefined> {
+  const listed = await db
+    .selectFrom('units')
+    .select('vatRate')
+    .where('id', '=', unitId)
+    .executeTakeFirstOrThrow()
+  const [rate, ...others] = new Set(lines.map((line) => line.vatRate))
+  return others.length === 0 && rate !== listed.vatRate ? rate : undefined
 }
 
 /** In a swap, the annexes that were chosen follow the buyers, and those attached to the old home stay with it. */

@@ -1,3 +1,4 @@
+import { unzipSync } from 'fflate'
 import { expect, test } from 'vitest'
 import { file } from '../../../test/client.ts'
 import { acceptInvitation, addContact } from '../../../test/organization.ts'
@@ -77,4 +78,46 @@ test('a replaced buyer loses the sale, and their successor sees none of their pa
   expect(
     (await (await acceptInvitation(changed.buyers[0].invitationCode)).get(`${path}/documents`)).items,
   ).toEqual([])
+})
+
+test('a deposit cannot be raised over its cap, nor rewritten once it is in hand', async () => {
+  const { staff, path, record } = await signedSale()
+  const change = (deposit) => staff.post(`${path}/changes`, { deposit })
+  await expect(change(15_000_01)).rejects.toThrow('deposit_over_legal_cap')
+  await record({ depositReceivedOn: '2027-01-06' })
+  for (const deposit of [0, 15_000_00])
+    await expect(change(deposit)).rejects.toThrow('deposit_already_received')
+  await record({ depositReceivedOn: null })
+  expect((await change(15_000_00)).deposit).toBe(15_000_00)
+})
+
+test('a reduced VAT rate follows the buyers to another home and to a parking', async () => {
+  const { staff, project, path, addUnit, addParking } = await signedSale()
+  const [home, parking] = [
+    await addUnit(project, { price: 216_000_00 }),
+    await addParking({ price: 12_000_00 }),
+  ]
+  await staff.post(`${path}/changes`, { vatRate: 5.5 })
+  await staff.post(`${path}/changes`, { unitId: home.id })
+  expect((await staff.post(`${path}/changes`, { annexUnitIds: [parking.id] })).lines).toMatchObject([
+    { price: 189_900_00, vatRate: 5.5 },
+    { price: 10_550_00, vatRate: 5.5 },
+  ])
+})
+
+test('when a buyer leaves, the other still owes their papers, and the notary gets none of the leaver’s', async () => {
+  const { admin, staff, buyer, project, spouse, path } = await signedSale()
+  await admin.patch(`/projects/${project.id}`, { papers: [{ name: 'Passport', of: 'eachBuyer' }] })
+  await staff.post(`${path}/changes`, { financing: 'cash' })
+  const requested = async () =>
+    (await staff.get(`${path}/documents`)).items.filter(({ status }) => status === 'requested')
+  const hers = (await requested()).find(({ name }) => name.includes('Hélène'))
+  await buyer.post(`/documents/${hers.id}/file`, file('id.png', png()))
+
+  await staff.post(`${path}/changes`, { buyerContactIds: [spouse.id] })
+  expect(await requested()).toMatchObject([{ name: 'Passport · Marc Lefèvre' }])
+  expect(Object.keys(unzipSync(await staff.get(`${path}/notary-file`)))).toEqual([
+    'Synthèse.pdf',
+    'Documents/01 Contrat de réservation.pdf',
+  ])
 })

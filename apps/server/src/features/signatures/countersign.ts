@@ -6,9 +6,11 @@ import { type StoredFile, storeFile } from '../../platform/files.ts'
 import { inPdfWorker, renderPdf } from '../../platform/pdf/render-pdf.ts'
 import { loadSecret } from '../../platform/secrets.ts'
 import { addSignedCopy, recordFileOfSale } from '../documents/add-document.ts'
+import { keyChanges } from '../documents/drift.ts'
 import { reopenWithdrawal } from '../follow-up/withdrawal.ts'
 import { tellReaders } from '../inbox/notify-readers.ts'
 import { changeStep } from '../sales/change-step.ts'
+import { factsOfSale } from '../sales/facts.ts'
 import { evidenceOf, evidenceWords } from './evidence.ts'
 import { lockOpenSigning, lockUnsigned, readOpenSigning } from './locks.ts'
 import { signersOf } from './queries.ts'
@@ -54,6 +56,9 @@ export async function prepareSealedCopy(
 
 export async function countersign(tx: Tx, id: string, sealed: StoredFile): Promise<string> {
   const { documentId } = await lockOpenSigning(tx, id)
+  const { sale, document } = await lockUnsigned(tx, documentId)
+  // After a swap, the seller would be promising a unit that is on sale again.
+  if (keyChanges(document, await factsOfSale(tx, sale)).length > 0) refuse({ code: 'contract_out_of_date' })
   await tx.db.updateTable('signings').set({ status: 'completed' }).where('id', '=', id).execute()
   await recordSignedCopy(tx, documentId, sealed, today(tx))
   return id

@@ -214,3 +214,10 @@ test('a signing that paper overtook does not send the next amendment by itself',
   await admin.post(`/documents/${(await send()).documentId}/signed-copy?on=${stepOn}`, scan)
   expect(await amend(2000_00)).toBe('void')
 })
+
+test('the seller cannot countersign for a unit that the buyers have since left', async () => {
+  const { admin, project, path, signing, addUnit, complete } = await outForSigning()
+  await admin.post(`${path}/changes`, { unitId: (await addUnit(project)).id })
+  await expect(complete(signing)).rejects.toThrow('contract_out_of_date')
+  expect((await admin.get(path)).step).toBe('approved')
+})
