@@ -36,6 +36,7 @@ test.skipIf(postgresUrl)(
     expect((await admin.get('/contacts?q=paul guerin')).items).toMatchObject([{ phone: null }])
     const [purchase] = (await buyer.get('/sales')).items
     expect((await buyer.get(`/sales/${purchase.id}/documents`)).items).toMatchObject([
+      { purpose: 'amendment' },
       { status: 'requested' },
       { status: 'received', accepted: false },
       { accepted: true },
