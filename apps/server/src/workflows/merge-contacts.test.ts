@@ -76,3 +76,22 @@ test('every table that refers to a contact follows a merge, but for those that e
     new Set([...HISTORY_OF_A_CONTACT.map(snakeCase), 'invitations', 'distinct_contacts']),
   )
 })
+
+test('a merge keeps the better place in a queue, the sooner call-back and both wishes', async () => {
+  const { admin, staff, unit, contact, addPartner } = await newSalesOffice()
+  const [kept, gone, rival] = [await addContact(staff), await addContact(staff), await addPartner()]
+  await admin.post('/options', optionOn(unit, contact))
+  const queue = (user, { id }) => user.post(`/units/${unit.id}/waiting-list`, { contactId: id })
+  await queue(staff, gone)
+  await queue(rival, rival.contact)
+  await queue(staff, kept)
+  await staff.patch(`/contacts/${gone.id}/prospect`, { types: ['T2'], callBackOn: '2027-01-08' })
+  await staff.patch(`/contacts/${kept.id}/prospect`, { types: ['T3'], callBackOn: '2027-03-01' })
+
+  await merge(staff, kept, gone)
+  expect((await staff.get('/waiting-list')).items).toMatchObject([{ contactId: kept.id, rank: 1 }])
+  expect(await staff.get(`/contacts/${kept.id}/prospect`)).toMatchObject({
+    types: ['T2', 'T3'],
+    callBackOn: '2027-01-08',
+  })
+})

@@ -81,6 +81,7 @@ async function mergeContacts(tx: Tx, keptId: string, goneId: string): Promise<st
   for (const buyer of [kept, gone])
     if (buyer.isBuyer && buyer.email !== after.email) await leaveBuyerEmail(tx, buyer, after.email)
 
+  await keepTheBestOfBoth(tx, keptId, goneId)
   for (const [table, key] of ONE_ROW_FOR_EACH) {
     await sql`delete from ${sql.table(table)} where contact_id = ${goneId}
       and ${sql.ref(key)} in (select ${sql.ref(key)} from ${sql.table(table)} where contact_id = ${keptId})`.execute(
@@ -102,6 +103,21 @@ async function mergeContacts(tx: Tx, keptId: string, goneId: string): Promise<st
   await addNotes(tx, [{ contactId: keptId, text: whatWasLeft(gone, after, tx.actor.org.language) }])
   await audit(tx, 'contactsMerged', keptId)
   return keptId
+}
+
+/** The better place in a queue, the sooner call-back, and every wished type and detail that a buyer entered. */
+async function keepTheBestOfBoth({ db }: Tx, keptId: string, goneId: string): Promise<void> {
+  const pair = sql`kept.contact_id = ${keptId} and gone.contact_id = ${goneId}`
+  const statements = [
+    sql`delete from waiting_entries as kept using waiting_entries as gone
+      where ${pair} and gone.unit_id = kept.unit_id and gone.position < kept.position`,
+    sql`delete from call_backs as kept using call_backs as gone
+      where ${pair} and gone.user_id = kept.user_id and gone.due_on < kept.due_on`,
+    sql`update prospects as kept set types = array(select distinct unnest(kept.types || gone.types) order by 1)
+      from prospects as gone where ${pair}`,
+    sql`update buyer_details as kept set details = gone.details || kept.details from buyer_details as gone where ${pair}`,
+  ]
+  for (const statement of statements) await statement.execute(db)
 }
 
 async function refuseIfBothAreNeeded(tx: Tx, ids: string[]): Promise<void> {
