@@ -1,4 +1,5 @@
 import { newContact } from '@crm/domain/contacts/contract'
+import { formatPhone } from '@crm/domain/contacts/phone'
 import { notFound } from '@crm/domain/errors'
 import * as routes from '@crm/domain/integrations/website-contract'
 import type { Body } from '@crm/domain/route'
@@ -18,6 +19,7 @@ import {
 import { Directory } from '../features/imports/directory.ts'
 import { notify } from '../features/inbox/notify.ts'
 import { editProspect, getProspect } from '../features/prospects/prospect.ts'
+import type { Identity } from '../features/registrations/claims.ts'
 import { isAllotted } from '../features/stock/allotment.ts'
 import { filteredUnits, unitOrder } from '../features/stock/find-units.ts'
 import { contextOf } from '../http/authenticate.ts'
@@ -67,10 +69,12 @@ async function receiveLead(tx: Tx, lead: Body<typeof routes.postLead> & { source
   await takeTurn(tx.db, `leads ${orgId}`)
 
   const known = (await Directory.of(tx, [person], { lock: true })).find(person)?.stored
-  const [contactId, ownerId] = [known?.id ?? newId(), known?.ownerId ?? (await nextInTurn(tx, projectId))]
-  const asOwner = { ...tx, actor: { ...tx.actor, id: ownerId } }
+  const contactId = known?.id ?? newId()
+  const callerId =
+    known && (await isActive(tx, known.ownerId)) ? known.ownerId : await nextInTurn(tx, projectId)
+  const asCaller = { ...tx, actor: { ...tx.actor, id: callerId } }
   // Anyone can fill in a form, so it only fills a known contact's blanks, and never a buyer's.
-  if (!known) await addContacts(asOwner, [{ ...BLANK_CONTACT, ...person, id: contactId }])
+  if (!known) await addContacts(asCaller, [{ ...BLANK_CONTACT, ...person, id: contactId }])
   else if (!known.isBuyer)
     await saveContactEdits(tx, [
       { before: known, after: { ...BLANK_CONTACT, ...person, ...filledValues(known) } },
@@ -82,16 +86,30 @@ async function receiveLead(tx: Tx, lead: Body<typeof routes.postLead> & { source
     projectIds: [...new Set([wished.projectIds, projectId ?? []].flat())],
     lostReason: null,
   })
-  await addNotes(asOwner, [{ contactId, kind: 'lead', text: message ?? person.source }])
+  const text = [message ?? person.source, ...(known ? otherWaysToReach(person, known) : [])].join(' · ')
+  await addNotes(asCaller, [{ contactId, kind: 'lead', text }])
   for (const channel of consents)
     await recordConsent(tx, contactId, { channel, givenOn: today(tx), source: person.source })
-  await setCallBack(asOwner, contactId, today(tx))
+  await setCallBack(asCaller, contactId, today(tx))
   await notify(
     tx,
     { orgId, projectId: null, event: 'leadReceived', targetId: contactId, params: {}, byUserId: null },
-    { userIds: [ownerId] },
+    { userIds: [callerId] },
   )
   return contactId
+}
+
+/** The contact has no room for them, and the caller may need them. */
+function otherWaysToReach({ email, phone }: Partial<Identity>, known: Identity): string[] {
+  return [
+    email && known.email && email !== known.email ? [email] : [],
+    phone && known.phone && phone !== known.phone ? [formatPhone(phone)] : [],
+  ].flat()
+}
+
+async function isActive({ db, actor }: Tx, id: string): Promise<boolean> {
+  const member = projectTeam(db, { orgId: actor.orgId }).select('id').where('id', '=', id)
+  return (await member.executeTakeFirst()) !== undefined
 }
 
 /** The project's salesperson who has waited longest for a lead, or an admin if it has none. */

@@ -63,6 +63,22 @@ test('leads are shared out in turn, and one person sent five times at once is on
   expect((await site.try.post('/leads', { lastName: 'Unreachable' })).status).toBe(422)
 })
 
+test('a returning lead whose salesperson has left reaches a colleague, with their new number', async () => {
+  const { admin, addUser, site } = await website()
+  const [leaver, colleague] = [await addUser('staff'), await addUser('staff')]
+  const roy = { lastName: 'Roy', email: 'roy@example.com' }
+  const { id } = await leaver.post('/contacts', { ...roy, phone: '0639980001' })
+  await admin.patch(`/users/${leaver.id}`, { active: false })
+  await site.post('/leads', { ...roy, phone: '0639980002', message: 'Call me' })
+
+  expect(await inboxEvents(colleague)).toEqual(['leadReceived'])
+  expect((await colleague.get('/deadlines?owner=mine')).items).toMatchObject([{ targetId: id }])
+  expect(await colleague.get(`/contacts/${id}`)).toMatchObject({
+    phone: '+33639980001',
+    notes: [{ text: expect.stringMatching(/^Call me · .*00.02$/) }],
+  })
+})
+
 test('the guide’s stock holds only what anyone could buy', async () => {
   const { admin, addUnit, addUser, addProject, project, site, given } = await website()
   const [free, held, allotted] = [
