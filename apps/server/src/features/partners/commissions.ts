@@ -50,7 +50,8 @@ export function exportCommissions(context: Context, query: Query<typeof routes.e
 export async function payCommission(tx: Tx, saleId: string, paidOn: Day | null): Promise<void> {
   const { sale } = await lockSale(tx, saleId)
   if (sale.commissionPercent === null) notFound()
-  if (paidOn && !sale.deedOn) refuse({ code: 'sale_not_deeded' })
+  if (paidOn && paidOn < (sale.deedOn ?? refuse({ code: 'sale_not_deeded' })))
+    refuseField('paidOn', 'date_too_early')
   if (paidOn && paidOn > today(tx)) refuseField('paidOn', 'date_in_future')
   await noteOnSale(tx, saleId, { commissionPaidOn: paidOn })
   await auditEdit(tx, 'commissionPaid', sale.unitId, changesOf({ paidOn: sale.commissionPaidOn }, { paidOn }))

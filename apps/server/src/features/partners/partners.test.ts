@@ -36,7 +36,7 @@ test('a commission keeps its rate, and is forecast, earned at the deed, then pai
   const setRate = (percent, base) =>
     admin.post(`/projects/${project.id}/commission-rates`, { partnerIds: [partner.id], percent, base })
   const totals = () => partner.get('/commissions/totals')
-  const pay = (sale) => admin.try.post(`/sales/${sale.id}/commission`, { paidOn: '2027-01-06' })
+  const pay = (sale, paidOn = '2027-01-06') => admin.try.post(`/sales/${sale.id}/commission`, { paidOn })
 
   await setRate(4.5, 'beforeVat')
   // 294,000 with VAT is 245,000 before.
@@ -50,6 +50,7 @@ test('a commission keeps its rate, and is forecast, earned at the deed, then pai
   for (const step of ['signed', 'notaryDeed']) await moveSale(admin, first, step, { confirm: true })
   await moveSale(admin, second, 'cancelled', { reason: 'other' })
   expect(await totals()).toEqual({ forecast: 0, earned: 11_025_00, paid: 0, void: 9000_00 })
+  expect((await pay(first, '2027-01-05')).status).toBe(422)
   await pay(first)
   expect(await totals()).toMatchObject({ earned: 0, paid: 11_025_00 })
   expect(String(await partner.get('/commissions/export?format=csv&language=en'))).toContain('11025')
