@@ -89,6 +89,9 @@ export const contact = contactSummary.extend({
   maritalStatus: z.enum(maritalStatuses).nullable(),
   language: language.nullable(),
   source: z.string().nullable(),
+  anonymizedOn: day.nullable(),
+  /** Until when the law keeps an anonymized buyer's documents. */
+  keptUntil: day.nullable(),
   /** Newest first. A partner sees their own only. */
   notes: z.array(note),
   version: z.int(),
@@ -159,6 +162,8 @@ export const addNote = defineRoute({
     text: requiredText(MAX_NOTE_LENGTH),
     kind: z.enum(noteKinds).exclude(['lead']).optional(),
     id: id.optional(),
+    /** The call-back, as To do lists it, that this call or visit settles. */
+    settles: z.object({ id, dueOn: day }).optional(),
   }),
   output: note,
   creates: true,

@@ -43,6 +43,7 @@ export function ContactActions({ contact, onDeleted }: ActionsProps) {
         pending={personalData.pending}
         actions={[
           online &&
+            contact.actions.includes('edit') &&
             (stage === 'new' || stage === 'inTouch') && {
               label: t`Mark as lost`,
               icon: UserX,

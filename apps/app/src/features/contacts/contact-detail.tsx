@@ -5,6 +5,7 @@ import { useOffline } from '../../platform/connectivity'
 import { currentFormats } from '../../platform/language'
 import { Divided, Fact } from '../../ui/card'
 import { Stack } from '../../ui/layout'
+import { AnonymizedNotice } from '../privacy/anonymized-notice'
 import { Consents } from '../privacy/consents'
 import { CallBack } from '../prospects/call-back'
 import { Composer } from '../prospects/composer'
@@ -19,6 +20,14 @@ import { ReachButtons } from './reach-buttons'
 
 export function ContactDetail({ contact }: { contact: Contact }) {
   const offline = useOffline()
+  if (contact.anonymizedOn)
+    return (
+      <>
+        <AnonymizedNotice on={contact.anonymizedOn} keptUntil={contact.keptUntil} />
+        <ContactDeals contactId={contact.id} />
+        <Timeline contact={contact} />
+      </>
+    )
   return (
     <>
       <LostNotice contactId={contact.id} />

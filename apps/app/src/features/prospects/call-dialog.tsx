@@ -17,7 +17,11 @@ import { CallBack } from './call-back'
 export function CallDialog({ task, onClose }: TaskDialogProps) {
   const params = { id: task.targetId }
   const { data: contact, ...reading } = useRead(getContact, { params })
-  const form = useRouteForm(addNote, { params, defaultValues: { kind: 'call', text: '' }, onDone: onClose })
+  const form = useRouteForm(addNote, {
+    params,
+    defaultValues: { kind: 'call', text: '', settles: { id: task.id, dueOn: task.dueOn } },
+    onDone: onClose,
+  })
   return (
     <FormDialog
       title={task.contactName ?? t`Contact`}

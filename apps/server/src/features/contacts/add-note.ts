@@ -1,24 +1,20 @@
 import type * as routes from '@crm/domain/contacts/contract'
-import { notFound, refuse } from '@crm/domain/errors'
+import { refuse } from '@crm/domain/errors'
 import type { Body } from '@crm/domain/route'
 import type { Tx } from '../../access/actor.ts'
-import { visibleContacts } from '../../access/scopes.ts'
 import { newId } from '../../platform/database/sql.ts'
 import { announceContactChange } from './announce-change.ts'
 import { closeCallBack } from './call-backs.ts'
+import { holdContact } from './hold-contact.ts'
 
 export async function addNote(
   tx: Tx,
   contactId: string,
-  { text, kind = 'note', id = newId() }: Body<typeof routes.addNote>,
+  { text, kind = 'note', id = newId(), settles }: Body<typeof routes.addNote>,
 ): Promise<string> {
   const { db, actor } = tx
-  const contact = await visibleContacts(tx)
-    .select('orgId')
-    .where('id', '=', contactId)
-    .forKeyShare()
-    .executeTakeFirst()
-  const note = { id, orgId: (contact ?? notFound()).orgId, contactId, authorId: actor.id, text, kind }
+  await holdContact(tx, contactId)
+  const note = { id, orgId: actor.orgId, contactId, authorId: actor.id, text, kind }
   await db
     .insertInto('contactNotes')
     .values({ ...note, at: tx.now })
@@ -30,7 +26,7 @@ export async function addNote(
     .where(({ and }) => and(note))
     .executeTakeFirst()
   if (!stored) refuse({ code: 'idempotency_key_reused' })
-  if (kind !== 'note') await closeCallBack(tx, contactId)
+  if (kind !== 'note') await closeCallBack(tx, contactId, settles)
   // A partner reads no note but their own, so only its author is told beside the team.
   announceContactChange(tx, actor.id)
   return id

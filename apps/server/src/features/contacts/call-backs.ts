@@ -1,7 +1,9 @@
 import type { Day } from '@crm/domain/calendar'
 import { refuseField } from '@crm/domain/errors'
 import { today, type Tx } from '../../access/actor.ts'
+import { visibleDeadlines } from '../../access/scopes.ts'
 import { newId } from '../../platform/database/sql.ts'
+import { announceContactChange } from './announce-change.ts'
 
 export async function setCallBack(tx: Tx, contactId: string, dueOn: Day | null): Promise<void> {
   const { db, actor } = tx
@@ -17,9 +19,24 @@ export async function setCallBack(tx: Tx, contactId: string, dueOn: Day | null):
     .execute()
 }
 
-/** A call or a visit settles the user's call-back, if its day has come. */
-export async function closeCallBack(tx: Tx, contactId: string): Promise<void> {
+/** A call or a visit settles the user's call-back if its day has come, and the line of To do that it was made from. */
+export async function closeCallBack(
+  tx: Tx,
+  contactId: string,
+  line?: { id: string; dueOn: Day },
+): Promise<void> {
   await ownCallBack(tx, contactId).where('dueOn', '<=', today(tx)).execute()
+  if (!line) return
+  const listed = visibleDeadlines(tx).select('dealId').where('id', '=', line.id)
+  const settled = await tx.db
+    .deleteFrom('callBacks')
+    .where('contactId', '=', contactId)
+    .where('id', 'in', listed)
+    // One that was given another day during the call is the next call.
+    .where('dueOn', '=', line.dueOn)
+    .returning('userId')
+    .executeTakeFirst()
+  if (settled) announceContactChange(tx, settled.userId)
 }
 
 export async function handOverCallBacks({ db }: Tx, fromId: string, userId: string): Promise<void> {

@@ -6,6 +6,7 @@ import { sql } from 'kysely'
 import { type Reader, today, type Tx } from '../../access/actor.ts'
 import { newId } from '../../platform/database/sql.ts'
 import { announceContactChange } from './announce-change.ts'
+import { holdContact } from './hold-contact.ts'
 import { ownerOfContact } from './queries.ts'
 
 export async function getConsents(reader: Reader, contactId: string): Promise<routes.Consent[]> {
@@ -29,7 +30,7 @@ export async function recordConsent(
   consent: Body<typeof routes.recordConsent>,
 ): Promise<void> {
   const { orgId, org } = tx.actor
-  announceContactChange(tx, await ownerOfContact(tx, contactId))
+  announceContactChange(tx, (await holdContact(tx, contactId)).ownerId)
   if (consent.givenOn > today(tx)) refuseField('givenOn', 'date_in_future')
   if (consent.endsOn && consent.endsOn < consent.givenOn) refuseField('endsOn', 'date_too_early')
   await tx.db

@@ -1,11 +1,12 @@
 import { type DuplicatePair, PAIRS_AT_ONCE } from '@crm/domain/contacts/merge-contract'
-import { notFound, refuseField } from '@crm/domain/errors'
+import { refuseField } from '@crm/domain/errors'
 import { sql } from 'kysely'
 import type { Reader, Tx } from '../../access/actor.ts'
 import { visibleContacts } from '../../access/scopes.ts'
 import { isAnyOf } from '../../platform/database/sql.ts'
 import { announceContactChange } from './announce-change.ts'
 import { isBuyer, partnerOfContact, summarize, SUMMARY } from './queries.ts'
+import { unlessAnonymized } from './unless-anonymized.ts'
 
 const KEYS = { email: 'email', phone: 'phone', name: 'sortName' } as const
 
@@ -42,7 +43,7 @@ async function pairsSharing(
 ): Promise<string[][]> {
   const key = sql.ref(column)
   const twin = sql`(select id, first_name, company_name, sort_name, ${partnerOfContact} as partner_id
-    from contacts where org_id = ${actor.orgId} and ${key} = shared.key)`
+    from contacts where org_id = ${actor.orgId} and ${key} = shared.key and anonymized_on is null)`
   const alike =
     column === 'sortName'
       ? sql`a.first_name <> '' or a.company_name is not null`
@@ -77,6 +78,6 @@ export async function lockPair(tx: Tx, firstId: string, secondId: string) {
     .selectAll()
     .select([isBuyer.as('isBuyer'), partnerOfContact.as('partnerId')])
     .execute()
-  const withId = (id: string) => contacts.find((contact) => contact.id === id) ?? notFound()
+  const withId = (id: string) => unlessAnonymized(contacts.find((contact) => contact.id === id))
   return [withId(firstId), withId(secondId)] as const
 }

@@ -1,7 +1,7 @@
 import * as routes from '@crm/domain/contacts/contract'
 import { actionsOnContact } from '@crm/domain/contacts/policy'
 import { searchKeys } from '@crm/domain/contacts/search'
-import { authorize, notFound } from '@crm/domain/errors'
+import { authorize } from '@crm/domain/errors'
 import type { Body } from '@crm/domain/route'
 import { sql } from 'kysely'
 import type { Tx } from '../../access/actor.ts'
@@ -17,6 +17,7 @@ import { sendMail } from '../mail/send-mail.ts'
 import { announceContactChange } from './announce-change.ts'
 import { isBuyer } from './queries.ts'
 import type { ContactValues } from './save-contacts.ts'
+import { unlessAnonymized } from './unless-anonymized.ts'
 
 export async function editContact(tx: Tx, id: string, { version, ...edit }: Body<typeof routes.editContact>) {
   const found = await visibleContacts(tx)
@@ -25,7 +26,7 @@ export async function editContact(tx: Tx, id: string, { version, ...edit }: Body
     .where('id', '=', id)
     .forNoKeyUpdate()
     .executeTakeFirst()
-  const before = found ?? notFound()
+  const before = unlessAnonymized(found)
   checkVersion(before, version)
   const after = { ...before, ...edit }
   validate(routes.newContact, after)

@@ -81,6 +81,7 @@ function details(reader: Reader, maxNotes: number | null = null) {
   return visibleContacts(reader)
     .select(SUMMARY)
     .select(['siren', 'signatory', 'address', 'city', 'birthDate', 'birthPlace', 'maritalStatus'])
+    .select(['anonymizedOn', 'keptUntil'])
     .select(['language', 'source', 'version', isBuyer.as('isBuyer'), enteredByBuyer(reader)])
     .select(sql<Note[]>`to_json(array${written})`.as('notes'))
 }

@@ -3,7 +3,8 @@ import type * as routes from '@crm/domain/options/contract'
 import type { Body } from '@crm/domain/route'
 import { addCalendarDays } from '@crm/domain/wall-clock'
 import type { Tx } from '../../access/actor.ts'
-import { visibleContacts, visibleUnits } from '../../access/scopes.ts'
+import { visibleUnits } from '../../access/scopes.ts'
+import { holdContact } from '../contacts/hold-contact.ts'
 import { refuseIfHeldByAnotherPartner } from '../registrations/refuse-if-held.ts'
 import { refuseIfAllotted } from '../stock/allotment.ts'
 import { announceOption } from './announce-option.ts'
@@ -24,7 +25,7 @@ export async function placeOption(tx: Tx, body: Body<typeof routes.placeOption>)
   const units = await lockUnits(tx, [unitId])
   const unit = units.find(({ id }) => id === unitId) ?? notFound()
   const quota = await lockQuota(tx)
-  const contact = await lockContact(tx, contactId)
+  const contact = await holdContact(tx, contactId)
 
   refuseIfAttached(unit)
   for (const each of units) refuseUnlessAvailable(each, now)
@@ -49,14 +50,4 @@ async function lockQuota({ db, actor }: Tx): Promise<number | null> {
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow()
   return optionQuota
-}
-
-/** Keeps the contact from being deleted before the option refers to it. */
-async function lockContact(tx: Tx, id: string) {
-  const contact = await visibleContacts(tx)
-    .select(['email', 'phone'])
-    .where('id', '=', id)
-    .forKeyShare()
-    .executeTakeFirst()
-  return contact ?? notFound()
 }

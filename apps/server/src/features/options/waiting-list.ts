@@ -8,7 +8,7 @@ import { visibleProjects, visibleUnits, visibleWaitingEntries } from '../../acce
 import { paginate } from '../../platform/database/paginate.ts'
 import { isAnyOf, newId } from '../../platform/database/sql.ts'
 import type { Row } from '../../platform/database/tables.ts'
-import { identityOf } from '../registrations/claims.ts'
+import { holdContact } from '../contacts/hold-contact.ts'
 import { refuseIfHeldByAnotherPartner } from '../registrations/refuse-if-held.ts'
 import { refuseIfAllotted } from '../stock/allotment.ts'
 import { announceProject } from '../stock/announce-units.ts'
@@ -20,7 +20,7 @@ export async function joinWaitingList(tx: Tx, unitId: string, contactId: string)
   const { db, actor } = tx
   const unit = await lockUnit(tx, unitId)
   const { projectId } = unit
-  const client = await identityOf(tx, { contactId, projectId })
+  const client = await holdContact(tx, contactId)
   refuseIfAttached(unit)
   await refuseIfAllotted(tx, [unitId])
   const { hasWaitingList } = await visibleProjects(tx)

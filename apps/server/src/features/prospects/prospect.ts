@@ -10,6 +10,7 @@ import { isAnyOf } from '../../platform/database/sql.ts'
 import { announceContactChange } from '../contacts/announce-change.ts'
 import { setCallBack } from '../contacts/call-backs.ts'
 import { stageOfContact } from '../contacts/stage.ts'
+import { unlessAnonymized } from '../contacts/unless-anonymized.ts'
 
 export async function getProspect(reader: Reader, id: string): Promise<routes.Prospect> {
   const wished = visibleProjects(reader)
@@ -43,11 +44,11 @@ export async function editProspect(
     actor: { orgId },
   } = tx
   const contact = await visibleContacts(tx)
-    .select('ownerId')
+    .select(['ownerId', 'anonymizedOn'])
     .where('id', '=', contactId)
     .forNoKeyUpdate()
     .executeTakeFirst()
-  announceContactChange(tx, (contact ?? notFound()).ownerId)
+  announceContactChange(tx, unlessAnonymized(contact).ownerId)
   if (Object.keys(edit).length > 0)
     await db
       .insertInto('prospects')

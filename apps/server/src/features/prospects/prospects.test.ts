@@ -51,6 +51,21 @@ test('a call-back is its owner’s deadline until they call', async () => {
   expect((await staff.get('/deadlines?owner=mine')).items).toEqual([])
 })
 
+test('a call made from To do settles that line, whoever’s it is, unless it has been given another day', async () => {
+  const { admin, staff, contact } = await newSalesOffice()
+  const lines = async () => (await admin.get('/deadlines')).items
+  const plan = (callBackOn) => staff.patch(`/contacts/${contact.id}/prospect`, { callBackOn })
+  const call = ({ id, dueOn }) =>
+    admin.post(`/contacts/${contact.id}/notes`, { kind: 'call', text: 'Thinking', settles: { id, dueOn } })
+  await plan('2027-01-08')
+  const [first] = await lines()
+  await plan('2027-01-15')
+  await call(first)
+  expect(await lines()).toMatchObject([{ dueOn: '2027-01-15' }])
+  await call((await lines())[0])
+  expect(await lines()).toEqual([])
+})
+
 test('units and contacts fit by the same rule, in which a home costs its parking too', async () => {
   const { admin, staff, project, unit, addUnit, addParking, addProject } = await newSalesOffice()
   const seeker = await addContact(staff, { budget: 310_000_00 })

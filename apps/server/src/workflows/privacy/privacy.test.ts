@@ -145,3 +145,24 @@ test('prospects silent for three years are listed, and the team’s own notes do
   clock.advance({ days: 29 })
   expect(await toErase()).toEqual([silent.id])
 })
+
+test('an anonymized buyer says so, and takes nothing new', async () => {
+  const { admin, staff, project, unit, contact, addUnit, submit } = await newSalesOffice()
+  await moveSale(admin, await submit(), 'cancelled', { reason: 'sellerDecision' })
+  const [path, other, held] = [`/contacts/${contact.id}`, await addContact(staff), await addUnit(project)]
+  await staff.post('/options', optionOn(held, other))
+  await admin.post(`${path}/erasure`)
+
+  const blank = await staff.get(path)
+  expect(blank).toMatchObject({ anonymizedOn: '2027-01-06', actions: [] })
+  const answers = [
+    await staff.try.patch(path, { version: blank.version, email: 'back@example.com' }),
+    await staff.try.post(`${path}/notes`, { text: 'Called again' }),
+    await staff.try.patch(`${path}/prospect`, { types: ['T3'], callBackOn: '2027-01-08' }),
+    await staff.try.post(`${path}/consents`, { channel: 'calls', givenOn: '2027-01-06', source: 'Form' }),
+    await staff.try.post('/options', optionOn(unit, contact)),
+    await staff.try.post(`/units/${held.id}/waiting-list`, { contactId: contact.id }),
+    await staff.try.post(`/contacts/${other.id}/merge`, { contactId: contact.id }),
+  ]
+  expect(answers.map(({ status }) => status)).toEqual(answers.map(() => 403))
+})
