@@ -12,6 +12,11 @@ const DEALS = [
   '/search',
   '/snags',
   '/stages',
+  '/waiting-list',
+  '/reports',
+  '/commissions',
+  '/contacts/:id/',
+  '/projects/:id/presales',
 ]
 
 /** The routes that show each subject, by the start of their path. */
@@ -26,7 +31,7 @@ const ROUTES: Record<Subject, string[]> = {
     ...DEALS,
   ],
   inbox: ['/notifications'],
-  settings: ['/users', '/templates', '/outbox', '/projects/:id/team'],
+  settings: ['/users', '/templates', '/outbox', '/projects/:id/team', '/integrations', '/webhooks'],
   audit: ['/audit'],
   access: ['/'],
 }
