@@ -51,11 +51,11 @@ export async function personalData(context: Context, id: string): Promise<Downlo
     .orderBy('at')
     .execute()
 
-  const generated = db
+  const generatedOrTheirs = db
     .selectFrom('documents')
     .select('fileId')
     .where(ofSales)
-    .where('status', '=', 'generated')
+    .where((document) => document('status', '=', 'generated').or('contactId', '=', id))
   const ofOthers = db
     .selectFrom('documents')
     .select('fileId')
@@ -65,7 +65,7 @@ export async function personalData(context: Context, id: string): Promise<Downlo
   const files = await db
     .selectFrom('files')
     .selectAll()
-    .where((file) => file('contactId', '=', id).or('id', 'in', generated))
+    .where((file) => file('contactId', '=', id).or('id', 'in', generatedOrTheirs))
     .where('id', 'not in', ofOthers)
     .orderBy('id')
     .execute()

@@ -56,6 +56,23 @@ test('a person’s export holds their records and files, and not a co-buyer’s'
   expect([hers, his].map((files) => Object.keys(files).join().includes('passport'))).toEqual([true, false])
 })
 
+test('a paper asked of one buyer is in their export, whoever sent it', async () => {
+  const { admin, staff, project, contact, submit, welcomeBuyer } = await newSalesOffice()
+  await admin.patch(`/projects/${project.id}`, { papers: [{ name: 'Passport', of: 'eachBuyer' }] })
+  const spouse = await addContact(staff, { firstName: 'Marc' })
+  const sale = await submit({ buyerContactIds: [contact.id, spouse.id] })
+  const buyer = await welcomeBuyer(sale)
+  const asked = (await buyer.get(`/sales/${sale.id}/documents`)).items.find(({ name }) =>
+    name.includes('Marc'),
+  )
+  await buyer.post(`/documents/${asked.id}/file`, file('passport.pdf', await pdfSaying('Passport')))
+  const holdsIt = async ({ id }) =>
+    Object.keys(unzipSync(await admin.get(`/contacts/${id}/personal-data`)))
+      .join()
+      .includes('passport')
+  expect([await holdsIt(contact), await holdsIt(spouse)]).toEqual([false, true])
+})
+
 test('a prospect is erased from every table, once their option has ended', async () => {
   const { admin, project, unit, addPartner } = await newSalesOffice()
   const partner = await addPartner()
