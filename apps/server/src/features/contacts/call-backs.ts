@@ -1,5 +1,6 @@
 import type { Day } from '@crm/domain/calendar'
 import { refuseField } from '@crm/domain/errors'
+import { sql } from 'kysely'
 import { today, type Tx } from '../../access/actor.ts'
 import { visibleDeadlines } from '../../access/scopes.ts'
 import { newId } from '../../platform/database/sql.ts'
@@ -39,9 +40,13 @@ export async function closeCallBack(
   if (settled) announceContactChange(tx, settled.userId)
 }
 
+/** Where both had planned to call a contact, the sooner day stays. */
 export async function handOverCallBacks({ db }: Tx, fromId: string, userId: string): Promise<void> {
-  const planned = db.selectFrom('callBacks').select('contactId').where('userId', '=', userId)
-  await db.deleteFrom('callBacks').where('userId', '=', fromId).where('contactId', 'in', planned).execute()
+  await sql`delete from call_backs as later using call_backs as sooner
+    where later.user_id in (${fromId}, ${userId}) and sooner.user_id in (${fromId}, ${userId})
+      and sooner.contact_id = later.contact_id and (sooner.due_on, sooner.id) < (later.due_on, later.id)`.execute(
+    db,
+  )
   await db.updateTable('callBacks').set({ userId }).where('userId', '=', fromId).execute()
 }
 

@@ -66,6 +66,15 @@ test('a call made from To do settles that line, whoever’s it is, unless it has
   expect(await lines()).toEqual([])
 })
 
+test('a leaver’s call-back is not put off by their colleague’s later one', async () => {
+  const { admin, staff, contact } = await newSalesOffice()
+  const path = `/contacts/${contact.id}/prospect`
+  await staff.patch(path, { callBackOn: '2027-01-08' })
+  await admin.patch(path, { callBackOn: '2027-03-01' })
+  await admin.post(`/users/${staff.id}/hand-over`, { userId: admin.id, deactivate: true })
+  expect((await admin.get(path)).callBackOn).toBe('2027-01-08')
+})
+
 test('units and contacts fit by the same rule, in which a home costs its parking too', async () => {
   const { admin, staff, project, unit, addUnit, addParking, addProject } = await newSalesOffice()
   const seeker = await addContact(staff, { budget: 310_000_00 })
