@@ -26,6 +26,9 @@ async function* zipped(entries: Entry[]) {
   })
   for (const { path, read } of entries) {
     const entry = new ZipPassThrough(path)
+    // Marked as made on Unix, since unzip garbles the accents of an entry from MS-DOS.
+    entry.os = 3
+    entry.attrs = 0o644 << 16
     zip.add(entry)
     entry.push(await read(), true)
     yield* chunks.splice(0)

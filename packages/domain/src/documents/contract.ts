@@ -36,6 +36,8 @@ export const saleDocument = z.object({
   saleId: id,
   kind: z.enum(documentKinds),
   purpose: z.enum(documentPurposes).nullable(),
+  /** Set when it is about one of the buyers alone. */
+  contactId: id.nullable(),
   name: z.string(),
   /** Set on the sealed or scanned copy of a contract or an amendment. */
   signedOn: day.nullable(),

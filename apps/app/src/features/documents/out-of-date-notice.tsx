@@ -1,4 +1,4 @@
-import { generateDocument, type PrintedChanges, type SaleDocument } from '@crm/domain/documents/contract'
+import { generateDocument, type SaleDocument } from '@crm/domain/documents/contract'
 import { writeLetter } from '@crm/domain/follow-up/contract'
 import type { Sale } from '@crm/domain/sales/contract'
 import { t } from '@lingui/core/macro'
@@ -24,7 +24,7 @@ export function OutOfDateNotice({ sale, document }: Props) {
   const { changesOf, toAmend } = useChanges(sale.id)
   const { name, kind, purpose, draft } = document
   const changes = changesOf(document.id)
-  const again = { sale, document, changes }
+  const again = { sale, document }
 
   if (draft && sale.missingLegalDetails.length === 0 && sale.actions.includes('replaceContract'))
     return (
@@ -48,12 +48,7 @@ export function OutOfDateNotice({ sale, document }: Props) {
   )
 }
 
-function GenerateAgain({
-  sale,
-  document,
-  changes,
-  label,
-}: Props & { changes: PrintedChanges; label: string }) {
+function GenerateAgain({ sale, document, label }: Props & { label: string }) {
   const [generate, write] = [useWrite(generateDocument), useWrite(writeLetter)]
   const { open, loaded } = useSigning(sale.id)
   const [asking, setAsking] = useState(false)
@@ -69,7 +64,7 @@ function GenerateAgain({
   function run() {
     if (templateId) generate.run({ params, body: { templateId, audience: document.audience } }, done)
     else if (purpose)
-      write.run({ params, body: { purpose, contactId: addresseeOf(document, changes, sale) } }, done)
+      write.run({ params, body: { purpose, contactId: document.contactId ?? undefined } }, done)
   }
   const button = { label, writes: true, pending: generate.pending || write.pending }
   return (
@@ -89,10 +84,4 @@ function GenerateAgain({
       )}
     </Row>
   )
-}
-
-// A letter to one buyer is titled with their name, which may be the very thing that has changed.
-function addresseeOf(letter: SaleDocument, changes: PrintedChanges, { buyers }: Sale): string | undefined {
-  const renamed = changes.find(({ field }) => field === 'buyers[0].name')?.to
-  return buyers.find(({ name }) => (renamed ? name === renamed : letter.name.endsWith(` · ${name}`)))?.id
 }

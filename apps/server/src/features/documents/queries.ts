@@ -39,6 +39,7 @@ function documents(reader: Reader) {
     .select(['id', 'saleId', 'kind', 'name', 'templateId', 'fileId', 'status', 'audience'])
     .select([
       'purpose',
+      'documents.contactId',
       'signedOn',
       'version',
       'superseded',
