@@ -93,6 +93,8 @@ export const recordHandover = defineRoute({
     on: day,
     /** What was left of the price, as the screen showed it. */
     balance: cents,
+    /** The balance at the signature, if a payment has lowered it since. The report says so. */
+    signedBalance: cents.optional(),
     /** `paid` records its payment on that day. */
     settlement: z.enum(['paid', 'escrow', 'owed']),
     keys: z

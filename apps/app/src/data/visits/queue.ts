@@ -54,7 +54,7 @@ async function send(saleId: string): Promise<void> {
     ...snag,
     photoIds: photoIds.flatMap((name) => uploads[name] ?? []),
   }))
-  const body = { ...reportOf(visit), snags, on: signed.on }
+  const body = { ...reportOf(visit), snags, on: signed.on, signedBalance: visit.signedBalance }
   await api(recordHandover, { params: { id: saleId }, body, idempotencyKey: signed.key })
   await cache.invalidateQueries()
   dropVisit(saleId)

@@ -37,6 +37,7 @@ test('the handover makes a signed report, settles the price and delivers the sal
   const photo = await staff.post(`/sales/${id}/attachments`, file('a.png', png()))
   const visit = {
     ...VISIT,
+    signedBalance: 290_000_00,
     snags: [{ room: 'Séjour', text: 'Rayure | *plinthe* 👎', trade: 'painting', photoIds: [photo.id] }],
   }
   expect(await refusal(staff.try.post(`/sales/${id}/handover`, { ...visit, balance: 1 }))).toMatchObject({
@@ -50,7 +51,7 @@ test('the handover makes a signed report, settles the price and delivers the sal
     'delivered',
   ])
   expect((await pagesOf(await buyer.get(`/documents/${reportId}/file`)))[0]).toMatch(
-    /intégralement réglé.*Porte 3.*Eau 12.*Séjour Rayure \| \*plinthe\* \?.*Signé à l’écran par Hélène/,
+    /intégralement réglé.*était de 290\s000.*Porte 3.*Eau 12.*Séjour Rayure \| \*plinthe\* \?.*Signé à l’écran par Hélène/,
   )
   expect(warranties.map(({ endsOn }) => endsOn)).toEqual([
     '2027-02-08',

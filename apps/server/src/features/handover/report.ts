@@ -20,6 +20,7 @@ const WORDS = {
     paid: 'The price is paid in full.',
     escrow: 'Placed in escrow',
     owed: 'Still owed',
+    signedFor: 'A payment was recorded after the signature. The balance shown to the buyer was',
     noSnag: 'The buyer reports no snag.',
     photos: 'photos in the buyer’s space',
     rights:
@@ -40,6 +41,7 @@ const WORDS = {
     paid: 'Le prix est intégralement réglé.',
     escrow: 'Somme consignée',
     owed: 'Reste dû',
+    signedFor: 'Un règlement a été enregistré après la signature. Le solde présenté à l’acquéreur était de',
     noSnag: 'L’acquéreur ne formule aucune réserve.',
     photos: 'photos dans l’espace acquéreur',
     rights:
@@ -73,6 +75,8 @@ ${words.opening('{{ project.sellingCompany | default: organization.name }}', lis
 ## ${words.headings.balance}
 
 ${unsettled.filter(Boolean).join('\n') || words.paid}
+
+${visit.signedBalance ? `${words.signedFor} ${money(visit.signedBalance)}.` : ''}
 
 ## ${words.headings.inventory}
 

@@ -43,7 +43,13 @@ export function SignedVisit({ visit, onClose }: { visit: Visit; onClose: () => v
 }
 
 /** The signature holds for a lower balance. Nobody is made to have signed for a higher one. */
-function Refused({ visit: { saleId, balance }, problem }: { visit: Visit; problem: Problem }) {
+function Refused({
+  visit: { saleId, balance, signedBalance = balance },
+  problem,
+}: {
+  visit: Visit
+  problem: Problem
+}) {
   const read = useRead(
     getHandover,
     { params: { id: saleId } },
@@ -52,7 +58,12 @@ function Refused({ visit: { saleId, balance }, problem }: { visit: Visit; proble
   const latest = read.data?.balance ?? balance
   const [before, after] = [currentFormats().money(balance), currentFormats().money(latest)]
   const resume = (change: Partial<Visit>) => changeVisit(saleId, () => ({ ...change, refusal: undefined }))
-  const reopen = () => resume({ signed: undefined, ...(latest !== balance && { signature: [] }) })
+  const reopen = () =>
+    resume({
+      signed: undefined,
+      signedBalance: undefined,
+      ...(latest !== signedBalance && { signature: [] }),
+    })
   return (
     <Notice
       tone="amber"
@@ -69,7 +80,7 @@ function Refused({ visit: { saleId, balance }, problem }: { visit: Visit; proble
             kind="primary"
             grow
             label={t`Send with the new balance`}
-            onPress={() => resume({ balance: latest })}
+            onPress={() => resume({ balance: latest, signedBalance })}
           />
         ) : (
           <Button grow label={t`Try again`} onPress={() => resume({})} />
