@@ -17,9 +17,10 @@ import { CallBack } from './call-back'
 export function CallDialog({ task, onClose }: TaskDialogProps) {
   const params = { id: task.targetId }
   const { data: contact, ...reading } = useRead(getContact, { params })
+  const [line] = task.deadlines
   const form = useRouteForm(addNote, {
     params,
-    defaultValues: { kind: 'call', text: '', settles: { id: task.id, dueOn: task.dueOn } },
+    defaultValues: { kind: 'call', text: '', settles: line && { id: line.id, dueOn: line.dueOn } },
     onDone: onClose,
   })
   return (
