@@ -108,7 +108,11 @@ test('an admin marks a commission as paid, and a partner sees their own alone', 
   const theirs = await openPage(alpha)
   await openFromMenu(theirs, wide, 'Commissions')
   await expect(button(theirs, /A\d · Les Jardins/)).toHaveText([/A1.*€10,000Paid/])
-  const [download] = await Promise.all([theirs.waitForEvent('download'), button(theirs, 'Export').click()])
+  await button(theirs, 'Export').click()
+  const [download] = await Promise.all([
+    theirs.waitForEvent('download'),
+    theirs.getByRole('menuitem', { name: 'Export to Excel' }).click(),
+  ])
   expect(download.suggestedFilename()).toMatch(/^Commissions.*\.xlsx$/i)
 
   await button(page, /Alpha/).click()

@@ -9,7 +9,7 @@ const Checklist = lazy(() => fetchCode(() => import('./checklist')))
 export function FirstRun({ projects }: { projects: ProjectSummary[] }) {
   const [stage, setStage] = useState(() => unsent().firstRun)
   const end = useCallback(() => setStage('over'), [])
-  if (stage === null && projects.length === 0) setStage('started')
+  if (!stage && projects.length === 0) setStage('started')
   useEffect(() => {
     if (stage) changeUnsent(() => ({ firstRun: stage }))
   }, [stage])

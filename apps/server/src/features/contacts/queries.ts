@@ -22,6 +22,7 @@ export function findContacts(reader: Reader, query: Query<typeof listContacts>) 
   return paginate(reader, filteredContacts(reader, query).select(SUMMARY), query, {
     ...contactOrder(query),
     scattered: Boolean(query.q ?? query.stage) && !hasOneOwner(reader, query),
+    countUpTo: query.stage && 1000,
     present: summarize,
   })
 }

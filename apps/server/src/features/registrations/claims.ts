@@ -1,8 +1,8 @@
 import type { Person } from '@crm/domain/accounts/roles'
-import { notFound } from '@crm/domain/errors'
 import type { Reader } from '../../access/actor.ts'
 import { visibleContacts, visibleProjects } from '../../access/scopes.ts'
 import { isAnyOf } from '../../platform/database/sql.ts'
+import { unlessAnonymized } from '../contacts/unless-anonymized.ts'
 
 export interface Identity {
   email: string | null
@@ -40,12 +40,12 @@ export async function isHeldByAnother(
 /** The keys of a claim's contact, once both of its ids are found within the actor's scope. */
 export async function identityOf(reader: Reader, { contactId, projectId }: Claim): Promise<Identity> {
   const contact = await visibleContacts(reader)
-    .select(['email', 'phone'])
+    .select(['email', 'phone', 'anonymizedOn'])
     .where('id', '=', contactId)
     .where(({ exists }) =>
       exists(visibleProjects(reader).select('projects.id').where('projects.id', '=', projectId)),
     )
     .forKeyShare()
     .executeTakeFirst()
-  return contact ?? notFound()
+  return unlessAnonymized(contact)
 }

@@ -3,6 +3,7 @@ import type { Reader, Tx } from '../../access/actor.ts'
 import { enteredByBuyer } from '../../access/sale-people.ts'
 import { visibleContacts } from '../../access/scopes.ts'
 import { isAnyOf } from '../../platform/database/sql.ts'
+import { unlessAnonymized } from '../contacts/unless-anonymized.ts'
 import type { SaleFacts } from '../documents/facts.ts'
 import { hideDocumentsFromBuyers } from '../documents/hide-from-buyers.ts'
 import { tellReaders } from '../inbox/notify-readers.ts'
@@ -30,6 +31,7 @@ export async function loadBuyers(
     .execute()
   return ids
     .map((id) => contacts.find((contact) => contact.id === id) ?? notFound())
+    .map((buyer) => (sale?.buyerContactIds.includes(buyer.id) ? buyer : unlessAnonymized(buyer)))
     .map((buyer) => ({ ...buyer, ...buyer.entered }))
 }
 

@@ -178,6 +178,7 @@ test('an anonymized buyer says so, and takes nothing new', async () => {
     await staff.try.patch(`${path}/prospect`, { types: ['T3'], callBackOn: '2027-01-08' }),
     await staff.try.post(`${path}/consents`, { channel: 'calls', givenOn: '2027-01-06', source: 'Form' }),
     await staff.try.post('/options', optionOn(unit, contact)),
+    await staff.try.post('/sales', reservation(unit, contact)),
     await staff.try.post(`/units/${held.id}/waiting-list`, { contactId: contact.id }),
     await staff.try.post(`/contacts/${other.id}/merge`, { contactId: contact.id }),
   ]
