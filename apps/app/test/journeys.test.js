@@ -110,6 +110,7 @@ test('a buyer answers a request with a photo, and writes to the team', async () 
   await see('Being checked')
   expect([...(await admin.get(`/documents/${request.id}/file`))]).toEqual([...JPEG])
 
+  await tap(/^Messages/)
   await type('Your message', 'Here it is')
   await tap('Send')
   await until(async () =>
@@ -133,6 +134,6 @@ test('a sale’s To do records the deposit, and a deed asks about what is still 
   await see(/withdrawal period has not ended/)
   await tap('Record it all the same')
   await tap('Record deed')
-  await control('Record handover')
+  await control('Start the handover')
   expect((await admin.get(`${path}/follow-up`)).depositReceivedOn).not.toBeNull()
 })
