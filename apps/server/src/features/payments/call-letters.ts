@@ -11,31 +11,33 @@ import { produceDocument } from '../documents/produce-document.ts'
 import { tellBuyers } from '../inbox/notify-readers.ts'
 import { factsOfSale } from '../sales/facts.ts'
 import { getSaleRecord } from '../sales/sale-record.ts'
-import { announcePayments } from './announce-payments.ts'
 import { callLetter, certificateName } from './letters.ts'
 import { getStatement } from './statements.ts'
 
-const LETTERS_BETWEEN_ANNOUNCEMENTS = 10
+const SALES_AT_ONCE = 4
 
-/** Writes the letters of new calls, one at a time so that other users' PDFs and requests go on. */
+/** Writes the letters of new calls, a few sales at a time so that other users' PDFs and requests go on. */
 export const callLettersJob: Job = {
   name: 'call-letters',
   cron: '*/15 * * * *',
   async run(work) {
     const pending = await work.db
       .selectFrom('fundCalls')
-      .select(['id', 'orgId', 'projectId', 'byUserId'])
+      .select(['id', 'orgId', 'saleId', 'byUserId'])
       .where('letterPending', '=', sql.lit(true))
       .orderBy('id')
       .execute()
-    for (const [index, { id, orgId, projectId, byUserId }] of pending.entries()) {
-      const context = { ...work, actor: await actingFor(work.db, orgId, byUserId) }
-      // One that fails stays pending, and holds up no other.
-      await writeLetter(context, id).catch((error: unknown) => work.report(error, 'job call-letters'))
-      const done = index + 1
-      if (done % LETTERS_BETWEEN_ANNOUNCEMENTS === 0 || pending[done]?.projectId !== projectId)
-        await transact(context, (tx) => Promise.resolve(announcePayments(tx, projectId)))
+    const sales = Map.groupBy(pending, ({ saleId }) => saleId).values()
+    async function writeInTurn() {
+      for (const calls of sales) {
+        for (const { id, orgId, byUserId } of calls) {
+          const context = { ...work, actor: await actingFor(work.db, orgId, byUserId) }
+          // One that fails stays pending, and holds up no other.
+          await writeLetter(context, id).catch((error: unknown) => work.report(error, 'job call-letters'))
+        }
+      }
     }
+    await Promise.all(Array.from({ length: SALES_AT_ONCE }, writeInTurn))
   },
 }
 
