@@ -111,7 +111,7 @@ test('an admin marks a commission as paid, and a partner sees their own alone', 
   await button(theirs, 'Export').click()
   const [download] = await Promise.all([
     theirs.waitForEvent('download'),
-    theirs.getByRole('menuitem', { name: 'Export to Excel' }).click(),
+    button(theirs, 'Export to Excel').click(),
   ])
   expect(download.suggestedFilename()).toMatch(/^Commissions.*\.xlsx$/i)
 
