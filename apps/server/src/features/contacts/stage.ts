@@ -42,9 +42,5 @@ export function isAtStage(reader: Reader, stage: ProspectStage) {
 }
 
 export function isStillLooking(reader: Reader) {
-  const settled = facts(reader).filter(([stage]) => stage === 'buyer' || stage === 'lost')
-  return sql<SqlBool>`(${sql.join(
-    settled.map(([, contacts]) => sql`not ${isAmongThem(contacts)}`),
-    sql` and `,
-  )})`
+  return sql<SqlBool>`${stageOfContact(reader)} not in ('buyer', 'lost')`
 }
