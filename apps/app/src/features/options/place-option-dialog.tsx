@@ -1,9 +1,7 @@
-import type { Named } from '@crm/domain/fields'
 import { placeOption } from '@crm/domain/options/contract'
 import type { UnitSummary } from '@crm/domain/stock/unit-contract'
 import { addCalendarDays } from '@crm/domain/wall-clock'
 import { t } from '@lingui/core/macro'
-import { useState } from 'react'
 import { now } from '../../data/clock'
 import { useRouteForm } from '../../data/forms'
 import { useMe } from '../../data/me'
@@ -11,15 +9,13 @@ import { toast } from '../../platform/toast'
 import { FormDialog } from '../../ui/form/form'
 import { TextField } from '../../ui/form/text-field'
 import { Notice } from '../../ui/notice'
-import { ChosenContact, ContactPicker } from '../contacts/contact-picker'
-import { RegistrationWarning } from '../contacts/registration-warning'
+import { useClientChoice } from '../contacts/use-client-choice'
 import { optionEnd } from './option-end'
 import { QuotaNotice } from './quota-notice'
 
 export function PlaceOptionDialog({ unit, onClose }: { unit: UnitSummary; onClose: () => void }) {
   const { optionDays, timeZone } = useMe().organization
   const { lot } = unit
-  const [contact, setContact] = useState<Named | null>(null)
   const form = useRouteForm(placeOption, {
     defaultValues: { unitId: unit.id, contactId: '', comment: '' },
     onDone() {
@@ -27,29 +23,20 @@ export function PlaceOptionDialog({ unit, onClose }: { unit: UnitSummary; onClos
       onClose()
     },
   })
-
-  function pick(picked: Named) {
-    form.setValue('contactId', picked.id)
-    setContact(picked)
-  }
+  const client = useClientChoice(unit.projectId, (id) => form.setValue('contactId', id))
 
   return (
     <FormDialog
       title={t`Option on lot ${lot}`}
       form={form}
-      submit={contact ? { label: t`Confirm option` } : { label: t`Choose a contact`, disabled: true }}
+      submit={client.submit(t`Confirm option`)}
       onClose={onClose}
     >
       <Notice tone="amber" text={optionEnd(addCalendarDays(now(), optionDays, timeZone))} />
       <QuotaNotice />
-      {contact ? (
-        <>
-          <ChosenContact contact={contact} onChange={() => setContact(null)} />
-          <RegistrationWarning contactId={contact.id} projectId={unit.projectId} />
-          <TextField control={form.control} name="comment" kind="paragraph" label={t`Comment (optional)`} />
-        </>
-      ) : (
-        <ContactPicker onPick={pick} />
+      {client.field}
+      {client.chosen && (
+        <TextField control={form.control} name="comment" kind="paragraph" label={t`Comment (optional)`} />
       )}
     </FormDialog>
   )
